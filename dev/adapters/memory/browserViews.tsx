@@ -1,0 +1,5 @@
+import type { BrowserViews } from '@/types/adapters/browser';
+
+export function createMemoryBrowserViews(): BrowserViews {
+  return {};
+}

@@ -1,0 +1,41 @@
+import type {
+  DeviceAdapters,
+  LifecycleState,
+  NetworkMonitor,
+  NetworkState,
+  PhonePlatform,
+} from '@/types/adapters/device';
+
+import {
+  createObservableState,
+  type ObservableState,
+} from '../observableState';
+import { createMemoryFileSystem, type MemoryFileSystem } from './fileSystem';
+
+export interface MemoryDeviceAdapters extends DeviceAdapters {
+  fileSystem: MemoryFileSystem;
+  networkMonitor: NetworkMonitor & { setState(state: NetworkState): void };
+  appLifecycle: ObservableState<LifecycleState>;
+}
+
+export interface MemoryDeviceOptions {
+  platform?: PhonePlatform;
+  fileSystem?: MemoryFileSystem;
+}
+
+/** Models a phone in the foreground, on Wi-Fi. */
+export function createMemoryDeviceAdapters({
+  platform = 'android',
+  fileSystem = createMemoryFileSystem(),
+}: MemoryDeviceOptions = {}): MemoryDeviceAdapters {
+  const network = createObservableState<NetworkState>({
+    isOnline: true,
+    isWifi: true,
+  });
+  return {
+    platform,
+    fileSystem,
+    networkMonitor: { ...network, getState: async () => network.getState() },
+    appLifecycle: createObservableState<LifecycleState>('active'),
+  };
+}

@@ -1,0 +1,36 @@
+import { createMemoryAdAdapters } from './ads';
+import { createMemoryBrowserAdapters } from './browser';
+import {
+  createMemoryDeviceAdapters,
+  type MemoryDeviceAdapters,
+  type MemoryDeviceOptions,
+} from './device';
+import { createMemoryDownloadAdapters } from './downloads';
+import { createMemoryLibraryAdapters } from './library';
+import { createMemoryLockerAdapters } from './locker';
+import { createMemoryPlaybackAdapters } from './playback';
+
+/** The service adapters, each with the controls that tests need. */
+export type MemoryAdapters = MemoryDeviceAdapters &
+  ReturnType<typeof createMemoryAdAdapters> &
+  ReturnType<typeof createMemoryBrowserAdapters> &
+  ReturnType<typeof createMemoryDownloadAdapters> &
+  ReturnType<typeof createMemoryLibraryAdapters> &
+  ReturnType<typeof createMemoryLockerAdapters> &
+  ReturnType<typeof createMemoryPlaybackAdapters>;
+
+/** Creates in-memory service adapters. They import nothing from React Native. */
+export function createMemoryAdapters(
+  options?: MemoryDeviceOptions,
+): MemoryAdapters {
+  const device = createMemoryDeviceAdapters(options);
+  return {
+    ...device,
+    ...createMemoryAdAdapters(device),
+    ...createMemoryBrowserAdapters(device),
+    ...createMemoryDownloadAdapters(device),
+    ...createMemoryLibraryAdapters(device),
+    ...createMemoryLockerAdapters(device),
+    ...createMemoryPlaybackAdapters(device),
+  };
+}

@@ -1,0 +1,5 @@
+import type { PlaybackViews } from '@/types/adapters/playback';
+
+export function createMemoryPlaybackViews(): PlaybackViews {
+  return {};
+}

@@ -1,0 +1,23 @@
+import type { Adapters } from '@/types/adapters';
+
+import type { MemoryFileSystem } from '../memory/fileSystem';
+import { createPreviewAdAdapters } from './ads';
+import { createPreviewBrowserAdapters } from './browser';
+import { createPreviewDeviceAdapters } from './device';
+import { createPreviewDownloadAdapters } from './downloads';
+import { createPreviewLibraryAdapters } from './library';
+import { createPreviewLockerAdapters } from './locker';
+import { createPreviewPlaybackAdapters } from './playback';
+
+export function createPreviewAdapters(fileSystem: MemoryFileSystem): Adapters {
+  const device = createPreviewDeviceAdapters(fileSystem);
+  return {
+    ...device,
+    ...createPreviewAdAdapters(device),
+    ...createPreviewBrowserAdapters(device),
+    ...createPreviewDownloadAdapters(device),
+    ...createPreviewLibraryAdapters(device),
+    ...createPreviewLockerAdapters(device),
+    ...createPreviewPlaybackAdapters(device),
+  };
+}

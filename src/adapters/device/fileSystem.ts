@@ -1,0 +1,82 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import type { FileHandle, FileSystem } from '@/types/adapters/fileSystem';
+
+/** Returns the expo-file-system File for a path relative to the storage root. */
+export function resolveFile(path: string): File {
+  return new File(Paths.document, path);
+}
+
+function resolveDirectory(path: string): Directory {
+  return new Directory(Paths.document, path);
+}
+
+function openFile(path: string, mode: 'read' | 'write'): FileHandle {
+  const file = resolveFile(path);
+  // iOS opens existing files only.
+  if (mode === 'write' && !file.exists) {
+    file.create();
+  }
+  const handle = file.open(
+    mode === 'read' ? FileMode.ReadOnly : FileMode.ReadWrite,
+  );
+  return {
+    readBytes(offset, length) {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    },
+    writeBytes(offset, bytes) {
+      handle.offset = offset;
+      handle.writeBytes(bytes);
+    },
+    close: () => handle.close(),
+  };
+}
+
+/** Stores files in the app's private document directory. */
+export function createNativeFileSystem(): FileSystem {
+  const absentFile = new File(Paths.cache, 'absent');
+
+  return {
+    getUri: path => resolveFile(path).uri,
+    getFileSize(path) {
+      const file = resolveFile(path);
+      return file.exists ? file.size : undefined;
+    },
+    getDirectorySize(path) {
+      const directory = resolveDirectory(path);
+      return directory.exists ? (directory.size ?? 0) : 0;
+    },
+    getDiskSpace: () => ({
+      freeBytes: Paths.availableDiskSpace,
+      totalBytes: Paths.totalDiskSpace,
+    }),
+    listDirectory(path) {
+      const directory = resolveDirectory(path);
+      const entries = directory.exists ? directory.list() : [];
+      return entries.map(entry => ({
+        name: entry.name,
+        isDirectory: entry instanceof Directory,
+      }));
+    },
+    createDirectory: path =>
+      resolveDirectory(path).create({ intermediates: true, idempotent: true }),
+    readBytes: path => resolveFile(path).bytes(),
+    readText: path => resolveFile(path).text(),
+    writeFile: (path, content) => resolveFile(path).write(content),
+    openFile,
+    moveFile: (sourcePath, destinationPath) =>
+      resolveFile(sourcePath).moveSync(resolveFile(destinationPath)),
+    copyFile: (sourcePath, destinationPath) =>
+      resolveFile(sourcePath).copy(resolveFile(destinationPath)),
+    deletePath(path) {
+      [resolveFile(path), resolveDirectory(path)]
+        .find(entry => entry.exists)
+        ?.delete();
+    },
+    async yieldToEventLoop() {
+      // The read fails on the native queue without touching the disk; only its round trip matters.
+      await Promise.allSettled([absentFile.bytes()]);
+    },
+  };
+}

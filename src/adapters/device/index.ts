@@ -1,0 +1,17 @@
+import { Platform } from 'react-native';
+
+import type { DeviceAdapters } from '@/types/adapters/device';
+
+import { createNativeAppLifecycle } from './appLifecycle';
+import { createNativeFileSystem } from './fileSystem';
+import { createNativeNetworkMonitor } from './networkMonitor';
+
+export function createNativeDeviceAdapters(): DeviceAdapters {
+  const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+  return {
+    platform,
+    fileSystem: createNativeFileSystem(),
+    networkMonitor: createNativeNetworkMonitor(platform),
+    appLifecycle: createNativeAppLifecycle(),
+  };
+}

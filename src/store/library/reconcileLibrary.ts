@@ -1,0 +1,3 @@
+import type { AppThunk } from '../types';
+
+export const reconcileLibrary = (): AppThunk<Promise<void>> => async () => {};

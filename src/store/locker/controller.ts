@@ -1,0 +1,3 @@
+import type { StartController } from '../types';
+
+export const startLockerController: StartController = () => () => {};

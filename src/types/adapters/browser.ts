@@ -1,0 +1,3 @@
+export type BrowserAdapters = object;
+
+export type BrowserViews = object;

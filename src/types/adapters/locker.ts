@@ -1,0 +1,1 @@
+export type LockerAdapters = object;

@@ -1,0 +1,3 @@
+export type PlaybackAdapters = object;
+
+export type PlaybackViews = object;

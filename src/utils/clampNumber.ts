@@ -1,0 +1,8 @@
+/** Returns value limited to the inclusive range from minimum to maximum. */
+export function clampNumber(
+  value: number,
+  minimum: number,
+  maximum: number,
+): number {
+  return Math.min(Math.max(value, minimum), maximum);
+}

@@ -1,0 +1,14 @@
+import * as Haptics from 'expo-haptics';
+
+const FEEDBACK_BY_EVENT = {
+  longPress: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  success: () =>
+    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  error: () =>
+    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+};
+
+/** Plays the haptic for event. A phone without a vibrator rejects, which is ignored. */
+export function playHaptic(event: keyof typeof FEEDBACK_BY_EVENT): void {
+  FEEDBACK_BY_EVENT[event]().catch(() => {});
+}
