@@ -1,0 +1,5 @@
+import type React from 'react';
+
+const MiniPlayer: React.FC = () => null;
+
+export default MiniPlayer;

@@ -1,0 +1,12 @@
+import React from 'react';
+
+import Page from '@/components/Page';
+import PageHeader from '@/components/PageHeader';
+
+const PinManagementPage: React.FC = () => (
+  <Page>
+    <PageHeader title="PinManagement" />
+  </Page>
+);
+
+export default PinManagementPage;
