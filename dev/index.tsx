@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/index';
+
+import { createPreviewAdapters } from './adapters/preview';
+import { loadPreviewFileSystem } from './adapters/preview/fileSystem';
+import { isWideWindow, renderPhoneFrame } from './frame/phoneFrame';
+import './frame/preview.css';
+
+async function startPreviewApp(): Promise<void> {
+  const fileSystem = await loadPreviewFileSystem();
+  registerRootComponent(createApp(createPreviewAdapters(fileSystem)).App);
+}
+
+if (isWideWindow()) {
+  renderPhoneFrame();
+} else {
+  void startPreviewApp();
+}

@@ -1,0 +1,1 @@
+/** Connects a demo page to the preview's browser view. */
