@@ -1,7 +1,7 @@
 import type { Adapters } from '@/types/adapters';
 
+import { createMemoryAdAdapters } from '../memory/ads';
 import type { MemoryFileSystem } from '../memory/fileSystem';
-import { createPreviewAdAdapters } from './ads';
 import { createPreviewBrowserAdapters } from './browser';
 import { createPreviewDeviceAdapters } from './device';
 import { createPreviewDownloadAdapters } from './downloads';
@@ -13,7 +13,7 @@ export function createPreviewAdapters(fileSystem: MemoryFileSystem): Adapters {
   const device = createPreviewDeviceAdapters(fileSystem);
   return {
     ...device,
-    ...createPreviewAdAdapters(device),
+    ...createMemoryAdAdapters(),
     ...createPreviewBrowserAdapters(device),
     ...createPreviewDownloadAdapters(device),
     ...createPreviewLibraryAdapters(device),
