@@ -1,3 +1,7 @@
+import type { PhonePlatform } from './adapters/device';
+import type { DownloadPlan, DownloadTrack, Segment } from './downloadPlan';
+import type { TextResponse } from './http';
+
 /** Identifies renditions within one HLS or DASH manifest. */
 export interface StreamSelection {
   videoId?: string;
@@ -14,3 +18,31 @@ export type UnsupportedStreamReason =
   | 'manifest_too_large'
   | 'invalid_manifest'
   | 'damaged_segment';
+
+/** What reading a manifest needs from the phone. */
+export interface StreamContext {
+  platform: PhonePlatform;
+  fetchText(url: string): Promise<TextResponse>;
+}
+
+export interface StreamSegment extends Segment {
+  /** True for the header that the following media segments depend on. */
+  isInitialization?: boolean;
+  /** As the manifest states it. */
+  durationSeconds?: number;
+  /** True when the timestamps need not continue those of the previous media segment. */
+  isDiscontinuity?: boolean;
+}
+
+export interface StreamTrack extends DownloadTrack {
+  /** A "video" track also supplies the sound when the plan has no "audio" track. */
+  role: 'video' | 'audio' | 'subtitles';
+  segments: StreamSegment[];
+  /** The name of a "subtitles" track. */
+  label?: string;
+}
+
+export interface StreamPlan extends DownloadPlan {
+  tracks: StreamTrack[];
+  estimatedSizeBytes?: number;
+}

@@ -1,0 +1,3 @@
+export const MAX_MANIFEST_BYTES = 16_000_000;
+
+export const MAX_SEGMENT_COUNT = 100_000;
