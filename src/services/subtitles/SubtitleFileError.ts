@@ -1,0 +1,16 @@
+const USER_MESSAGES = {
+  unsupported_type: 'Choose an SRT or VTT subtitle file.',
+  too_large: 'Subtitle files must be 2 MB or smaller.',
+  unreadable: 'Subtitle file could not be read.',
+};
+
+/** A subtitle file that the app rejects. userMessage names the cause in the user's words. */
+export class SubtitleFileError extends Error {
+  readonly userMessage: string;
+
+  constructor(reason: keyof typeof USER_MESSAGES, message: string) {
+    super(message);
+    this.name = 'SubtitleFileError';
+    this.userMessage = USER_MESSAGES[reason];
+  }
+}

@@ -1,0 +1,7 @@
+/** Plain text that shows from startMs, inclusive, to endMs, exclusive. */
+export interface SubtitleCue {
+  startMs: number;
+  endMs: number;
+  /** Lines are separated by "\n". */
+  text: string;
+}
