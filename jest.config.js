@@ -33,7 +33,11 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/'],
+      testPathIgnorePatterns: [
+        '/node_modules/',
+        '<rootDir>/src/adapters/',
+        '<rootDir>/__tests__/build/',
+      ],
       moduleNameMapper,
       transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
       transformIgnorePatterns: [buildIgnorePattern(esModulePackages)],

@@ -1,0 +1,6 @@
+module.exports = {
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/*.test.ts'],
+  transform: { '\\.ts$': '@swc/jest' },
+  testTimeout: 900_000,
+};
