@@ -110,6 +110,8 @@ export function createMemoryFileSystem(
         (total, filePath) => total + getFile(filePath).size,
         0,
       ),
+    measureUsedBytes: async () =>
+      [...files.values()].reduce((total, { size }) => total + size, 0),
     getDiskSpace: () => ({ freeBytes, totalBytes: TOTAL_BYTES }),
     listDirectory: directory =>
       [...directories, ...files.keys()]

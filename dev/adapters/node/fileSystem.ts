@@ -79,6 +79,7 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
     getUri: path => pathToFileURL(resolvePath(path)).href,
     getFileSize,
     getDirectorySize,
+    measureUsedBytes: async () => getDirectorySize(''),
     getDiskSpace() {
       const { bavail, blocks, bsize } = fs.statfsSync(rootDirectory);
       return { freeBytes: bavail * bsize, totalBytes: blocks * bsize };

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { getInfoAsync } from 'expo-file-system/legacy';
 
 import type { FileHandle, FileSystem } from '@/types/adapters/fileSystem';
 
@@ -33,6 +34,12 @@ function openFile(path: string, mode: 'read' | 'write'): FileHandle {
   };
 }
 
+/** Directory.size visits every file on the JavaScript thread; getInfoAsync does so on a native queue. */
+async function measureDirectory(directory: Directory): Promise<number> {
+  const info = await getInfoAsync(directory.uri);
+  return info.exists ? info.size : 0;
+}
+
 /** Stores files in the app's private document directory. */
 export function createNativeFileSystem(): FileSystem {
   const absentFile = new File(Paths.cache, 'absent');
@@ -47,6 +54,9 @@ export function createNativeFileSystem(): FileSystem {
       const directory = resolveDirectory(path);
       return directory.exists ? (directory.size ?? 0) : 0;
     },
+    measureUsedBytes: async () =>
+      (await measureDirectory(Paths.document)) +
+      (await measureDirectory(Paths.cache)),
     getDiskSpace: () => ({
       freeBytes: Paths.availableDiskSpace,
       totalBytes: Paths.totalDiskSpace,

@@ -27,6 +27,8 @@ export interface FileSystem {
   getFileSize(path: string): number | undefined;
   /** Returns the total bytes of all files below path; 0 when it is absent. */
   getDirectorySize(path: string): number;
+  /** Resolves to the bytes of all the app's files, its cache included, without blocking JavaScript. */
+  measureUsedBytes(): Promise<number>;
   getDiskSpace(): DiskSpace;
   /** Returns the direct children of path; none when it is absent. */
   listDirectory(path: string): DirectoryEntry[];
