@@ -1,37 +1,26 @@
 import React from 'react';
-import { type PressableProps, StyleSheet, Text, View } from 'react-native';
+import type { PressableProps } from 'react-native';
 
-import {
-  controlSizes,
-  iconSizes,
-  palette,
-  spacingScale,
-  typography,
-} from '@/styles/tokens';
-
-import Icon, { type IconName } from './Icon';
+import ListRowContent, { type ListRowContentProps } from './ListRowContent';
 import Touchable from './Touchable';
 
-interface ListRowProps extends Pick<
-  PressableProps,
-  'role' | 'aria-checked' | 'aria-label' | 'disabled'
-> {
-  label: string;
+interface ListRowProps
+  extends
+    ListRowContentProps,
+    Pick<
+      PressableProps,
+      'role' | 'aria-checked' | 'aria-expanded' | 'aria-label' | 'disabled'
+    > {
   onPress: () => void;
-  icon?: IconName;
-  iconColor?: string;
-  description?: string;
-  isDestructive?: boolean;
-  /** A value, chevron or switch at the end of the row. */
-  children?: React.ReactNode;
 }
 
 /** A pressable row of a card or sheet. */
 const ListRow: React.FC<ListRowProps> = ({
   label,
+  valueLabel,
   onPress,
   icon,
-  iconColor = palette.secondaryText,
+  iconColor,
   description,
   isDestructive,
   children,
@@ -39,41 +28,22 @@ const ListRow: React.FC<ListRowProps> = ({
 }) => (
   <Touchable
     aria-label={label}
+    aria-valuetext={valueLabel}
     accessibilityHint={description}
     {...pressableProps}
     onPress={() => onPress()}
-    style={styles.row}
   >
-    {icon && (
-      <Icon
-        name={icon}
-        size={iconSizes.md}
-        color={isDestructive ? palette.accentText : iconColor}
-      />
-    )}
-    <View style={styles.textColumn}>
-      <Text style={[typography.body, isDestructive && styles.destructiveLabel]}>
-        {label}
-      </Text>
-      {description !== undefined && (
-        <Text style={typography.metadata}>{description}</Text>
-      )}
-    </View>
-    {children}
+    <ListRowContent
+      label={label}
+      valueLabel={valueLabel}
+      icon={icon}
+      iconColor={iconColor}
+      description={description}
+      isDestructive={isDestructive}
+    >
+      {children}
+    </ListRowContent>
   </Touchable>
 );
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: controlSizes.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacingScale.md,
-    paddingHorizontal: spacingScale.lg,
-    paddingVertical: spacingScale.sm,
-  },
-  textColumn: { flex: 1 },
-  destructiveLabel: { color: palette.accentText },
-});
 
 export default ListRow;
