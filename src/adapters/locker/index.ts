@@ -1,8 +1,19 @@
+import { getUptimeAsync } from 'expo-device';
+
 import type { DeviceAdapters } from '@/types/adapters/device';
 import type { LockerAdapters } from '@/types/adapters/locker';
 
-export function createNativeLockerAdapters(
-  _device: DeviceAdapters,
-): LockerAdapters {
-  return {};
+import { createNativeCryptoProvider } from './cryptoProvider';
+import { createNativeScreenProtection } from './screenProtection';
+import { createNativeSecureStore } from './secureStore';
+
+export function createNativeLockerAdapters({
+  platform,
+}: DeviceAdapters): LockerAdapters {
+  return {
+    secureStore: createNativeSecureStore(),
+    cryptoProvider: createNativeCryptoProvider(),
+    uptimeClock: { getUptimeMs: getUptimeAsync },
+    screenProtection: createNativeScreenProtection(platform),
+  };
 }

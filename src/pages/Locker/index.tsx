@@ -1,12 +1,7 @@
 import React from 'react';
 
-import Page from '@/components/Page';
-import PageHeader from '@/components/PageHeader';
+import LockerIntro from './LockerIntro';
 
-const LockerPage: React.FC = () => (
-  <Page>
-    <PageHeader title="Locker" />
-  </Page>
-);
+const LockerPage: React.FC = () => <LockerIntro />;
 
 export default LockerPage;
