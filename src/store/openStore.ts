@@ -1,4 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
+import { Mutex } from 'async-mutex';
 import {
   createMigrate,
   type MigrationManifest,
@@ -63,6 +64,7 @@ export async function openStore(adapters: ServiceAdapters): Promise<OpenStore> {
   const context: StoreContext = {
     adapters,
     mediaFileMutex: createKeyedMutex(),
+    lockerConfigMutex: new Mutex(),
     async flushState() {
       await persistor.flush();
       return storage.writePendingContent();

@@ -4,6 +4,7 @@ import type {
   ThunkDispatch,
   UnknownAction,
 } from '@reduxjs/toolkit';
+import type { Mutex } from 'async-mutex';
 
 import type { ServiceAdapters } from '@/types/adapters';
 import type { KeyedMutex } from '@/utils/keyedMutex';
@@ -17,6 +18,8 @@ export interface StoreContext {
   adapters: ServiceAdapters;
   /** Serialises operations on one media file; the key is its id. */
   mediaFileMutex: KeyedMutex;
+  /** Serialises operations on the LockerConfig in the secure store. */
+  lockerConfigMutex: Mutex;
   /** Writes the persisted state now. Resolves to false when the write fails; it is then retried. */
   flushState(): Promise<boolean>;
 }
