@@ -26,6 +26,10 @@ export interface MediaFile extends MediaInfo {
   /** ISO 8601. */
   createdAt: string;
   sourcePageUrl?: string;
+  /** True when reconciliation found no file at path. */
+  isMissing?: boolean;
+  /** True for a record recovered from the disk, until its container has been read. */
+  isInfoPending?: boolean;
 }
 
 export type SubtitleFormat = 'srt' | 'vtt';
@@ -37,4 +41,25 @@ export interface SubtitleTrack {
   format: SubtitleFormat;
   /** Relative to the storage root. */
   path: string;
+}
+
+/** A media file with the subtitle tracks that belong to it. */
+export interface MediaEntry {
+  mediaFile: MediaFile;
+  subtitleTracks: SubtitleTrack[];
+}
+
+export type MediaLayout = 'grid' | 'list';
+
+export type KindFilter = MediaKind | 'all';
+
+export interface SortOrder {
+  key: 'date' | 'name' | 'size';
+  isDescending: boolean;
+}
+
+/** The presentation that the Library and the Locker share. */
+export interface ViewOptions {
+  layout: MediaLayout;
+  sortOrder: SortOrder;
 }

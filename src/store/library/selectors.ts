@@ -1,0 +1,75 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { MediaFile, SubtitleTrack, ViewOptions } from '@/types/library';
+
+import { selectIsLockerOpen } from '../locker/selectors';
+import type { RootState } from '../types';
+
+const NO_TRACKS: SubtitleTrack[] = [];
+
+const selectFilesById = (state: RootState): Record<string, MediaFile> =>
+  state.library.filesById;
+
+// The "record" selectors include locked files while the Locker is closed: screens must not use them.
+
+export const selectMediaRecords = createSelector(
+  [selectFilesById],
+  (filesById): MediaFile[] => Object.values(filesById),
+);
+
+export const selectMediaRecordById = (
+  state: RootState,
+  id: string,
+): MediaFile | undefined => selectFilesById(state)[id];
+
+export const selectLockedMediaRecords = createSelector(
+  [selectMediaRecords],
+  (mediaFiles): MediaFile[] => mediaFiles.filter(file => file.locked),
+);
+
+function isMediaFileVisible(
+  mediaFile: MediaFile,
+  isLockerOpen: boolean,
+): boolean {
+  return !mediaFile.locked || isLockerOpen;
+}
+
+/** The files that a screen may show: locked ones only while the Locker is open. */
+export const selectVisibleMediaFiles = createSelector(
+  [selectMediaRecords, selectIsLockerOpen],
+  (mediaFiles, isLockerOpen): MediaFile[] =>
+    mediaFiles.filter(file => isMediaFileVisible(file, isLockerOpen)),
+);
+
+export function selectVisibleMediaFileById(
+  state: RootState,
+  id: string,
+): MediaFile | undefined {
+  const mediaFile = selectMediaRecordById(state, id);
+  return mediaFile && isMediaFileVisible(mediaFile, selectIsLockerOpen(state))
+    ? mediaFile
+    : undefined;
+}
+
+export const selectLibraryFiles = createSelector(
+  [selectVisibleMediaFiles],
+  (mediaFiles): MediaFile[] => mediaFiles.filter(file => !file.locked),
+);
+
+/** Empty while the Locker is closed. */
+export const selectLockerFiles = createSelector(
+  [selectVisibleMediaFiles],
+  (mediaFiles): MediaFile[] => mediaFiles.filter(file => file.locked),
+);
+
+export const selectSubtitleTracks = (
+  state: RootState,
+  mediaFileId: string,
+): SubtitleTrack[] =>
+  state.library.subtitleTracksByFileId[mediaFileId] ?? NO_TRACKS;
+
+export const selectAllSubtitleTracks = (state: RootState): SubtitleTrack[] =>
+  Object.values(state.library.subtitleTracksByFileId).flat();
+
+export const selectViewOptions = (state: RootState): ViewOptions =>
+  state.library.viewOptions;
