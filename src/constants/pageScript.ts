@@ -1,0 +1,11 @@
+/** The window message that makes a frame pause its media and that of its child frames. */
+export const PAUSE_MEDIA_MESSAGE = 'reelkeep:pause-media';
+
+// The page script stays within these limits, and the app enforces them.
+export const MAX_MESSAGE_LENGTH = 512 * 1024;
+export const MAX_EVENTS_PER_MESSAGE = 100;
+export const MAX_SOURCES_PER_REPORT = 24;
+export const MAX_SUBTITLES_PER_REPORT = 20;
+export const MAX_ITEM_IDS_PER_REPORT = 8;
+export const MAX_URL_LENGTH = 8192;
+export const MAX_TEXT_LENGTH = 300;

@@ -1,0 +1,46 @@
+import { getExtensionFormat, getUrlExtension } from './mediaFormat';
+
+const BYTE_RANGE_PARAMETER =
+  /^(byte_?(start|end)=\d+|(range|bytes|byterange)=\d+-\d*)$/i;
+
+const SIGNATURE_PARAMETER =
+  /^(_nc_\w+|x-amz-[\w-]+|\w*token|sig|signature|hash|hmac|auth|policy|key-pair-id|hdnts|hdnea|exp|expires?|oh|oe|efg|tag|source|e|s|t|ts|_)=/i;
+
+const QUALITY_LABEL =
+  /(^|[^a-z\d])(?:\d{3,4}x)?(144|240|270|360|480|540|576|720|1080|1440|2160)p?(?![a-z\d])/gi;
+
+/** Removes the fragment and the matching query parameters; all other bytes stay as they are. */
+function removeParameters(url: string, pattern: RegExp): string {
+  const [address] = url.split('#', 1);
+  const queryIndex = address.indexOf('?');
+  if (queryIndex < 0) {
+    return address;
+  }
+  const query = address
+    .slice(queryIndex + 1)
+    .split('&')
+    .filter(parameter => !pattern.test(parameter))
+    .join('&');
+  return address.slice(0, queryIndex) + (query && `?${query}`);
+}
+
+/** Returns the URL of the whole file for a URL whose query selects a byte range. */
+export function removeByteRange(url: string): string {
+  return removeParameters(url, BYTE_RANGE_PARAMETER);
+}
+
+/**
+ * Returns a key that is equal for two signatures of one file. Without a media extension,
+ * a token may be all that identifies the file, so it is kept.
+ */
+export function getResourceKey(url: string): string {
+  const wholeUrl = removeByteRange(url);
+  return getExtensionFormat(getUrlExtension(url))
+    ? removeParameters(wholeUrl, SIGNATURE_PARAMETER)
+    : wholeUrl;
+}
+
+/** Removes labels such as "720p", so that the qualities of one video give equal text. */
+export function removeQualityLabels(text: string): string {
+  return text.replace(QUALITY_LABEL, '$1');
+}
