@@ -7,3 +7,6 @@ export interface Bookmark {
   /** ISO 8601. */
   createdAt: string;
 }
+
+/** The fields of a bookmark that the user edits. */
+export type BookmarkFields = Pick<Bookmark, 'title' | 'url'>;

@@ -1,8 +1,18 @@
+import type { BrowserAdapters, BrowserViews } from '@/types/adapters/browser';
 import type { DeviceAdapters } from '@/types/adapters/device';
-import type { BrowserAdapters } from '@/types/adapters/browser';
+
+import { createMemoryBrowserAdapters } from '../memory/browser';
+import IframeWebView from './IframeWebView';
 
 export function createPreviewBrowserAdapters(
-  _device: DeviceAdapters,
-): BrowserAdapters {
-  return {};
+  device: DeviceAdapters,
+): BrowserAdapters & BrowserViews {
+  return {
+    ...createMemoryBrowserAdapters(device),
+    BrowserWebView: IframeWebView,
+    clipboard: {
+      readText: () => navigator.clipboard.readText().catch(() => ''),
+      writeText: text => navigator.clipboard.writeText(text),
+    },
+  };
 }

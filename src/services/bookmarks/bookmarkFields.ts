@@ -1,0 +1,65 @@
+import { findWebAddress } from '@/services/browser/findWebAddress';
+import type { BookmarkFields } from '@/types/bookmark';
+import { getDisplayHost } from '@/utils/url';
+
+/** In Unicode code points. */
+const MAX_TITLE_LENGTH = 100;
+
+export type BookmarkErrors = Partial<BookmarkFields>;
+
+interface BookmarkValidation {
+  /** The normalised fields; absent when there is an error. */
+  fields?: BookmarkFields;
+  /** A message for the user for each invalid field. */
+  errors: BookmarkErrors;
+}
+
+function normalizeTitle(title: string): string {
+  return title.trim().replace(/\s+/g, ' ');
+}
+
+function getTitleError(title: string): string | undefined {
+  if (title === '') {
+    return 'Enter a title.';
+  }
+  return Array.from(title).length > MAX_TITLE_LENGTH
+    ? `Use ${MAX_TITLE_LENGTH} characters or fewer.`
+    : undefined;
+}
+
+function getUrlError(
+  url: string | undefined,
+  usedUrls: string[],
+): string | undefined {
+  if (url === undefined) {
+    return 'Enter a web address, like example.com.';
+  }
+  return usedUrls.includes(url)
+    ? 'This address is already bookmarked.'
+    : undefined;
+}
+
+/** Validates typed fields. usedUrls are the URLs of the other bookmarks. */
+export function validateBookmarkFields(
+  input: BookmarkFields,
+  usedUrls: string[],
+): BookmarkValidation {
+  const title = normalizeTitle(input.title);
+  const url = findWebAddress(input.url);
+  const errors = {
+    title: getTitleError(title),
+    url: getUrlError(url, usedUrls),
+  };
+  return url === undefined || errors.title || errors.url
+    ? { errors }
+    : { errors, fields: { title, url } };
+}
+
+/** Returns valid fields for a page: its title cut to the limit, or its host without one. */
+export function suggestBookmarkFields(page: BookmarkFields): BookmarkFields {
+  const title = normalizeTitle(page.title) || getDisplayHost(page.url);
+  return {
+    title: Array.from(title).slice(0, MAX_TITLE_LENGTH).join(''),
+    url: page.url,
+  };
+}

@@ -1,0 +1,72 @@
+import { parse as parseHost } from 'tldts';
+
+import { parseHttpUrl } from '@/utils/url';
+
+import { hasMediaExtension } from './hasMediaExtension';
+
+/** Zero-width spaces and direction marks, which messaging apps add to copied text. */
+const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069]/g;
+const LINK_WITH_SCHEME = /https?:\/\/[^\s<>"“”«»，！？、（）【】「」]+/i;
+const LEADING_PUNCTUATION = /^[(<["'“‘«]+/;
+const TRAILING_PUNCTUATION = '.,;:!?"\'”’»>…。';
+const OPENING_BRACKETS: Record<string, string> = { ')': '(', ']': '[' };
+const HOST_AND_PORT = /^([^\s/?#:@]+|\[[\da-f:]+\])(:\d+)?(?=[/?#]|$)/i;
+
+/** Suffixes of hosts on a local network, which rarely have a certificate. */
+const LOCAL_SUFFIXES = ['localhost', 'local', 'lan', 'internal'];
+
+/** Suffixes that RFC 2606 reserves, and that the public suffix list omits. */
+const RESERVED_SUFFIXES = ['example', 'test', 'invalid'];
+
+/** Removes the punctuation of the surrounding sentence, but not a bracket that link opens. */
+function trimTrailingPunctuation(link: string): string {
+  const unopenedBrackets = Object.keys(OPENING_BRACKETS).filter(
+    bracket => !link.includes(OPENING_BRACKETS[bracket]),
+  );
+  const punctuation = TRAILING_PUNCTUATION + unopenedBrackets.join('');
+  let length = link.length;
+  while (length > 0 && punctuation.includes(link[length - 1])) {
+    length -= 1;
+  }
+  return link.slice(0, length);
+}
+
+/** Accepts "example.com/a" and "192.168.1.2:8080", but not "node.js", "3.14" or "10:30". */
+function parseSchemelessAddress(word: string): string | undefined {
+  const [, host = '', port] = HOST_AND_PORT.exec(word) ?? [];
+  const { domain, isIcann, isIp, publicSuffix } = parseHost(host);
+  const suffix = publicSuffix ?? '';
+  const isNamedServer = port !== undefined && /^[a-z][\w-]*$/i.test(host);
+  if (isIp || isNamedServer || (domain && LOCAL_SUFFIXES.includes(suffix))) {
+    return parseHttpUrl(`http://${word}`)?.href;
+  }
+  return domain && (isIcann || RESERVED_SUFFIXES.includes(suffix))
+    ? parseHttpUrl(`https://${word}`)?.href
+    : undefined;
+}
+
+/** Among other words a bare host is a search term, as in "example.com reviews". */
+function findSchemelessAddress(words: string[]): string | undefined {
+  return words
+    .map(word => trimTrailingPunctuation(word.replace(LEADING_PUNCTUATION, '')))
+    .filter(word => words.length === 1 || /^www\.|\/./i.test(word))
+    .map(parseSchemelessAddress)
+    .find(url => url !== undefined);
+}
+
+/** Returns the first http(s) URL in typed, pasted or shared text, or undefined without one. */
+export function findWebAddress(input: string): string | undefined {
+  const text = input.replace(INVISIBLE_CHARACTERS, '').trim();
+  const words = text.split(/\s+/);
+  const link = LINK_WITH_SCHEME.exec(text)?.[0];
+  if (link === undefined) {
+    return findSchemelessAddress(words);
+  }
+  const isFileNameWithSpaces =
+    hasMediaExtension(text) &&
+    !hasMediaExtension(link) &&
+    !LINK_WITH_SCHEME.test(text.slice(link.length));
+  const isWholeText =
+    text.startsWith(link) && (words.length === 1 || isFileNameWithSpaces);
+  return parseHttpUrl(isWholeText ? text : trimTrailingPunctuation(link))?.href;
+}
