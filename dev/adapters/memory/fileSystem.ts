@@ -1,4 +1,8 @@
-import type { FileHandle, FileSystem } from '@/types/adapters/fileSystem';
+import type {
+  DirectoryEntry,
+  FileHandle,
+  FileSystem,
+} from '@/types/adapters/fileSystem';
 
 const TOTAL_BYTES = 64_000_000_000;
 const INITIAL_FREE_BYTES = 25_000_000_000;
@@ -91,6 +95,15 @@ export function createMemoryFileSystem(
     return [...files.keys()].filter(path => isWithin(path, directory)).sort();
   }
 
+  function listDirectory(directory: string): DirectoryEntry[] {
+    return [...directories, ...files.keys()]
+      .filter(path => getParentPath(path) === directory)
+      .map(path => ({
+        name: path.slice(path.lastIndexOf('/') + 1),
+        isDirectory: directories.has(path),
+      }));
+  }
+
   function openFile(path: string, mode: 'read' | 'write'): FileHandle {
     const file =
       mode === 'write' && !files.has(path) ? addFile(path) : getFile(path);
@@ -113,13 +126,8 @@ export function createMemoryFileSystem(
     measureUsedBytes: async () =>
       [...files.values()].reduce((total, { size }) => total + size, 0),
     getDiskSpace: () => ({ freeBytes, totalBytes: TOTAL_BYTES }),
-    listDirectory: directory =>
-      [...directories, ...files.keys()]
-        .filter(path => getParentPath(path) === directory)
-        .map(path => ({
-          name: path.slice(path.lastIndexOf('/') + 1),
-          isDirectory: directories.has(path),
-        })),
+    listDirectory,
+    listNames: directory => listDirectory(directory).map(entry => entry.name),
     createDirectory(path) {
       for (
         let directory = path;

@@ -85,6 +85,7 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
       return { freeBytes: bavail * bsize, totalBytes: blocks * bsize };
     },
     listDirectory,
+    listNames: path => listDirectory(path).map(entry => entry.name),
     createDirectory: path =>
       fs.mkdirSync(resolvePath(path), { recursive: true }),
     readBytes: async path =>

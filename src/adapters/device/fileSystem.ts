@@ -69,6 +69,8 @@ export function createNativeFileSystem(): FileSystem {
         isDirectory: entry instanceof Directory,
       }));
     },
+    // info() is one native call; list() creates a native object and parses URLs for each child.
+    listNames: path => resolveDirectory(path).info().files ?? [],
     createDirectory: path =>
       resolveDirectory(path).create({ intermediates: true, idempotent: true }),
     readBytes: path => resolveFile(path).bytes(),

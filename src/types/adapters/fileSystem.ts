@@ -32,6 +32,8 @@ export interface FileSystem {
   getDiskSpace(): DiskSpace;
   /** Returns the direct children of path; none when it is absent. */
   listDirectory(path: string): DirectoryEntry[];
+  /** Returns only the names from listDirectory, at a cost that suits thousands of files. */
+  listNames(path: string): string[];
   /** Creates path and its parents; does nothing when it exists. */
   createDirectory(path: string): void;
   readBytes(path: string): Promise<Uint8Array>;
