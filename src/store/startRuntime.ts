@@ -5,6 +5,7 @@ import { startDetectionController } from './detection/controller';
 import { startDeviceController } from './device/controller';
 import { storageReconciled } from './device/slice';
 import { startDownloadController } from './downloads/controller';
+import { startLibraryController } from './library/controller';
 import { reconcileLibrary } from './library/reconcileLibrary';
 import { startLockerController } from './locker/controller';
 import { openStore } from './openStore';
@@ -39,7 +40,10 @@ export async function startRuntime(
       await store.dispatch(reconcileLibrary());
     } finally {
       store.dispatch(storageReconciled());
-      stopFunctions.push(startDownloadController(store, context));
+      stopFunctions.push(
+        startLibraryController(store, context),
+        startDownloadController(store, context),
+      );
     }
   }
   const startupCompletion = completeStartup();

@@ -9,14 +9,20 @@ import {
 import { prepareMediaDirectory } from './prepareMediaDirectory';
 import { deleteShareCopies } from './shareCopies';
 
-/** Returns the path of the media, then every path at which it can have a sidecar. */
-function getEntryPaths({ mediaFile, subtitleTracks }: MediaEntry): string[] {
+/** Returns every path at which the media can have a sidecar. */
+function getSidecarPaths({ mediaFile, subtitleTracks }: MediaEntry): string[] {
   return [
-    mediaFile.path,
     mediaFile.thumbnailPath ?? getThumbnailPath(mediaFile),
     ...subtitleTracks.map(track => track.path),
     getJournalPath(mediaFile),
   ];
+}
+
+export function deleteSidecars(
+  fileSystem: FileSystem,
+  entry: MediaEntry,
+): void {
+  getSidecarPaths(entry).forEach(path => fileSystem.deletePath(path));
 }
 
 /** Deletes the media, its sidecars and its copies for sharing. */
@@ -24,8 +30,9 @@ export function deleteEntryFiles(
   fileSystem: FileSystem,
   entry: MediaEntry,
 ): void {
+  fileSystem.deletePath(entry.mediaFile.path);
+  deleteSidecars(fileSystem, entry);
   deleteShareCopies(fileSystem, entry.mediaFile.id);
-  getEntryPaths(entry).forEach(path => fileSystem.deletePath(path));
 }
 
 /**
@@ -42,9 +49,10 @@ export function moveEntryFiles(
   if (locked) {
     deleteShareCopies(fileSystem, entry.mediaFile.id);
   }
-  const existingPaths = getEntryPaths(entry).filter(
-    path => fileSystem.getFileSize(path) !== undefined,
-  );
+  const existingPaths = [
+    entry.mediaFile.path,
+    ...getSidecarPaths(entry),
+  ].filter(path => fileSystem.getFileSize(path) !== undefined);
   const movedPaths: string[] = [];
   try {
     for (const path of existingPaths) {

@@ -1,4 +1,8 @@
-import { LIBRARY_DIRECTORY, LOCKER_DIRECTORY } from '@/constants/directories';
+import {
+  LIBRARY_DIRECTORY,
+  LOCKER_DIRECTORY,
+  TEMP_DIRECTORY,
+} from '@/constants/directories';
 import type { MediaFile, SubtitleFormat } from '@/types/library';
 
 /**
@@ -13,6 +17,9 @@ export type MediaLocation = Pick<MediaFile, 'id' | 'locked'>;
 
 export const THUMBNAIL_EXTENSION = 'jpg';
 export const JOURNAL_EXTENSION = 'json';
+
+/** Holds one subdirectory for each running import. */
+export const IMPORT_DIRECTORY = `${TEMP_DIRECTORY}/import`;
 
 export function getMediaDirectory(locked: boolean): string {
   return locked ? LOCKER_DIRECTORY : LIBRARY_DIRECTORY;

@@ -12,8 +12,14 @@ export const SHARE_COPY_LIFETIME_MS = 15 * 60_000;
 
 const MAX_FILE_NAME_BYTES = 255;
 
-/** Reserved on FAT and NTFS, where the recipient may store the file, or in a file URI. */
-const RESERVED_CHARACTERS = /[/\\:*?"<>|%#]/g;
+/** Reserved on FAT and NTFS, where the recipient may store the file, or rejected by java.net.URI. */
+const RESERVED_CHARACTERS = /[/\\:*?"<>|^[\]]/g;
+const REPLACEMENTS: Record<string, string> = {
+  '[': '(',
+  ']': ')',
+  '"': "'",
+  '|': '-',
+};
 
 function getDecomposedByteLength(text: string): number {
   // iOS decomposes accents in file names, which lengthens them.
@@ -30,7 +36,9 @@ export function buildShareFileName({
     ? name.slice(0, -suffix.length)
     : name;
   const codePoints = Array.from(
-    stem.replace(RESERVED_CHARACTERS, '_').replace(/^\./, '_') || '_',
+    stem
+      .replace(RESERVED_CHARACTERS, character => REPLACEMENTS[character] ?? '_')
+      .replace(/^\./, '_') || '_',
   );
   while (
     getDecomposedByteLength(codePoints.join('') + suffix) > MAX_FILE_NAME_BYTES
