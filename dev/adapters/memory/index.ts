@@ -1,3 +1,5 @@
+import type { DeviceAdapters } from '@/types/adapters/device';
+
 import { createMemoryAdAdapters } from './ads';
 import { createMemoryBrowserAdapters } from './browser';
 import {
@@ -10,22 +12,20 @@ import { createMemoryLibraryAdapters } from './library';
 import { createMemoryLockerAdapters } from './locker';
 import { createMemoryPlaybackAdapters } from './playback';
 
-/** The service adapters, each with the controls that tests need. */
-export type MemoryAdapters = MemoryDeviceAdapters &
-  ReturnType<typeof createMemoryAdAdapters> &
+type MemoryDomainAdapters = ReturnType<typeof createMemoryAdAdapters> &
   ReturnType<typeof createMemoryBrowserAdapters> &
   ReturnType<typeof createMemoryDownloadAdapters> &
   ReturnType<typeof createMemoryLibraryAdapters> &
   ReturnType<typeof createMemoryLockerAdapters> &
   ReturnType<typeof createMemoryPlaybackAdapters>;
 
-/** Creates in-memory service adapters. They import nothing from React Native. */
-export function createMemoryAdapters(
-  options?: MemoryDeviceOptions,
-): MemoryAdapters {
-  const device = createMemoryDeviceAdapters(options);
+/** The service adapters, each with the controls that tests need. */
+export type MemoryAdapters = MemoryDeviceAdapters & MemoryDomainAdapters;
+
+export function createMemoryDomainAdapters(
+  device: DeviceAdapters,
+): MemoryDomainAdapters {
   return {
-    ...device,
     ...createMemoryAdAdapters(device),
     ...createMemoryBrowserAdapters(device),
     ...createMemoryDownloadAdapters(device),
@@ -33,4 +33,12 @@ export function createMemoryAdapters(
     ...createMemoryLockerAdapters(device),
     ...createMemoryPlaybackAdapters(device),
   };
+}
+
+/** Creates in-memory service adapters. They import nothing from React Native. */
+export function createMemoryAdapters(
+  options?: MemoryDeviceOptions,
+): MemoryAdapters {
+  const device = createMemoryDeviceAdapters(options);
+  return { ...device, ...createMemoryDomainAdapters(device) };
 }

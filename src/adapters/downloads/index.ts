@@ -1,8 +1,31 @@
 import type { DeviceAdapters } from '@/types/adapters/device';
 import type { DownloadAdapters } from '@/types/adapters/downloads';
 
+import { createNativeCookieStore } from './cookieStore';
+import { createDeferredWork } from './deferredWork';
+import {
+  createAndroidFileTransfer,
+  createIosFileTransfer,
+} from './fileTransfer';
+import { createNativeHttpClient } from './httpClient';
+import { createNativeNotifications } from './notifications';
+import { createProgressService } from './progressService';
+
 export function createNativeDownloadAdapters(
-  _device: DeviceAdapters,
+  device: DeviceAdapters,
 ): DownloadAdapters {
-  return {};
+  const { platform, fileSystem } = device;
+  return {
+    httpClient: createNativeHttpClient(),
+    cookieStore: createNativeCookieStore(),
+    fileTransfer:
+      platform === 'ios'
+        ? createIosFileTransfer(fileSystem)
+        : createAndroidFileTransfer(fileSystem),
+    notifications: createNativeNotifications(platform),
+    backgroundWork: {
+      ...createProgressService(device),
+      ...createDeferredWork(),
+    },
+  };
 }

@@ -1,3 +1,47 @@
-import type { RootState } from '../types';
+import { createSelector } from '@reduxjs/toolkit';
 
-export const selectActiveTaskCount = (_state: RootState): number => 0;
+import { isTaskUnfinished } from '@/services/downloads/taskState';
+
+import type { RootState } from '../types';
+import type { ProgressById } from './progressSlice';
+import { taskAdapter } from './slice';
+import type { DownloadTask } from '@/types/download';
+
+/** Oldest first. */
+export const selectAllTasks = taskAdapter.getSelectors(
+  (state: RootState) => state.downloads,
+).selectAll;
+
+export const selectTaskById = (
+  state: RootState,
+  id: string,
+): DownloadTask | undefined => state.downloads.entities[id];
+
+export const selectProgressById = (state: RootState): ProgressById =>
+  state.downloadProgress;
+
+/** The queued, running and paused tasks, oldest first. */
+export const selectUnfinishedTasks = createSelector([selectAllTasks], tasks =>
+  tasks.filter(isTaskUnfinished),
+);
+
+export const selectActiveTaskCount = (state: RootState): number =>
+  selectUnfinishedTasks(state).length;
+
+/** A private task has no record once it is completed or cancelled; a failed one can still be retried. */
+const selectPrivateTasks = createSelector([selectAllTasks], tasks =>
+  tasks.filter(task => task.isPrivate),
+);
+
+export const selectHasUnfinishedPrivateTask = (state: RootState): boolean =>
+  selectPrivateTasks(state).length > 0;
+
+export const selectPrivateTaskPageUrls = createSelector(
+  [selectPrivateTasks],
+  tasks => tasks.map(task => task.pageUrl),
+);
+
+export const selectNotificationPermission = (
+  state: RootState,
+): RootState['downloads']['notificationPermission'] =>
+  state.downloads.notificationPermission;

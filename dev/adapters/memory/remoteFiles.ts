@@ -1,0 +1,97 @@
+import type {
+  HttpClient,
+  HttpRequest,
+  HttpResponse,
+} from '@/types/adapters/downloads';
+import { raceWithAbort, throwIfAborted } from '@/utils/abort';
+
+import { selectResponseRange } from '../../site/selectResponseRange';
+
+interface RemoteFile {
+  body: Uint8Array | string;
+  contentType?: string;
+}
+
+/** The network of a test. A URL that is not served answers 404. */
+export interface RemoteFiles {
+  serveFile(url: string, file: RemoteFile): void;
+  /** Makes each file transfer stop after half of its bytes. Probes still complete. */
+  holdTransfers(): void;
+  /** Lets the transfers of url continue; without url, ends the hold. */
+  releaseTransfers(url?: string): void;
+  requests: Pick<HttpRequest, 'url' | 'headers'>[];
+}
+
+interface MemoryNetwork {
+  remoteFiles: RemoteFiles;
+  httpClient: HttpClient;
+  /** Like httpClient, but subject to holdTransfers. */
+  transferClient: HttpClient;
+}
+
+export function createMemoryNetwork(): MemoryNetwork {
+  const filesByUrl = new Map<string, RemoteFile>();
+  const requests: RemoteFiles['requests'] = [];
+  const releasedUrls = new Set<string>();
+  const releaseListeners: (() => void)[] = [];
+  let isHolding = false;
+
+  async function waitForRelease({ url, signal }: HttpRequest): Promise<void> {
+    while (isHolding && !releasedUrls.has(url)) {
+      await raceWithAbort(
+        new Promise<void>(resolve => releaseListeners.push(resolve)),
+        signal,
+      );
+    }
+  }
+
+  async function sendRequest(
+    request: HttpRequest,
+    isTransfer: boolean,
+  ): Promise<HttpResponse> {
+    throwIfAborted(request.signal);
+    requests.push({ url: request.url, headers: request.headers });
+    const { body = '', contentType } = filesByUrl.get(request.url) ?? {};
+    const bytes =
+      typeof body === 'string' ? new TextEncoder().encode(body) : body;
+    const { status, headers, start, end } = selectResponseRange(
+      request.headers.Range,
+      bytes.length,
+    );
+    const middle = Math.floor((start + end) / 2);
+    const chunks = [bytes.subarray(start, middle), bytes.subarray(middle, end)];
+    return {
+      status: filesByUrl.has(request.url) ? status : 404,
+      getHeader: name =>
+        name === 'content-type' ? contentType : headers[name],
+      async readChunk() {
+        if (isTransfer && chunks.length === 1) {
+          await waitForRelease(request);
+        }
+        throwIfAborted(request.signal);
+        return chunks.shift();
+      },
+    };
+  }
+
+  return {
+    httpClient: { sendRequest: request => sendRequest(request, false) },
+    transferClient: { sendRequest: request => sendRequest(request, true) },
+    remoteFiles: {
+      requests,
+      serveFile: (url, file) => filesByUrl.set(url, file),
+      holdTransfers() {
+        isHolding = true;
+        releasedUrls.clear();
+      },
+      releaseTransfers(url) {
+        if (url) {
+          releasedUrls.add(url);
+        } else {
+          isHolding = false;
+        }
+        releaseListeners.splice(0).forEach(listener => listener());
+      },
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import http, { type IncomingMessage } from 'node:http';
+import https from 'node:https';
+import { pipeline, type Readable } from 'node:stream';
+import zlib from 'node:zlib';
+
+import type { HttpClient, HttpResponse } from '@/types/adapters/downloads';
+import { subscribeToAbort } from '@/utils/abort';
+
+function decodeBody(message: IncomingMessage): Readable {
+  const encoding = message.headers['content-encoding'] ?? '';
+  if (!['br', 'deflate', 'gzip'].includes(encoding)) {
+    return message;
+  }
+  const decoder =
+    encoding === 'br'
+      ? zlib.createBrotliDecompress()
+      : zlib.createUnzip({ finishFlush: zlib.constants.Z_SYNC_FLUSH });
+  // An error reaches the reader through the destroyed decoder.
+  return pipeline(message, decoder, () => {});
+}
+
+function toHttpResponse(message: IncomingMessage): HttpResponse {
+  const chunks = decodeBody(message)[Symbol.asyncIterator]();
+  return {
+    status: message.statusCode ?? 0,
+    getHeader: name => message.headers[name]?.toString(),
+    readChunk: async () => (await chunks.next()).value,
+  };
+}
+
+/** Uses node:http, which starts and streams faster than Node's fetch. */
+export function createNodeHttpClient(): HttpClient {
+  return {
+    sendRequest: ({ url, headers, signal }) =>
+      new Promise((resolve, reject) => {
+        let response: IncomingMessage | undefined;
+        const request = (url.startsWith('https:') ? https : http)
+          .get(url, { headers }, message => {
+            response = message;
+            resolve(toHttpResponse(message));
+          })
+          .on('error', reject);
+        const unsubscribe = subscribeToAbort(signal, () =>
+          (response ?? request).destroy(),
+        );
+        request.on('close', unsubscribe);
+      }),
+  };
+}

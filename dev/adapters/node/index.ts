@@ -1,0 +1,26 @@
+import type { FileSystem } from '@/types/adapters/fileSystem';
+
+import { createHttpFileTransfer } from '../httpFileTransfer';
+import { createMemoryDomainAdapters, type MemoryAdapters } from '../memory';
+import { createMemoryDeviceAdapters } from '../memory/device';
+import { createNodeFileSystem } from './fileSystem';
+import { createNodeHttpClient } from './httpClient';
+
+export type NodeAdapters = Omit<MemoryAdapters, 'fileSystem'> & {
+  fileSystem: FileSystem;
+};
+
+/** Models an Android phone with real HTTP, and real files below rootDirectory. */
+export function createNodeAdapters(rootDirectory: string): NodeAdapters {
+  const device = {
+    ...createMemoryDeviceAdapters(),
+    fileSystem: createNodeFileSystem(rootDirectory),
+  };
+  const httpClient = createNodeHttpClient();
+  return {
+    ...device,
+    ...createMemoryDomainAdapters(device),
+    httpClient,
+    fileTransfer: createHttpFileTransfer(httpClient, device),
+  };
+}

@@ -1,0 +1,74 @@
+import type { HttpAdapters, HttpResponse } from '@/types/adapters/downloads';
+import type { RequestContext } from '@/types/http';
+import { parseHttpUrl } from '@/utils/url';
+
+import { HttpStatusError } from './HttpStatusError';
+import { buildContextHeaders } from './requestHeaders';
+import { getRetryAfterMs } from './responseHeaders';
+import { runWithStallTimeout } from './runWithStallTimeout';
+
+const MAX_REDIRECT_COUNT = 20;
+const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
+
+export interface FetchOptions {
+  requestContext: RequestContext;
+  signal?: AbortSignal;
+}
+
+interface FinalResponse extends HttpResponse {
+  /** The URL after redirects. */
+  finalUrl: string;
+}
+
+/** Calls sendRequest for url and for each redirect target. Throws unless the last status is 2xx. */
+export async function followRedirects(
+  url: string,
+  sendRequest: (url: string) => Promise<HttpResponse>,
+): Promise<FinalResponse> {
+  let finalUrl = parseHttpUrl(url)?.href;
+  for (let count = 0; count <= MAX_REDIRECT_COUNT; count++) {
+    if (!finalUrl) {
+      throw new Error('request URL is not an http(s) URL');
+    }
+    const response = await sendRequest(finalUrl);
+    if (response.status < 300) {
+      return { ...response, finalUrl };
+    }
+    const location = response.getHeader('location');
+    if (!location || !REDIRECT_STATUSES.includes(response.status)) {
+      throw new HttpStatusError(response.status, getRetryAfterMs(response));
+    }
+    finalUrl = parseHttpUrl(location, finalUrl)?.href;
+  }
+  throw new Error(`more than ${MAX_REDIRECT_COUNT} redirects`);
+}
+
+/**
+ * Requests url, giving each host of a redirect chain its own cookies only, and passes the
+ * response to readResponse. Whatever readResponse leaves unread is aborted.
+ */
+export function fetchResponse<Result>(
+  { httpClient, cookieStore }: HttpAdapters,
+  url: string,
+  options: FetchOptions & { headers?: Record<string, string> },
+  readResponse: (response: FinalResponse) => Promise<Result>,
+): Promise<Result> {
+  return runWithStallTimeout(options.signal, async (signal, reportActivity) => {
+    const response = await followRedirects(url, async hopUrl => {
+      const contextHeaders = await buildContextHeaders(
+        cookieStore,
+        hopUrl,
+        options.requestContext,
+      );
+      const headers = { ...contextHeaders, ...options.headers };
+      return httpClient.sendRequest({ url: hopUrl, headers, signal });
+    });
+    return readResponse({
+      ...response,
+      readChunk() {
+        reportActivity();
+        return response.readChunk();
+      },
+    });
+  });
+}

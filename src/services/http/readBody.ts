@@ -1,0 +1,33 @@
+import type { HttpResponse } from '@/types/adapters/downloads';
+
+import { getContentLength } from './responseHeaders';
+
+/** Reads the first maxBytes of the body at most. Throws when it ends before its Content-Length. */
+export async function readBody(
+  response: HttpResponse,
+  maxBytes: number,
+): Promise<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  let byteCount = 0;
+  while (byteCount < maxBytes) {
+    const chunk = await response.readChunk();
+    if (!chunk) {
+      break;
+    }
+    chunks.push(chunk);
+    byteCount += chunk.length;
+  }
+
+  const expectedCount = Math.min(getContentLength(response) ?? 0, maxBytes);
+  if (byteCount < expectedCount) {
+    throw new Error(`expected ${expectedCount} bytes, received ${byteCount}`);
+  }
+
+  const bytes = new Uint8Array(byteCount);
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes.subarray(0, maxBytes);
+}
