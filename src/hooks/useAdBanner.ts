@@ -8,7 +8,7 @@ import {
   selectNetworkState,
 } from '@/store/device/selectors';
 import { selectIsLockerOpen } from '@/store/locker/selectors';
-import { selectIsMiniPlayerVisible } from '@/store/playback/selectors';
+import { selectIsPlayerOpen } from '@/store/playback/selectors';
 import type { RootState } from '@/store/types';
 import type { AdBanner, AdPlacement } from '@/types/adapters/ads';
 
@@ -19,7 +19,7 @@ const selectAreAdsAllowed = (state: RootState): boolean =>
   selectNetworkState(state).isOnline &&
   selectLifecycleState(state) !== 'background' &&
   !selectIsLockerOpen(state) &&
-  !selectIsMiniPlayerVisible(state);
+  !selectIsPlayerOpen(state);
 
 /** Returns AdSlot's props. Requests one banner each time the screen is focused and ads are allowed. */
 export function useAdBanner(placement: AdPlacement): AdSlotProps {
