@@ -17,7 +17,9 @@ export type UnsupportedStreamReason =
   | 'unsupported_codec'
   | 'manifest_too_large'
   | 'invalid_manifest'
-  | 'damaged_segment';
+  | 'damaged_segment'
+  | 'gap'
+  | 'no_audio';
 
 /** What reading a manifest needs from the phone. */
 export interface StreamContext {
@@ -28,8 +30,10 @@ export interface StreamContext {
 export interface StreamSegment extends Segment {
   /** True for the header that the following media segments depend on. */
   isInitialization?: boolean;
-  /** As the manifest states it. */
+  /** Absent when the manifest states only a nominal duration. */
   durationSeconds?: number;
+  /** Added to the segment's timestamps to give the time in the presentation. */
+  timestampOffsetSeconds?: number;
   /** True when the timestamps need not continue those of the previous media segment. */
   isDiscontinuity?: boolean;
 }

@@ -4,6 +4,8 @@ import type { UnsupportedStreamReason } from '@/types/stream';
 export class UnsupportedStreamError extends Error {
   override readonly name: string = 'UnsupportedStreamError';
   readonly reason: UnsupportedStreamReason;
+  /** The refused manifest's child playlists and track files; set by inspectStream. */
+  memberUrls: string[] = [];
 
   constructor(reason: UnsupportedStreamReason, message: string = reason) {
     super(message);

@@ -1,0 +1,88 @@
+import type { Variant } from '@/types/candidate';
+import type { StreamContext, StreamPlan, StreamTrack } from '@/types/stream';
+
+import { estimateSizeBytes } from './manifest/estimateSizeBytes';
+import { loadManifest } from './manifest/loadManifest';
+import { selectPresentations } from './manifest/selectPresentations';
+import type { Presentation, SubtitleRendition } from './manifest/types';
+import { UnsupportedStreamError } from './UnsupportedStreamError';
+
+function findPresentation(
+  offered: Presentation[],
+  { streamSelection, height }: Variant,
+): Presentation {
+  if (!streamSelection) {
+    return offered[0];
+  }
+  const { videoId, audioId } = streamSelection;
+  const ofSameKind = offered.filter(({ video }) => !video === !videoId);
+  // A server that generates the manifest per request can change its ids and bitrates.
+  const presentation =
+    ofSameKind.find(
+      ({ video, audio }) => video?.id === videoId && audio?.id === audioId,
+    ) ?? ofSameKind.find(candidate => candidate.height === height);
+  if (!presentation) {
+    throw new UnsupportedStreamError(
+      'invalid_manifest',
+      `manifest has no variant with videoId "${videoId}" and audioId "${audioId}"`,
+    );
+  }
+  return presentation;
+}
+
+/** A subtitle rendition that cannot be read is left out: the video is complete without it. */
+async function loadSubtitleTracks(
+  renditions: SubtitleRendition[],
+): Promise<StreamTrack[]> {
+  const results = await Promise.allSettled(
+    renditions.map(async ({ label, loadSegments }): Promise<StreamTrack> => {
+      const { segments } = await loadSegments();
+      return {
+        role: 'subtitles',
+        label,
+        segments: segments.map(segment => ({ ...segment, isOptional: true })),
+      };
+    }),
+  );
+  return results
+    .flatMap(result => (result.status === 'fulfilled' ? result.value : []))
+    .filter(isTextTrack);
+}
+
+/** Subtitles with an initialization segment are in MP4, not in WebVTT files. */
+function isTextTrack({ segments }: StreamTrack): boolean {
+  return !segments[0].isInitialization;
+}
+
+/** Lists every segment of variant. Throws UnsupportedStreamError when it cannot be saved. */
+export async function buildStreamPlan(
+  variant: Variant,
+  context: StreamContext,
+): Promise<StreamPlan> {
+  const manifest = await loadManifest(variant, context);
+  const offered = selectPresentations(
+    manifest.listPresentations(),
+    context.platform,
+  );
+  const presentation = findPresentation(offered, variant);
+  const [video, audio, subtitleTracks] = await Promise.all([
+    presentation.video?.loadSegments(),
+    presentation.audio?.loadSegments(),
+    loadSubtitleTracks(presentation.subtitles),
+  ]);
+
+  const tracks: StreamTrack[] = [];
+  if (video) {
+    tracks.push({ role: 'video', segments: video.segments });
+  }
+  if (audio) {
+    tracks.push({ role: 'audio', segments: audio.segments });
+  }
+  return {
+    tracks: [...tracks, ...subtitleTracks],
+    estimatedSizeBytes: estimateSizeBytes(
+      presentation.bitrate,
+      (video ?? audio)!.durationSeconds,
+    ),
+  };
+}

@@ -1,0 +1,96 @@
+import type { PhonePlatform } from '@/types/adapters/device';
+
+import { UnsupportedStreamError } from '../UnsupportedStreamError';
+import {
+  type CodecSupport,
+  getCodecSupport,
+  getCompatibilityScore,
+  isAudioCodec,
+} from './codecs';
+import type { Presentation } from './types';
+
+function compareBestFirst(first: Presentation, second: Presentation): number {
+  return (
+    (second.height ?? 0) - (first.height ?? 0) ||
+    getCompatibilityScore(second.codecs) -
+      getCompatibilityScore(first.codecs) ||
+    (second.bitrate ?? 0) - (first.bitrate ?? 0)
+  );
+}
+
+/** Keeps those that every phone plays or, when there are none, those that some phones play. */
+function filterPlayable(
+  presentations: Presentation[],
+  platform: PhonePlatform,
+): Presentation[] {
+  const filterBySupport = (support: CodecSupport): Presentation[] =>
+    presentations.filter(
+      ({ codecs }) => getCodecSupport(codecs, platform) === support,
+    );
+  const alwaysPlayable = filterBySupport('all');
+  return alwaysPlayable.length > 0 ? alwaysPlayable : filterBySupport('some');
+}
+
+function keepFirstPerQuality(presentations: Presentation[]): Presentation[] {
+  const byQuality = new Map<number | undefined, Presentation>();
+  for (const presentation of presentations) {
+    const quality = presentation.height ?? presentation.bitrate;
+    byQuality.set(quality, byQuality.get(quality) ?? presentation);
+  }
+  return [...byQuality.values()];
+}
+
+/** Returns the sound of a video presentation; undefined when it is known to have none. */
+function toAudioOnly({
+  video,
+  audio,
+  codecs,
+  bitrate,
+}: Presentation): Presentation | undefined {
+  const audioOnly = { subtitles: [], codecs: codecs.filter(isAudioCodec) };
+  if (audio) {
+    return { ...audioOnly, audio };
+  }
+  const isSilent = codecs.length > 0 && audioOnly.codecs.length === 0;
+  return isSilent
+    ? undefined
+    : { ...audioOnly, audio: video, bitrate, isAudioExtracted: true };
+}
+
+/** Prefers the best separate audio, then the sound of the smallest video. */
+function deriveAudioOnly(videos: Presentation[]): Presentation | undefined {
+  const candidates = videos.flatMap(video => toAudioOnly(video) ?? []);
+  return (
+    candidates.find(({ isAudioExtracted }) => !isAudioExtracted) ??
+    candidates.at(-1)
+  );
+}
+
+/** Returns what to offer on platform: one presentation per height, highest first, then one for audio only. */
+export function selectPresentations(
+  presentations: Presentation[],
+  platform: PhonePlatform,
+): Presentation[] {
+  if (presentations.length === 0) {
+    throw new UnsupportedStreamError(
+      'invalid_manifest',
+      'manifest lists no video or audio',
+    );
+  }
+  const sorted = [...presentations].sort(compareBestFirst);
+  const withVideo = sorted.filter(({ video }) => video);
+  const withoutVideo = sorted.filter(({ video }) => !video);
+
+  const videos = keepFirstPerQuality(filterPlayable(withVideo, platform));
+  const audioOnly =
+    filterPlayable(withoutVideo, platform).at(0) ?? deriveAudioOnly(videos);
+
+  const isPlayable = withVideo.length > 0 ? videos.length > 0 : audioOnly;
+  if (!isPlayable) {
+    throw new UnsupportedStreamError(
+      'unsupported_codec',
+      `no variant plays on ${platform}: the best has codecs "${sorted[0].codecs}"`,
+    );
+  }
+  return audioOnly ? [...videos, audioOnly] : videos;
+}

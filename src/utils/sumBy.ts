@@ -1,0 +1,7 @@
+/** Returns the sum of getValue over items; 0 when there are none. */
+export function sumBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
