@@ -9,6 +9,7 @@ export const palette = {
   divider: 'rgba(255, 255, 255, 0.08)',
   outline: 'rgba(255, 255, 255, 0.4)',
   inactiveTrack: '#3A3A3A',
+  translucentTrack: 'rgba(255, 255, 255, 0.24)',
   neutralFill: '#707070',
   accentFill: '#E50914',
   accentText: '#FF4D55',
@@ -20,6 +21,7 @@ export const palette = {
   warning: '#F5B83D',
   scrim: 'rgba(0, 0, 0, 0.6)',
   lightScrim: 'rgba(0, 0, 0, 0.35)',
+  faintScrim: 'rgba(0, 0, 0, 0.2)',
   artworkLabel: 'rgba(0, 0, 0, 0.75)',
   transparent: 'rgba(0, 0, 0, 0)',
 } as const;
