@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { Keyboard } from 'react-native';
 
-import { sessionStarted } from '@/store/playback/slice';
+import { startSession } from '@/store/playback/sessionThunks';
 import type { MediaFile } from '@/types/library';
 
 import { useAppDispatch } from './redux';
@@ -14,8 +15,9 @@ export function useOpenMediaFile(): OpenMediaFile {
   const navigation = useNavigation();
 
   return useCallback(
-    ({ id, kind }, listedIds = [id]) => {
-      dispatch(sessionStarted({ kind, mediaFileId: id, queueIds: listedIds }));
+    ({ id, kind }, listedIds) => {
+      Keyboard.dismiss();
+      dispatch(startSession(id, listedIds));
       if (kind === 'video') {
         navigation.navigate('VideoPlayer', { mediaFileId: id });
       } else {

@@ -1,4 +1,4 @@
-const USER_MESSAGES = {
+export const SUBTITLE_USER_MESSAGES = {
   unsupported_type: 'Choose an SRT or VTT subtitle file.',
   too_large: 'Subtitle files must be 2 MB or smaller.',
   unreadable: 'Subtitle file could not be read.',
@@ -8,9 +8,9 @@ const USER_MESSAGES = {
 export class SubtitleFileError extends Error {
   readonly userMessage: string;
 
-  constructor(reason: keyof typeof USER_MESSAGES, message: string) {
+  constructor(reason: keyof typeof SUBTITLE_USER_MESSAGES, message: string) {
     super(message);
     this.name = 'SubtitleFileError';
-    this.userMessage = USER_MESSAGES[reason];
+    this.userMessage = SUBTITLE_USER_MESSAGES[reason];
   }
 }

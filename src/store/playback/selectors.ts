@@ -1,14 +1,100 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { getAdjacentQueueId } from '@/services/playback/getAdjacentQueueId';
+import type { MediaFile, SubtitleTrack } from '@/types/library';
+import type {
+  PlaybackFailure,
+  PlaybackSession,
+  PlaybackStatus,
+  RepeatMode,
+} from '@/types/playback';
+
+import {
+  selectSubtitleTracks,
+  selectVisibleMediaFileById,
+} from '../library/selectors';
+import { selectSettings } from '../settings/selectors';
 import type { RootState } from '../types';
 
+export const selectPlaybackSession = (
+  state: RootState,
+): PlaybackSession | undefined => state.playback.session;
+
+export const selectPlaybackStatus = (state: RootState): PlaybackStatus =>
+  state.playback.status;
+
+export const selectPositionMs = (state: RootState): number =>
+  state.playback.positionMs;
+
+export const selectDurationMs = (state: RootState): number =>
+  state.playback.durationMs;
+
+export const selectPlaybackSpeed = (state: RootState): number =>
+  state.playback.speed;
+
+export const selectRepeatMode = (state: RootState): RepeatMode =>
+  state.playback.repeatMode;
+
 export const selectIsPlayerOpen = (state: RootState): boolean =>
-  state.playback.session !== undefined;
+  selectPlaybackSession(state) !== undefined;
 
 export const selectIsPlaying = (state: RootState): boolean =>
-  state.playback.isPlaying;
+  selectPlaybackStatus(state) === 'playing';
+
+export const selectIsMiniPlayerVisible = (state: RootState): boolean =>
+  selectPlaybackSession(state)?.kind === 'audio';
 
 export const selectCurrentMediaFileId = (
   state: RootState,
-): string | undefined => state.playback.session?.mediaFileId;
+): string | undefined => selectPlaybackSession(state)?.mediaFileId;
 
-export const selectIsMiniPlayerVisible = (state: RootState): boolean =>
-  state.playback.session?.kind === 'audio';
+export function selectCurrentMediaFile(
+  state: RootState,
+): MediaFile | undefined {
+  const id = selectCurrentMediaFileId(state);
+  return id === undefined ? undefined : selectVisibleMediaFileById(state, id);
+}
+
+export function selectCurrentSubtitleTrack(
+  state: RootState,
+): SubtitleTrack | undefined {
+  const mediaFile = selectCurrentMediaFile(state);
+  return (
+    mediaFile &&
+    selectSubtitleTracks(state, mediaFile.id).find(
+      track => track.id === mediaFile.selectedSubtitleTrackId,
+    )
+  );
+}
+
+export function selectPlaybackFailure(
+  state: RootState,
+): PlaybackFailure | undefined {
+  const status = selectPlaybackStatus(state);
+  return status === 'missing' || status === 'unplayable' ? status : undefined;
+}
+
+/** Audio always continues in the background, video when the setting is on, and a locked file never. */
+export function selectIsBackgroundPlayAllowed(state: RootState): boolean {
+  const session = selectPlaybackSession(state);
+  if (!session || session.locked) {
+    return false;
+  }
+  return session.kind === 'audio' || selectSettings(state).backgroundPlay;
+}
+
+export const selectNextQueueId = createSelector(
+  [selectPlaybackSession, selectRepeatMode],
+  (session, repeatMode) =>
+    session && getAdjacentQueueId(session, 1, repeatMode),
+);
+
+export const selectQueueIds = createSelector(
+  [selectPlaybackSession],
+  session => session?.queueIds ?? [],
+);
+
+export const selectQueueIndex = createSelector(
+  [selectPlaybackSession],
+  session => session?.queueIds.indexOf(session.mediaFileId) ?? 0,
+);

@@ -1,0 +1,138 @@
+import { buildPlayerSource } from '@/services/playback/buildPlayerSource';
+import { getResumePositionMs } from '@/services/playback/getResumePositionMs';
+import { getAdjacentQueueId } from '@/services/playback/getAdjacentQueueId';
+import type { MediaFile } from '@/types/library';
+
+import { selectVisibleMediaFileById } from '../library/selectors';
+import type { AppThunk, RootState } from '../types';
+import {
+  selectNextQueueId,
+  selectPlaybackFailure,
+  selectPlaybackSession,
+  selectPositionMs,
+  selectRepeatMode,
+} from './selectors';
+import { fileStarted, queueChanged, sessionEnded } from './slice';
+import {
+  resumePlayback,
+  savePosition,
+  seekToPosition,
+} from './transportThunks';
+
+/** Past this position, Previous restarts the current file. */
+const RESTART_THRESHOLD_MS = 3000;
+
+/** Returns the ids of the visible files that have the given kind and locked values. */
+function filterQueueIds(
+  state: RootState,
+  ids: string[],
+  { kind, locked }: Pick<MediaFile, 'kind' | 'locked'>,
+): string[] {
+  return ids.filter(id => {
+    const mediaFile = selectVisibleMediaFileById(state, id);
+    return mediaFile?.kind === kind && mediaFile.locked === locked;
+  });
+}
+
+const startFile =
+  (mediaFile: MediaFile, queueIds: string[], positionMs: number): AppThunk =>
+  (dispatch, _getState, { adapters: { fileSystem, mediaPlayer } }) => {
+    const { id, kind, locked, durationMs } = mediaFile;
+    const session = { mediaFileId: id, kind, locked, queueIds };
+    dispatch(fileStarted({ session, positionMs, durationMs }));
+    mediaPlayer.playSource(
+      buildPlayerSource(fileSystem, mediaFile, positionMs),
+    );
+  };
+
+export const endSession =
+  (): AppThunk =>
+  (dispatch, getState, { adapters }) => {
+    if (selectPlaybackSession(getState())) {
+      adapters.mediaPlayer.releasePlayer();
+      dispatch(savePosition());
+      dispatch(sessionEnded());
+    }
+  };
+
+/** Does nothing when another file has replaced mediaFileId. */
+export const endVideoSession =
+  (mediaFileId: string): AppThunk =>
+  (dispatch, getState) => {
+    if (selectPlaybackSession(getState())?.mediaFileId === mediaFileId) {
+      dispatch(endSession());
+    }
+  };
+
+/** Plays a visible file from its saved position. For audio, the audio files among listedIds become the queue. */
+export const startSession =
+  (id: string, listedIds: string[] = []): AppThunk =>
+  (dispatch, getState) => {
+    const state = getState();
+    const mediaFile = selectVisibleMediaFileById(state, id);
+    if (!mediaFile) {
+      return;
+    }
+    const hasQueue = mediaFile.kind === 'audio' && listedIds.includes(id);
+    const queueIds = hasQueue
+      ? filterQueueIds(state, listedIds, mediaFile)
+      : [id];
+    const isCurrentFile = selectPlaybackSession(state)?.mediaFileId === id;
+    if (isCurrentFile && !selectPlaybackFailure(state)) {
+      dispatch(queueChanged(queueIds));
+      dispatch(resumePlayback());
+    } else {
+      dispatch(endSession());
+      dispatch(startFile(mediaFile, queueIds, getResumePositionMs(mediaFile)));
+    }
+  };
+
+export const retryPlayback = (): AppThunk => (dispatch, getState) => {
+  const session = selectPlaybackSession(getState());
+  if (session) {
+    dispatch(startSession(session.mediaFileId, session.queueIds));
+  }
+};
+
+/** Plays a file of the current queue from its start. */
+export const playQueueItem =
+  (id: string): AppThunk =>
+  (dispatch, getState) => {
+    const session = selectPlaybackSession(getState());
+    const mediaFile = selectVisibleMediaFileById(getState(), id);
+    if (session && mediaFile) {
+      dispatch(savePosition());
+      dispatch(startFile(mediaFile, session.queueIds, 0));
+    }
+  };
+
+export const playNextItem = (): AppThunk => (dispatch, getState) => {
+  const nextId = selectNextQueueId(getState());
+  if (nextId !== undefined) {
+    dispatch(playQueueItem(nextId));
+  }
+};
+
+export const playPreviousItem = (): AppThunk => (dispatch, getState) => {
+  const state = getState();
+  const session = selectPlaybackSession(state);
+  const previousId =
+    session && getAdjacentQueueId(session, -1, selectRepeatMode(state));
+  const restartsFile =
+    previousId === undefined || selectPositionMs(state) > RESTART_THRESHOLD_MS;
+  dispatch(restartsFile ? seekToPosition(0) : playQueueItem(previousId));
+};
+
+/** Drops deleted, moved and relocked files from the queue; ends the session if the current file is one. */
+export const dropUnavailableFiles = (): AppThunk => (dispatch, getState) => {
+  const session = selectPlaybackSession(getState());
+  if (!session) {
+    return;
+  }
+  const queueIds = filterQueueIds(getState(), session.queueIds, session);
+  if (!queueIds.includes(session.mediaFileId)) {
+    dispatch(endSession());
+  } else if (queueIds.length < session.queueIds.length) {
+    dispatch(queueChanged(queueIds));
+  }
+};
