@@ -1,0 +1,37 @@
+import React from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import SeekSlider from '@/components/SeekSlider';
+import { useSeekBar } from '@/hooks/useSeekBar';
+import { spacingScale, typography } from '@/styles/tokens';
+import { formatDuration } from '@/utils/format';
+
+/** The seek slider above the elapsed and remaining times. */
+const AudioSeekBar: React.FC = () => {
+  const seekBar = useSeekBar();
+  const { positionMs, durationMs } = seekBar;
+
+  return (
+    <View>
+      <SeekSlider {...seekBar} />
+      <View aria-hidden style={styles.times}>
+        <Text style={styles.time}>{formatDuration(positionMs)}</Text>
+        <Text
+          style={styles.time}
+        >{`-${formatDuration(durationMs - positionMs)}`}</Text>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  times: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginTop: -spacingScale.sm,
+    pointerEvents: 'none',
+  },
+  time: { ...typography.metadata, ...typography.tabular },
+});
+
+export default AudioSeekBar;

@@ -1,0 +1,73 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { palette } from '@/styles/tokens';
+
+import FadingLayer from './FadingLayer';
+import { usePlayerLayout } from './usePlayerLayout';
+
+const SCRIM_COLORS = [
+  palette.artworkLabel,
+  palette.faintScrim,
+  palette.faintScrim,
+  palette.artworkLabel,
+] as const;
+const SCRIM_LOCATIONS = [0, 0.3, 0.55, 0.95] as const;
+
+interface ControlsLayerProps {
+  header: React.ReactNode;
+  center: React.ReactNode;
+  /** The bars at the bottom. */
+  children: React.ReactNode;
+  /** Called at the start of each touch on a control. */
+  onTouch: () => void;
+}
+
+/** Arranges the controls on a scrim, inside the safe area. */
+const ControlsLayer: React.FC<ControlsLayerProps> = ({
+  header,
+  center,
+  children,
+  onTouch,
+}) => {
+  const { topInset, bottomInset, sideInset } = usePlayerLayout();
+
+  function handleTouchCapture(): boolean {
+    onTouch();
+    return false;
+  }
+
+  return (
+    <FadingLayer
+      onStartShouldSetResponderCapture={handleTouchCapture}
+      style={styles.layer}
+    >
+      <LinearGradient
+        colors={SCRIM_COLORS}
+        locations={SCRIM_LOCATIONS}
+        style={styles.scrim}
+      />
+      <View style={{ marginTop: topInset, marginHorizontal: sideInset }}>
+        {header}
+      </View>
+      <View style={styles.center}>{center}</View>
+      <View style={{ marginBottom: bottomInset, marginHorizontal: sideInset }}>
+        {children}
+      </View>
+    </FadingLayer>
+  );
+};
+
+const styles = StyleSheet.create({
+  layer: { justifyContent: 'space-between' },
+  scrim: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  center: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+});
+
+export default ControlsLayer;

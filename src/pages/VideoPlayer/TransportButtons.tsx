@@ -1,0 +1,65 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import IconButton from '@/components/IconButton';
+import { SKIP_INTERVAL_MS } from '@/constants/playback';
+import { useAppDispatch } from '@/hooks/redux';
+import { usePlayButton } from '@/hooks/usePlayButton';
+import { seekByOffset } from '@/store/playback/transportThunks';
+import { cornerRadii, iconSizes, palette } from '@/styles/tokens';
+
+const PLAY_BUTTON_DIAMETER = 72;
+const SKIP_BUTTON_DIAMETER = 56;
+const RING_WIDTH = 2;
+const MAX_ROW_WIDTH = 316;
+
+/** The ringed play button between the two skip buttons. */
+const TransportButtons: React.FC = () => {
+  const dispatch = useAppDispatch();
+  const playButtonProps = usePlayButton();
+
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon="rewind-10"
+        label="Back 10 seconds"
+        iconSize={iconSizes.xxl}
+        diameter={SKIP_BUTTON_DIAMETER}
+        onPress={() => dispatch(seekByOffset(-SKIP_INTERVAL_MS))}
+      />
+      <View style={styles.ring}>
+        <IconButton
+          {...playButtonProps}
+          iconSize={iconSizes.xxl}
+          diameter={PLAY_BUTTON_DIAMETER}
+          fillColor={palette.lightScrim}
+        />
+      </View>
+      <IconButton
+        icon="fast-forward-10"
+        label="Forward 10 seconds"
+        iconSize={iconSizes.xxl}
+        diameter={SKIP_BUTTON_DIAMETER}
+        onPress={() => dispatch(seekByOffset(SKIP_INTERVAL_MS))}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    width: '70%',
+    maxWidth: MAX_ROW_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  ring: {
+    borderWidth: RING_WIDTH,
+    borderColor: palette.primaryText,
+    borderRadius: cornerRadii.pill,
+  },
+});
+
+export default TransportButtons;

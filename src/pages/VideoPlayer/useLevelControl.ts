@@ -1,0 +1,66 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+import { useAdapters } from '@/hooks/useAdapters';
+import type { LevelControl } from '@/types/adapters/playback';
+import { clampNumber } from '@/utils/clampNumber';
+
+import { useTemporaryValue } from './useTemporaryValue';
+
+const INDICATOR_DURATION_MS = 1200;
+const DEFAULT_LEVEL = 0.5;
+
+export interface AdjustableLevel {
+  percent: number;
+  /** True during a change and shortly after it. */
+  isChanging: boolean;
+  /** Reads the level again, which the hardware buttons or the system may have changed. */
+  refreshLevel: () => Promise<void>;
+  /** Adds delta to the level, within 0 to 1. */
+  adjustLevel: (delta: number) => void;
+}
+
+/** Tracks the level of control, and releases it when the player closes or the app is left. */
+export function useLevelControl(control: LevelControl): AdjustableLevel {
+  const { appLifecycle } = useAdapters();
+  // Android rounds the volume to steps, so a swipe accumulates here instead of reading it back.
+  const levelRef = useRef(DEFAULT_LEVEL);
+  const [percent, setPercent] = useState(DEFAULT_LEVEL * 100);
+  const [isChanging = false, setIsChanging] = useTemporaryValue<true>(
+    INDICATOR_DURATION_MS,
+  );
+
+  const storeLevel = useCallback((level: number) => {
+    levelRef.current = clampNumber(level, 0, 1);
+    setPercent(Math.round(levelRef.current * 100));
+  }, []);
+
+  // Some Android phones refuse the read under adaptive brightness; the last level then stands.
+  const refreshLevel = useCallback(
+    () => control.getLevel().then(storeLevel, () => {}),
+    [control, storeLevel],
+  );
+
+  useEffect(() => {
+    void refreshLevel();
+    const unsubscribe = appLifecycle.subscribe(state => {
+      if (state !== 'active') {
+        control.releaseControl();
+      }
+    });
+    return () => {
+      unsubscribe();
+      control.releaseControl();
+    };
+  }, [appLifecycle, control, refreshLevel]);
+
+  return {
+    percent,
+    isChanging,
+    refreshLevel,
+    adjustLevel(delta) {
+      storeLevel(levelRef.current + delta);
+      control.setLevel(levelRef.current);
+      setIsChanging(true);
+    },
+  };
+}
