@@ -20,11 +20,10 @@ export interface DetectedSource extends ReportedSource {
 }
 
 export interface DetectedReport extends MediaReport {
+  id: string;
   sources: DetectedSource[];
   /** The top frame's URL when the report arrived. */
   pageUrl: string;
-  /** True for a link that the user opened. */
-  isRequested?: boolean;
 }
 
 export interface ProbedMedia {
@@ -39,9 +38,13 @@ export interface ProbedMedia {
   memberKeys?: string[];
 }
 
-/** "failed" means that no answer arrived, so the source may still be media. */
-export type ProbeResult =
-  ProbedMedia | { status: 'failed' | 'not_media' | 'protected' | 'live' };
+export interface ProbeRejection {
+  /** After "failed", which covers network and server errors, the source may still be media. */
+  status: 'failed' | 'unusable' | 'protected' | 'live';
+  memberKeys?: string[];
+}
+
+export type ProbeResult = ProbedMedia | ProbeRejection;
 
 export type ProbeResults = Partial<Record<string, ProbeResult>>;
 
@@ -54,13 +57,18 @@ export interface PageFindings {
   reports: DetectedReport[];
   players: PlayerReport[];
   probeResults: ProbeResults;
+  /** The link that the user opened last, until a video starts playing. */
+  openedSourceId?: string;
 }
 
 /** The reports, sources and elements that belong to one video or audio item. */
 export interface MediaGroup {
+  id: string;
   /** Oldest first. */
   reports: DetectedReport[];
   /** Those of the newest report first, because signed URLs expire. */
   sources: DetectedSource[];
   players: PlayerReport[];
+  /** As probed. */
+  durationMs?: number;
 }

@@ -23,8 +23,9 @@ export interface MediaDescription {
   subtitles?: SubtitleSource[];
 }
 
-/** Where the script found the sources; "metadata" is JSON-LD or Open Graph. */
-export type ReportOrigin = 'element' | 'metadata' | 'json' | 'network' | 'link';
+/** Where the script found the sources. */
+export type ReportOrigin =
+  'element' | 'json_ld' | 'open_graph' | 'json' | 'network' | 'link';
 
 /** Sources that the page presents as one video or audio item. */
 export interface MediaReport extends MediaDescription {
@@ -44,6 +45,7 @@ export interface PlayerReport extends MediaDescription {
   hasPlayed: boolean;
   isAudible: boolean;
   isProtected: boolean;
+  isLive: boolean;
   /** CSS pixels within the frame's viewport. */
   visibleArea: number;
 }

@@ -59,3 +59,7 @@ export function isMediaContentType(contentType: string): boolean {
 export function isManifestFormat(format: VariantFormat | undefined): boolean {
   return format === 'hls' || format === 'dash';
 }
+
+export function isAudioFormat(format: VariantFormat | undefined): boolean {
+  return format === 'm4a' || format === 'mp3';
+}

@@ -70,7 +70,14 @@ const sourceSchema = z.object({
 });
 
 const reportSchema = descriptionSchema.extend({
-  origin: z.enum(['element', 'metadata', 'json', 'network', 'link']),
+  origin: z.enum([
+    'element',
+    'json_ld',
+    'open_graph',
+    'json',
+    'network',
+    'link',
+  ]),
   sources: makeList(sourceSchema, MAX_SOURCES_PER_REPORT),
   itemIds: makeLenient(makeList(textSchema, MAX_ITEM_IDS_PER_REPORT)),
   playerId: makeLenient(textSchema),
@@ -83,6 +90,7 @@ const playerSchema = descriptionSchema.extend({
   hasPlayed: z.boolean(),
   isAudible: z.boolean(),
   isProtected: z.boolean(),
+  isLive: z.boolean(),
   visibleArea: z.number().nonnegative(),
 });
 

@@ -1,0 +1,102 @@
+import { observeCalls, suppressErrors, wrapMethod } from '../wrapNative';
+import { inspectElement, inspectScript } from './inspectElement';
+import { reportPageDetails } from './pageDetails';
+
+const PAGE_DETAIL_ELEMENT = /^(title|meta|h1)$/;
+/** Animations change these on every frame. */
+const PRESENTATION_ATTRIBUTE = /^(class|style|aria-|transform|d$)/;
+
+const OBSERVER_OPTIONS = { childList: true, subtree: true, attributes: true };
+
+const pendingScripts = new Set<Element>();
+const inspectElementSafely = suppressErrors(inspectElement);
+
+/** True while the parser may still append to script, which would make each scan but the last a waste. */
+function isScriptIncomplete(script: Element): boolean {
+  let node: Node | null = script;
+  while (node && !node.nextSibling) {
+    node = node.parentNode;
+  }
+  return node === null && document.readyState === 'loading';
+}
+
+function inspectPendingScripts(): void {
+  for (const script of pendingScripts) {
+    if (!isScriptIncomplete(script)) {
+      pendingScripts.delete(script);
+      inspectScript(script);
+    }
+  }
+}
+
+function inspectElements(elements: Iterable<Element>): void {
+  let hasPageDetails = false;
+  for (const element of elements) {
+    if (PAGE_DETAIL_ELEMENT.test(element.localName)) {
+      hasPageDetails = true;
+    } else {
+      inspectElementSafely(element);
+    }
+    if (element.localName === 'script') {
+      pendingScripts.add(element);
+    } else if (element.shadowRoot) {
+      observeRoot(element.shadowRoot);
+    }
+  }
+  if (hasPageDetails) {
+    reportPageDetails();
+  }
+  inspectPendingScripts();
+}
+
+/** The parser reports each element of a new subtree, so one that is already listed is not descended into again. */
+function listChangedElements(records: MutationRecord[]): Set<Element> {
+  const elements = new Set<Element>();
+  function addSubtree(node: Node): void {
+    if (node instanceof Element && !elements.has(node)) {
+      elements.add(node);
+      for (
+        let child = node.firstElementChild;
+        child;
+        child = child.nextElementSibling
+      ) {
+        addSubtree(child);
+      }
+    }
+  }
+  records.forEach(record => record.addedNodes.forEach(addSubtree));
+  for (const { target, attributeName } of records) {
+    if (
+      target instanceof Element &&
+      !PRESENTATION_ATTRIBUTE.test(attributeName ?? '')
+    ) {
+      elements.add(target);
+    }
+  }
+  return elements;
+}
+
+const mutationObserver = new MutationObserver(
+  suppressErrors((records: MutationRecord[]) =>
+    inspectElements(listChangedElements(records)),
+  ),
+);
+
+function observeRoot(root: Document | ShadowRoot): void {
+  mutationObserver.observe(root, OBSERVER_OPTIONS);
+  inspectElements(root.querySelectorAll('*'));
+}
+
+/** Inspects every present and future element of the document and of its shadow roots, closed ones included. */
+export function observeDocument(): void {
+  wrapMethod(
+    Element.prototype,
+    'attachShadow',
+    observeCalls((_host, _options, root) => observeRoot(root as ShadowRoot)),
+  );
+  document.addEventListener(
+    'readystatechange',
+    suppressErrors(inspectPendingScripts),
+  );
+  observeRoot(document);
+}

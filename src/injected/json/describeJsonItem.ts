@@ -1,0 +1,160 @@
+import { MAX_SUBTITLES_PER_REPORT } from '@/constants/pageScript';
+import {
+  getUrlExtension,
+  getUrlFormat,
+} from '@/services/detection/mediaFormat';
+import type { SubtitleSource } from '@/types/candidate';
+import type { MediaDescription } from '@/types/pageMessage';
+
+import { normalizeText, unescapeHtml } from '../pageText';
+import { isJsonContainer, type JsonObject, listFields } from './jsonFields';
+import { hasKeyRole, isRenditionLabel, type KeyRole } from './jsonKeys';
+import { parseJsonUrl } from './parseSource';
+
+const MAX_FIELD_COUNT = 400;
+const MAX_PATH_LENGTH = 4;
+const TITLE_ROLES: KeyRole[] = ['title', 'caption', 'description'];
+const ISO_DURATION = /^PT(?:(\d+)H)?(?:(\d+)M)?(?:([\d.]+)S)?$/;
+/** X appends a short link to the text of each post that has media. */
+const TRAILING_LINK = / ?https?:\/\/\S+$/;
+
+interface Field {
+  /** The keys that lead to value, without array indexes. */
+  path: string[];
+  value: unknown;
+  owner: JsonObject;
+}
+
+/** Lists the fields in and below object, nearest first, except under excludedKeys. */
+function listNearbyFields(
+  object: JsonObject,
+  excludedKeys: Set<string>,
+): Field[] {
+  const fields: Field[] = [{ path: [], value: object, owner: object }];
+  for (const { path, value: owner } of fields) {
+    if (isJsonContainer(owner) && path.length < MAX_PATH_LENGTH) {
+      for (const key of Object.keys(owner).slice(
+        0,
+        MAX_FIELD_COUNT - fields.length,
+      )) {
+        const isExcluded =
+          (owner === object && excludedKeys.has(key)) ||
+          hasKeyRole(key, 'otherSubject') ||
+          hasKeyRole(key, 'otherItem') ||
+          hasKeyRole(key, 'ignored');
+        if (!isExcluded) {
+          fields.push({
+            path: Array.isArray(owner) ? path : [...path, key],
+            value: owner[key],
+            owner,
+          });
+        }
+      }
+    }
+  }
+  return fields.filter(({ value }) => value && !isJsonContainer(value));
+}
+
+/** Matches "title", "video.title", and "caption.text" at any depth. */
+function isTitleField({ path, value }: Field, role: KeyRole): boolean {
+  const lastKey = path[path.length - 1];
+  const isDirect =
+    hasKeyRole(lastKey, role) && path.length <= (lastKey === 'name' ? 1 : 2);
+  return (
+    typeof value === 'string' &&
+    (isDirect || (hasKeyRole(path[0], role) && hasKeyRole(lastKey, 'text')))
+  );
+}
+
+function findTitle(fields: Field[]): string | undefined {
+  const ownFields = fields.filter(({ path }) =>
+    TITLE_ROLES.some(role => hasKeyRole(path[0], role)),
+  );
+  return [ownFields, fields]
+    .flatMap(list =>
+      TITLE_ROLES.flatMap(role =>
+        list.filter(field => isTitleField(field, role)),
+      ),
+    )
+    .map(({ value }) =>
+      normalizeText(unescapeHtml(String(value)))?.replace(TRAILING_LINK, ''),
+    )
+    .find(text => text && !isRenditionLabel(text) && !getUrlFormat(text));
+}
+
+function findThumbnailUrl(
+  fields: Field[],
+  baseUrl: string,
+): string | undefined {
+  const field = fields.find(
+    ({ path, value }) =>
+      path.slice(0, 2).some(key => hasKeyRole(key, 'thumbnail')) &&
+      !getUrlFormat(String(value)) &&
+      typeof value === 'string' &&
+      parseJsonUrl(value, baseUrl),
+  );
+  return field && parseJsonUrl(String(field.value), baseUrl);
+}
+
+function findDurationMs(fields: Field[]): number | undefined {
+  const field = fields.find(
+    ({ path }) => path.length === 1 && hasKeyRole(path[0], 'duration'),
+  );
+  if (!field) {
+    return undefined;
+  }
+  const [isoText, hours = 0, minutes = 0, seconds = 0] =
+    ISO_DURATION.exec(String(field.value)) ?? [];
+  const amount = isoText
+    ? Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds)
+    : Number(field.value);
+  return (
+    Math.round(
+      hasKeyRole(field.path[0], 'milliseconds') ? amount : amount * 1000,
+    ) || undefined
+  );
+}
+
+function findSubtitles(
+  fields: Field[],
+  baseUrl: string,
+): SubtitleSource[] | undefined {
+  const subtitles = fields.flatMap(({ path, value, owner }) => {
+    const isSubtitleFile =
+      typeof value === 'string' && /^(vtt|srt)$/.test(getUrlExtension(value));
+    // Players also use WebVTT for chapters and seek-bar images.
+    const url =
+      isSubtitleFile &&
+      !/thumb|chapter|sprite|storyboard|metadata/i.test(
+        `${path} ${owner.kind}`,
+      ) &&
+      parseJsonUrl(value, baseUrl);
+    return url
+      ? {
+          url,
+          label:
+            normalizeText(
+              listFields(owner, 'label')[0] ?? listFields(owner, 'language')[0],
+            ) ?? 'Subtitles',
+        }
+      : [];
+  });
+  return subtitles.length > 0
+    ? subtitles.slice(0, MAX_SUBTITLES_PER_REPORT)
+    : undefined;
+}
+
+/** Reads what object says about the media under its mediaKeys. */
+export function describeJsonItem(
+  object: JsonObject,
+  mediaKeys: Set<string>,
+  baseUrl: string,
+): MediaDescription {
+  const fields = listNearbyFields(object, mediaKeys);
+  return {
+    title: findTitle(fields),
+    thumbnailUrl: findThumbnailUrl(fields, baseUrl),
+    durationMs: findDurationMs(fields),
+    subtitles: findSubtitles(fields, baseUrl),
+  };
+}

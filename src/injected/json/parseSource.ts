@@ -1,0 +1,101 @@
+import { MAX_URL_LENGTH } from '@/constants/pageScript';
+import { decodePercentEncoding } from '@/services/detection/decodePercentEncoding';
+import {
+  getUrlExtension,
+  getUrlFormat,
+} from '@/services/detection/mediaFormat';
+import { getManifestFormat } from '@/services/streams/getManifestFormat';
+import type { VariantFormat } from '@/types/candidate';
+import type { ReportedSource } from '@/types/pageMessage';
+
+import { resolveUrl, unescapeHtml } from '../pageText';
+import { hasKeyRole } from './jsonKeys';
+
+const URL_START = /^(https?:\/|\.{0,2})\//i;
+const RELATIVE_MEDIA_URL = /^[\w/.%-]+\.(mp4|webm|m4a|mp3|m3u8|mpd)(\?|$)/;
+const ENCODED_START = /^(%3C|%23EXTM3U|https?%3A)/i;
+/** Extensions of server programs, which can answer with media. */
+const HANDLER_EXTENSION = /^(php|aspx?|ashx|jsp|cgi|\d*)$/;
+
+/** Where a value is in its JSON document. An array's items have the keys of the array. */
+export interface JsonLocation {
+  key: string;
+  parentKey: string;
+  /** The format that a content type beside the value names. */
+  declaredFormat?: VariantFormat;
+}
+
+/** Returns the absolute URL that a JSON string holds, if it has the form of a URL. */
+export function parseJsonUrl(
+  text: string,
+  baseUrl: string,
+): string | undefined {
+  return URL_START.test(text) || /^[\w/.%-]+\.\w{3,4}(\?|$)/.test(text)
+    ? resolveUrl(unescapeHtml(text), baseUrl)
+    : undefined;
+}
+
+function decodeText(text: string): string {
+  if (ENCODED_START.test(text)) {
+    return decodePercentEncoding(
+      text.includes('%20') ? text : text.replace(/\+/g, ' '),
+    );
+  }
+  return text.startsWith('&lt;') ? unescapeHtml(text) : text;
+}
+
+/** True when the keys suggest that an extensionless URL is media. A probe then decides. */
+function isMediaLocation({
+  key,
+  parentKey,
+  declaredFormat,
+}: JsonLocation): boolean {
+  const isAddress = hasKeyRole(key, 'address');
+  const namingKey = isAddress ? parentKey : key;
+  return (
+    (isAddress && declaredFormat !== undefined) ||
+    (hasKeyRole(namingKey, 'media') &&
+      !hasKeyRole(namingKey, 'thumbnail') &&
+      !hasKeyRole(namingKey, 'nonMedia'))
+  );
+}
+
+function parseUrlSource(
+  text: string,
+  location: JsonLocation,
+  baseUrl: string,
+): ReportedSource | undefined {
+  // A bare file name is a URL only under a key that says so.
+  const isUrl =
+    URL_START.test(text) ||
+    (RELATIVE_MEDIA_URL.test(text) &&
+      (text.includes('/') ||
+        hasKeyRole(location.key, 'address') ||
+        isMediaLocation(location)));
+  if (!isUrl) {
+    return undefined;
+  }
+  const format = getUrlFormat(text);
+  const isMedia =
+    format ||
+    (isMediaLocation(location) &&
+      HANDLER_EXTENSION.test(getUrlExtension(text)));
+  const url = isMedia ? parseJsonUrl(text, baseUrl) : undefined;
+  return url ? { url, format: format ?? location.declaredFormat } : undefined;
+}
+
+/** Returns the source that a JSON string holds: a media URL or the text of a manifest. */
+export function parseSource(
+  rawText: string,
+  location: JsonLocation,
+  baseUrl: string,
+): ReportedSource | undefined {
+  const text = decodeText(rawText);
+  const format = getManifestFormat(text);
+  if (format) {
+    return { url: baseUrl, manifestText: text, format };
+  }
+  return text.length <= MAX_URL_LENGTH
+    ? parseUrlSource(text, location, baseUrl)
+    : undefined;
+}

@@ -1,0 +1,30 @@
+import { parseJson } from '@/services/detection/parseJson';
+import type { MediaReport } from '@/types/pageMessage';
+
+import { parseScriptLiterals } from './parseScriptLiterals';
+import { scanJsonValue } from './scanJsonValue';
+
+export const MAX_JSON_LENGTH = 32 * 1024 * 1024;
+
+const MEDIA_HINT =
+  /mp[34d]|m3u|m4[av]|webm|\.mov|\.mkv|mpeg|video|audio|play|stream|hls|dash|manifest|progressive|rendition|variant|sources/i;
+
+/** A quick test that lets most text skip parsing. */
+export function hasMediaHint(text: string): boolean {
+  return MEDIA_HINT.test(text);
+}
+
+/** Native parsing is several times faster, and covers JSON and `state = {…};`. */
+function parseValues(text: string): unknown[] {
+  const start = text.search(/[{[]/);
+  const end = Math.max(text.lastIndexOf('}'), text.lastIndexOf(']'));
+  const value = parseJson(text.slice(start, end + 1));
+  return value === undefined ? parseScriptLiterals(text) : [value];
+}
+
+/** Returns the media in text: JSON, a sequence of JSON values, or a script with literals. */
+export function scanJsonText(text: string, baseUrl: string): MediaReport[] {
+  return text.length <= MAX_JSON_LENGTH && hasMediaHint(text)
+    ? parseValues(text).flatMap(value => scanJsonValue(value, baseUrl))
+    : [];
+}

@@ -1,0 +1,28 @@
+import type { DetectedReport } from '@/types/detection';
+import type { RequestContext } from '@/types/http';
+import type { MediaReport } from '@/types/pageMessage';
+import { createId } from '@/utils/createId';
+
+import { isUrlBlocked } from '../adBlock/blocklist';
+import { getResourceKey, removeByteRange } from './mediaUrl';
+
+/** Drops the sources on ad hosts, and replaces each byte-range slice with its whole file. */
+export function buildDetectedReport(
+  report: MediaReport,
+  pageUrl: string,
+  requestContext: RequestContext,
+): DetectedReport {
+  const sources = report.sources
+    .filter(source => !isUrlBlocked(source.url))
+    .map(source => {
+      const url = removeByteRange(source.url);
+      return {
+        ...source,
+        url,
+        id: source.manifestText ? `manifest ${source.manifestText}` : url,
+        resourceKey: source.manifestText ?? getResourceKey(url),
+        requestContext,
+      };
+    });
+  return { ...report, id: createId(), sources, pageUrl };
+}

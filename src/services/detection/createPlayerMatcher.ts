@@ -1,0 +1,87 @@
+import type { MediaGroup, ProbeResults } from '@/types/detection';
+import type { PlayerReport } from '@/types/pageMessage';
+
+import { isManifestFormat } from './mediaFormat';
+import { getResourceKey } from './mediaUrl';
+import { areDurationsEqual, getProbedMedia } from './probeResults';
+
+function listResourceKeys(
+  { sources }: MediaGroup,
+  probeResults: ProbeResults,
+): string[] {
+  return sources.flatMap(source => [
+    source.resourceKey,
+    getProbedMedia(source, probeResults)?.finalResourceKey ?? '',
+    ...(probeResults[source.id]?.memberKeys ?? []),
+  ]);
+}
+
+function getCommonPrefixLength(first: string, second: string): number {
+  let length = 0;
+  while (length < first.length && first[length] === second[length]) {
+    length++;
+  }
+  return length;
+}
+
+/** Returns the streams on segmentUrl's host whose URLs share the longest prefix with it. */
+function findNearestStreams(
+  segmentUrl: string,
+  keysByGroup: Map<MediaGroup, string[]>,
+): MediaGroup[] {
+  const streams = [...keysByGroup]
+    .filter(([group]) =>
+      group.sources.some(({ format }) => isManifestFormat(format)),
+    )
+    .map(([group, keys]) => ({
+      group,
+      prefixLength: keys.reduce(
+        (length, key) =>
+          Math.max(length, getCommonPrefixLength(segmentUrl, key)),
+        0,
+      ),
+    }));
+  const originLength = segmentUrl.split('/', 3).join('/').length;
+  const maxLength = Math.max(
+    originLength + 1,
+    ...streams.map(stream => stream.prefixLength),
+  );
+  return streams
+    .filter(({ prefixLength }) => prefixLength === maxLength)
+    .map(({ group }) => group);
+}
+
+/**
+ * Returns a function that finds the group that an element plays. A blob: source names no file,
+ * so the poster, the directory of the segments and the duration are tried in turn.
+ */
+export function createPlayerMatcher(
+  groups: MediaGroup[],
+  probeResults: ProbeResults,
+): (player: PlayerReport) => MediaGroup | undefined {
+  const keysByGroup = new Map(
+    groups.map(group => [group, listResourceKeys(group, probeResults)]),
+  );
+  const groupsByKey = new Map(
+    [...keysByGroup].flatMap(([group, keys]) =>
+      keys.map(key => [key, group] as const),
+    ),
+  );
+
+  return ({ requestUrl, thumbnailUrl, durationMs }) => {
+    const exactMatch =
+      requestUrl && groupsByKey.get(getResourceKey(requestUrl));
+    if (exactMatch) {
+      return exactMatch;
+    }
+    return [
+      groups.filter(
+        ({ reports }) =>
+          thumbnailUrl &&
+          reports.some(report => report.thumbnailUrl === thumbnailUrl),
+      ),
+      requestUrl ? findNearestStreams(requestUrl, keysByGroup) : [],
+      groups.filter(group => areDurationsEqual(group.durationMs, durationMs)),
+    ].find(matches => matches.length === 1)?.[0];
+  };
+}

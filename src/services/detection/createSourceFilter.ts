@@ -1,0 +1,45 @@
+import type {
+  DetectedReport,
+  DetectedSource,
+  PageFindings,
+} from '@/types/detection';
+
+import { isManifestFormat } from './mediaFormat';
+import { getProbedMedia } from './probeResults';
+
+type SourceFilter = (source: DetectedSource, report: DetectedReport) => boolean;
+
+/** True when a player on the page may request picture and sound separately. */
+function hasSeparateTracks({ reports, probeResults }: PageFindings): boolean {
+  const sources = reports.flatMap(report => report.sources);
+  const slicedMedia = sources
+    .filter(source => source.isSliced)
+    .map(source => getProbedMedia(source, probeResults));
+  return (
+    sources.some(source => isManifestFormat(source.format)) ||
+    (slicedMedia.some(media => media?.isSilent) &&
+      slicedMedia.some(media => media?.kind === 'audio'))
+  );
+}
+
+/** Returns a filter that rejects what is not media, and what is only a part of a stream. */
+export function createSourceFilter(findings: PageFindings): SourceFilter {
+  const { probeResults } = findings;
+  const memberKeys = new Set(
+    Object.values(probeResults).flatMap(result => result?.memberKeys ?? []),
+  );
+  const areTracksSeparate = hasSeparateTracks(findings);
+
+  function isSingleTrackFile(source: DetectedSource): boolean {
+    const media = getProbedMedia(source, probeResults);
+    return (
+      !isManifestFormat(source.format) &&
+      (media?.isSilent === true || media?.kind === 'audio')
+    );
+  }
+
+  return (source, { origin }) =>
+    probeResults[source.id]?.status !== 'unusable' &&
+    !memberKeys.has(source.resourceKey) &&
+    !(origin === 'network' && areTracksSeparate && isSingleTrackFile(source));
+}

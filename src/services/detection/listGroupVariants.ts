@@ -1,0 +1,113 @@
+import type { Variant } from '@/types/candidate';
+import type { DetectedSource, ProbeResults } from '@/types/detection';
+import { removeDuplicates } from '@/utils/removeDuplicates';
+import { sortByScores } from '@/utils/sortByScores';
+
+import { isAudioFormat } from './mediaFormat';
+import { getProbedMedia } from './probeResults';
+
+export interface SourceVariant {
+  source: DetectedSource;
+  variant: Variant;
+}
+
+/** Returns the sources that satisfy isPreferred, or all of them when none does. */
+function keepPreferred(
+  sources: DetectedSource[],
+  isPreferred: (source: DetectedSource) => boolean,
+): DetectedSource[] {
+  return sources.some(isPreferred) ? sources.filter(isPreferred) : sources;
+}
+
+/** Drops silent, watermarked and preview copies when a better video exists. */
+function selectProbedSources(
+  sources: DetectedSource[],
+  probeResults: ProbeResults,
+): DetectedSource[] {
+  const videoSources = sources.filter(
+    source => getProbedMedia(source, probeResults)?.kind === 'video',
+  );
+  const audioSources = sources.filter(
+    source => getProbedMedia(source, probeResults)?.kind === 'audio',
+  );
+  const audibleSources = keepPreferred(
+    videoSources,
+    source => !getProbedMedia(source, probeResults)?.isSilent,
+  );
+  return [audibleSources, audioSources].flatMap(list =>
+    keepPreferred(list, source => !source.isFallback),
+  );
+}
+
+/** Describes sources whose probe failed by what the page says about them. */
+function listUnverifiedVariants(sources: DetectedSource[]): SourceVariant[] {
+  return keepPreferred(sources, source => !source.isFallback).flatMap(
+    source => {
+      const { url, manifestText, format, width, height, bitrate } = source;
+      const isAudioOnly = isAudioFormat(format);
+      return format
+        ? {
+            source,
+            variant: {
+              url,
+              manifestText,
+              format,
+              width,
+              height,
+              bitrate,
+              isAudioOnly,
+            },
+          }
+        : [];
+    },
+  );
+}
+
+function listVariants(
+  sources: DetectedSource[],
+  probeResults: ProbeResults,
+): SourceVariant[] {
+  if (sources.every(source => probeResults[source.id]?.status === 'failed')) {
+    return listUnverifiedVariants(sources);
+  }
+  return selectProbedSources(sources, probeResults).flatMap(
+    source =>
+      getProbedMedia(source, probeResults)?.variants.map(variant => ({
+        source,
+        variant,
+      })) ?? [],
+  );
+}
+
+/** Equal for copies of one encoding on different hosts. */
+function getEncodingKey({
+  format,
+  height,
+  sizeBytes,
+  bitrate,
+  isAudioOnly,
+}: Variant): string {
+  return isAudioOnly
+    ? `${format} ${sizeBytes}`
+    : `${format} ${height} ${sizeBytes ?? bitrate}`;
+}
+
+/** Returns the variants to offer for the sources of one video, highest first. */
+export function listGroupVariants(
+  sources: DetectedSource[],
+  probeResults: ProbeResults,
+): SourceVariant[] {
+  return sortByScores(
+    removeDuplicates(listVariants(sources, probeResults), ({ variant }) =>
+      getEncodingKey(variant),
+    ),
+    ({ variant }) => [
+      !variant.isAudioOnly,
+      variant.height ?? 0,
+      // An MP4 file needs no merge and plays everywhere. A manifest's own order is kept.
+      variant.format === 'mp4',
+      variant.format !== 'webm',
+      variant.streamSelection ? 0 : (variant.sizeBytes ?? variant.bitrate ?? 0),
+    ],
+  );
+}

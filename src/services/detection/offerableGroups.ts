@@ -1,0 +1,66 @@
+import type {
+  DetectedSource,
+  EmptyReason,
+  MediaGroup,
+  PageFindings,
+  ProbeResults,
+} from '@/types/detection';
+
+/** Bounds the sheet and, with it, the data that probes use on a long feed. */
+export const MAX_CANDIDATE_COUNT = 30;
+
+function isGroupRefused(
+  { sources, players, durationMs }: MediaGroup,
+  probeResults: ProbeResults,
+): boolean {
+  const results = sources.map(source => probeResults[source.id]);
+  // A recording without a duration in its header also plays as endless, but it has a size.
+  const isFinite =
+    durationMs ||
+    results.some(
+      result => result?.status === 'media' && result.variants[0].sizeBytes,
+    );
+  const isProbed = !results.includes(undefined);
+  return (
+    players.some(player => player.isProtected) ||
+    (players.some(player => player.isLive) && isProbed && !isFinite) ||
+    results.every(
+      result => result?.status === 'protected' || result?.status === 'live',
+    )
+  );
+}
+
+/** Returns the most relevant groups that are neither protected nor live. Only these are probed. */
+export function listOfferableGroups(
+  groups: MediaGroup[],
+  probeResults: ProbeResults,
+): MediaGroup[] {
+  return groups
+    .filter(group => !isGroupRefused(group, probeResults))
+    .slice(0, MAX_CANDIDATE_COUNT);
+}
+
+export function listUnprobedSources(
+  groups: MediaGroup[],
+  probeResults: ProbeResults,
+): DetectedSource[] {
+  return groups
+    .flatMap(group => group.sources)
+    .filter(source => !probeResults[source.id]);
+}
+
+export function getEmptyReason({
+  players,
+  probeResults,
+}: PageFindings): EmptyReason {
+  const statuses = Object.values(probeResults).map(result => result?.status);
+  if (
+    statuses.includes('protected') ||
+    players.some(player => player.isProtected)
+  ) {
+    return 'protected';
+  }
+  return statuses.includes('live') || players.some(player => player.isLive)
+    ? 'live'
+    : 'none_found';
+}

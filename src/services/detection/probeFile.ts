@@ -1,0 +1,121 @@
+import type { PhonePlatform } from '@/types/adapters/device';
+import type { VariantFormat } from '@/types/candidate';
+import type {
+  DetectedSource,
+  ProbedMedia,
+  ProbeResult,
+} from '@/types/detection';
+
+import type { ByteRangeResponse } from '../http/fetchByteRange';
+import type { MediaDetails } from '../media/readMediaInfo';
+import {
+  getContentTypeFormat,
+  getExtensionFormat,
+  isAudioFormat,
+} from './mediaFormat';
+import {
+  hasFileSignature,
+  hasSegmentSignature,
+  isInitializationSegment,
+} from './mediaSignature';
+import { getResourceKey } from './mediaUrl';
+import { type RangeFetcher, readRemoteMediaInfo } from './readRemoteMediaInfo';
+
+/** The size of the first read of readMediaInfo, so that most files need one request. */
+export const LEADING_BYTE_COUNT = 128 * 1024;
+
+const IOS_UNPLAYABLE_EXTENSIONS = ['webm', 'mkv', 'ogg'];
+const TEXT_SIGNATURE_BYTES = 256;
+
+/** True for HTML, XML or JSON, such as an error page sent with a media content type. */
+function isTextDocument(leadingBytes: Uint8Array): boolean {
+  return /^\s*[<{]/.test(
+    new TextDecoder().decode(leadingBytes.subarray(0, TEXT_SIGNATURE_BYTES)),
+  );
+}
+
+function getFileFormat(
+  source: DetectedSource,
+  { bytes, contentType = '' }: ByteRangeResponse,
+  details?: MediaDetails,
+): VariantFormat | undefined {
+  if (details) {
+    // VariantFormat has no value for WAV, Ogg, FLAC or AAC. The saved file gets its real extension.
+    return getExtensionFormat(details.extension) ?? 'mp3';
+  }
+  return (
+    getContentTypeFormat(contentType) ??
+    (hasFileSignature(bytes) ? (source.format ?? 'mp4') : undefined)
+  );
+}
+
+function describeFile(
+  source: DetectedSource,
+  response: ByteRangeResponse,
+  format: VariantFormat,
+  details?: MediaDetails,
+): ProbedMedia {
+  const kind = details?.kind ?? (isAudioFormat(format) ? 'audio' : 'video');
+  const sizeBytes = response.totalBytes;
+  const durationMs = details?.durationMs || undefined;
+  const bitrate =
+    sizeBytes && durationMs
+      ? Math.round((sizeBytes * 8 * 1000) / durationMs)
+      : source.bitrate;
+  const { width, height } = details ?? source;
+  return {
+    status: 'media',
+    kind,
+    durationMs,
+    isSilent: details?.hasAudio === false,
+    finalResourceKey: getResourceKey(response.finalUrl),
+    variants: [
+      {
+        url: source.url,
+        format,
+        width,
+        height,
+        bitrate,
+        sizeBytes,
+        isAudioOnly: kind === 'audio',
+      },
+    ],
+  };
+}
+
+/** Identifies the file that starts with response. Where its headers are out of reach, the page's values are used. */
+export async function probeFile(
+  source: DetectedSource,
+  response: ByteRangeResponse,
+  fetchRange: RangeFetcher,
+  platform: PhonePlatform,
+): Promise<ProbeResult> {
+  const { bytes, totalBytes } = response;
+  if (
+    bytes.length === 0 ||
+    isTextDocument(bytes) ||
+    hasSegmentSignature(bytes)
+  ) {
+    return { status: 'unusable' };
+  }
+  const details = await readRemoteMediaInfo(response, fetchRange).catch(
+    () => undefined,
+  );
+  if (details?.isEncrypted) {
+    return { status: 'protected' };
+  }
+
+  const format = getFileFormat(source, response, details);
+  const isWholeFile = totalBytes
+    ? bytes.length === totalBytes
+    : bytes.length < LEADING_BYTE_COUNT;
+  if (
+    !format ||
+    (isWholeFile && isInitializationSegment(bytes)) ||
+    (platform === 'ios' &&
+      IOS_UNPLAYABLE_EXTENSIONS.includes(details?.extension ?? format))
+  ) {
+    return { status: 'unusable' };
+  }
+  return describeFile(source, response, format, details);
+}

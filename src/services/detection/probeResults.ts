@@ -1,0 +1,30 @@
+import type {
+  DetectedSource,
+  ProbedMedia,
+  ProbeResults,
+} from '@/types/detection';
+
+/** Two encodings of one video differ by a few frames and the audio encoder's padding. */
+const DURATION_TOLERANCE_MS = 1000;
+
+export function getProbedMedia(
+  source: DetectedSource,
+  probeResults: ProbeResults,
+): ProbedMedia | undefined {
+  const result = probeResults[source.id];
+  return result?.status === 'media' ? result : undefined;
+}
+
+/** Returns false when either duration is unknown. */
+export function areDurationsEqual(firstMs = NaN, secondMs = NaN): boolean {
+  return Math.abs(firstMs - secondMs) <= DURATION_TOLERANCE_MS;
+}
+
+/** Returns false when either duration is unknown. */
+export function areDurationsDifferent(
+  firstMs = NaN,
+  secondMs = NaN,
+  toleranceMs = DURATION_TOLERANCE_MS,
+): boolean {
+  return Math.abs(firstMs - secondMs) > toleranceMs;
+}

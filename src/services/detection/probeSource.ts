@@ -1,0 +1,67 @@
+import type { DeviceAdapters } from '@/types/adapters/device';
+import type { HttpAdapters } from '@/types/adapters/downloads';
+import type {
+  DetectedSource,
+  ProbeRejection,
+  ProbeResult,
+} from '@/types/detection';
+
+import { isUrlBlocked } from '../adBlock/blocklist';
+import { fetchByteRange } from '../http/fetchByteRange';
+import { HttpStatusError } from '../http/HttpStatusError';
+import { LEADING_BYTE_COUNT, probeFile } from './probeFile';
+import type { RangeFetcher } from './readRemoteMediaInfo';
+
+const MISSING_STATUSES = [404, 410];
+
+type ProbeAdapters = HttpAdapters & Pick<DeviceAdapters, 'platform'>;
+
+class AdHostError extends Error {}
+
+/** Returns adapters that throw AdHostError instead of following a redirect to an ad host. */
+function refuseAdHosts({
+  httpClient,
+  cookieStore,
+}: HttpAdapters): HttpAdapters {
+  return {
+    cookieStore,
+    httpClient: {
+      async sendRequest(request) {
+        if (isUrlBlocked(request.url)) {
+          throw new AdHostError('request host is on the blocklist');
+        }
+        return httpClient.sendRequest(request);
+      },
+    },
+  };
+}
+
+function describeError(error: unknown): ProbeRejection {
+  const isMissing =
+    error instanceof HttpStatusError && MISSING_STATUSES.includes(error.status);
+  return {
+    status: isMissing || error instanceof AdHostError ? 'unusable' : 'failed',
+  };
+}
+
+/** Finds out what source holds, with small requests. Never rejects. */
+export async function probeSource(
+  adapters: ProbeAdapters,
+  source: DetectedSource,
+  signal?: AbortSignal,
+): Promise<ProbeResult> {
+  const httpAdapters = refuseAdHosts(adapters);
+  const options = { requestContext: source.requestContext, signal };
+  const fetchRange: RangeFetcher = byteRange =>
+    fetchByteRange(httpAdapters, source.url, { ...options, byteRange });
+
+  try {
+    const response = await fetchRange({
+      offset: 0,
+      length: LEADING_BYTE_COUNT,
+    });
+    return await probeFile(source, response, fetchRange, adapters.platform);
+  } catch (error) {
+    return describeError(error);
+  }
+}

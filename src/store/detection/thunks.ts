@@ -1,0 +1,80 @@
+import { isUrlBlocked } from '@/services/adBlock/blocklist';
+import { buildDetectedReport } from '@/services/detection/buildDetectedReport';
+import { buildFindingsUpdate } from '@/services/detection/buildFindingsUpdate';
+import { getUrlFormat } from '@/services/detection/mediaFormat';
+import { countMessage } from '@/services/detection/messageRate';
+import { parsePageMessage } from '@/services/detection/parsePageMessage';
+import { probeSource } from '@/services/detection/probeSource';
+import { parseHttpUrl } from '@/utils/url';
+
+import type { AppThunk } from '../types';
+import {
+  documentLoaded,
+  findingsReceived,
+  linkOpened,
+  messageCounted,
+  probeFinished,
+  requestsBlocked,
+} from './slice';
+
+/** Handles text that a page posted. Invalid text, and text over the size or rate limit, is ignored. */
+export const receivePageMessage =
+  (data: string): AppThunk =>
+  (dispatch, getState) => {
+    const { messageRate, documentId, findings } = getState().detection;
+    const updatedRate = countMessage(messageRate, data.length, Date.now());
+    if (!updatedRate) {
+      return;
+    }
+    dispatch(messageCounted(updatedRate));
+    const message = parsePageMessage(data);
+    if (!message) {
+      return;
+    }
+
+    if (message.isTopFrame && message.documentId !== documentId) {
+      dispatch(documentLoaded(message.documentId));
+    }
+    dispatch(findingsReceived(buildFindingsUpdate(message, findings.pageUrl)));
+    const blockedHosts = message.events
+      .flatMap(event => (event.type === 'blocked' ? event.host : []))
+      .filter(host => isUrlBlocked(`https://${host}`));
+    if (blockedHosts.length > 0) {
+      dispatch(requestsBlocked(blockedHosts));
+    }
+  };
+
+/** Probes a link that the user opened and lists it first. Resolves to whether it is media. */
+export const reportMediaLink =
+  (link: { url: string; userAgent?: string }): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, { adapters }) => {
+    const url = parseHttpUrl(link.url)?.href;
+    if (!url || isUrlBlocked(url)) {
+      return false;
+    }
+    const { documentId, findings } = getState().detection;
+    const report = buildDetectedReport(
+      { origin: 'link', sources: [{ url, format: getUrlFormat(url) }] },
+      findings.pageUrl || url,
+      { referer: findings.pageUrl || undefined, userAgent: link.userAgent },
+    );
+    const [source] = report.sources;
+    const result = await probeSource(adapters, source);
+    const isMedia =
+      result.status === 'failed'
+        ? source.format !== undefined
+        : result.status !== 'unusable';
+
+    if (isMedia && getState().detection.documentId === documentId) {
+      dispatch(probeFinished({ sourceId: source.id, result }));
+      dispatch(
+        findingsReceived({
+          pageUrl: report.pageUrl,
+          reports: [report],
+          players: [],
+        }),
+      );
+      dispatch(linkOpened(source.id));
+    }
+    return isMedia;
+  };
