@@ -1,3 +1,5 @@
+import { SIGNATURE_LENGTH } from '@/services/detection/mediaSignature';
+
 import { scanJsonValue } from '../json/scanJsonValue';
 import { reportMedia } from '../reporter';
 import { observeCalls, suppressErrors, wrapMethod } from '../wrapNative';
@@ -7,7 +9,6 @@ import {
   reportResponseStart,
   reportResponseText,
   type ResponseSummary,
-  SIGNATURE_LENGTH,
 } from './reportResponse';
 
 const methodsByRequest = new WeakMap<XMLHttpRequest, string>();

@@ -6,6 +6,7 @@ import {
   isMediaContentType,
 } from '@/services/detection/mediaFormat';
 import {
+  decodeSignature,
   hasFileSignature,
   hasSegmentSignature,
 } from '@/services/detection/mediaSignature';
@@ -17,8 +18,6 @@ import { scanJsonText } from '../json/scanJsonText';
 import { resolveUrl } from '../pageText';
 import { reportMedia } from '../reporter';
 import { recordMediaRequest } from './blobSources';
-
-export const SIGNATURE_LENGTH = 1024;
 
 const SEGMENT_EXTENSION = /^(ts|m2ts?|m4s|m4f|cmf[va]|aac)$/;
 const SEGMENT_CONTENT_TYPE = /mp2t|iso\.segment/i;
@@ -75,9 +74,7 @@ export function reportResponseStart(
   response: ResponseSummary,
   leadingBytes: Uint8Array,
 ): boolean {
-  const leadingText = new TextDecoder().decode(
-    leadingBytes.subarray(0, SIGNATURE_LENGTH),
-  );
+  const leadingText = decodeSignature(leadingBytes);
   const format = getManifestFormat(leadingText);
   if (JSON_START.test(leadingText) || (format && !canRequestAgain(response))) {
     return true;

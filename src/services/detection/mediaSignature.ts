@@ -1,3 +1,5 @@
+export const SIGNATURE_LENGTH = 1024;
+
 const BOX_HEADER_BYTES = 8;
 const TS_PACKET_BYTES = 188;
 const TS_SYNC_BYTE = 0x47;
@@ -21,6 +23,10 @@ function listBoxTypes(bytes: Uint8Array): string[] {
     offset += Math.max(view.getUint32(offset), BOX_HEADER_BYTES);
   }
   return types;
+}
+
+export function decodeSignature(leadingBytes: Uint8Array): string {
+  return new TextDecoder().decode(leadingBytes.subarray(0, SIGNATURE_LENGTH));
 }
 
 export function hasFileSignature(leadingBytes: Uint8Array): boolean {

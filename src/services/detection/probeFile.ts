@@ -14,6 +14,7 @@ import {
   isAudioFormat,
 } from './mediaFormat';
 import {
+  decodeSignature,
   hasFileSignature,
   hasSegmentSignature,
   isInitializationSegment,
@@ -25,13 +26,10 @@ import { type RangeFetcher, readRemoteMediaInfo } from './readRemoteMediaInfo';
 export const LEADING_BYTE_COUNT = 128 * 1024;
 
 const IOS_UNPLAYABLE_EXTENSIONS = ['webm', 'mkv', 'ogg'];
-const TEXT_SIGNATURE_BYTES = 256;
 
 /** True for HTML, XML or JSON, such as an error page sent with a media content type. */
 function isTextDocument(leadingBytes: Uint8Array): boolean {
-  return /^\s*[<{]/.test(
-    new TextDecoder().decode(leadingBytes.subarray(0, TEXT_SIGNATURE_BYTES)),
-  );
+  return /^\s*[<{]/.test(decodeSignature(leadingBytes));
 }
 
 function getFileFormat(

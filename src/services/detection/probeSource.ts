@@ -9,7 +9,12 @@ import type {
 import { isUrlBlocked } from '../adBlock/blocklist';
 import { fetchByteRange } from '../http/fetchByteRange';
 import { HttpStatusError } from '../http/HttpStatusError';
+import { getManifestFormat } from '../streams/getManifestFormat';
+import { MAX_MANIFEST_BYTES } from '../streams/limits';
+import { isManifestFormat } from './mediaFormat';
+import { decodeSignature } from './mediaSignature';
 import { LEADING_BYTE_COUNT, probeFile } from './probeFile';
+import { probeStream } from './probeStream';
 import type { RangeFetcher } from './readRemoteMediaInfo';
 
 const MISSING_STATUSES = [404, 410];
@@ -44,24 +49,41 @@ function describeError(error: unknown): ProbeRejection {
   };
 }
 
-/** Finds out what source holds, with small requests. Never rejects. */
-export async function probeSource(
+async function identifySource(
   adapters: ProbeAdapters,
   source: DetectedSource,
   signal?: AbortSignal,
 ): Promise<ProbeResult> {
+  const { platform } = adapters;
   const httpAdapters = refuseAdHosts(adapters);
   const options = { requestContext: source.requestContext, signal };
   const fetchRange: RangeFetcher = byteRange =>
     fetchByteRange(httpAdapters, source.url, { ...options, byteRange });
 
-  try {
+  if (!source.manifestText && !isManifestFormat(source.format)) {
     const response = await fetchRange({
       offset: 0,
       length: LEADING_BYTE_COUNT,
     });
-    return await probeFile(source, response, fetchRange, adapters.platform);
-  } catch (error) {
-    return describeError(error);
+    if (!getManifestFormat(decodeSignature(response.bytes))) {
+      return probeFile(source, response, fetchRange, platform);
+    }
   }
+  return probeStream(source, {
+    platform,
+    fetchText: url =>
+      fetchText(httpAdapters, url, {
+        ...options,
+        maxBytes: MAX_MANIFEST_BYTES,
+      }),
+  });
+}
+
+/** Finds out what source holds, with small requests. Never rejects. */
+export function probeSource(
+  adapters: ProbeAdapters,
+  source: DetectedSource,
+  signal?: AbortSignal,
+): Promise<ProbeResult> {
+  return identifySource(adapters, source, signal).catch(describeError);
 }
