@@ -8,6 +8,7 @@ import type {
 
 import { isUrlBlocked } from '../adBlock/blocklist';
 import { fetchByteRange } from '../http/fetchByteRange';
+import { fetchText } from '../http/fetchText';
 import { HttpStatusError } from '../http/HttpStatusError';
 import { getManifestFormat } from '../streams/getManifestFormat';
 import { MAX_MANIFEST_BYTES } from '../streams/limits';

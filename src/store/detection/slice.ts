@@ -6,6 +6,7 @@ import {
   updateFindings,
 } from '@/services/detection/updateFindings';
 import type { PageFindings, ProbeResult } from '@/types/detection';
+import type { PageMessage } from '@/types/pageMessage';
 import { parseHttpUrl } from '@/utils/url';
 
 const MAX_BLOCKED_HOST_COUNT = 200;
@@ -16,6 +17,8 @@ interface DetectionState {
   findings: PageFindings;
   blockedRequestCount: number;
   blockedHosts: string[];
+  /** The web view's, for requests that no page message describes. */
+  userAgent?: string;
   messageRate?: MessageRate;
 }
 
@@ -31,16 +34,22 @@ const initialState: DetectionState = {
   blockedHosts: [],
 };
 
+function clearDocument({
+  userAgent,
+  messageRate,
+}: DetectionState): DetectionState {
+  return { ...initialState, userAgent, messageRate };
+}
+
 const detectionSlice = createSlice({
   name: 'detection',
   initialState,
   reducers: {
-    detectionCleared: () => initialState,
-    documentLoaded: ({ messageRate }, action: PayloadAction<string>) => ({
-      ...initialState,
-      documentId: action.payload,
-      messageRate,
-    }),
+    detectionCleared: clearDocument,
+    documentLoaded: (
+      state,
+      action: PayloadAction<Pick<PageMessage, 'documentId' | 'userAgent'>>,
+    ) => ({ ...clearDocument(state), ...action.payload }),
     /** Android reports pushState like a load, so only a change of origin proves a new document. */
     pageUrlChanged(state, { payload: pageUrl }: PayloadAction<string>) {
       if (
@@ -48,7 +57,7 @@ const detectionSlice = createSlice({
         parseHttpUrl(state.findings.pageUrl)?.origin
       ) {
         return {
-          ...initialState,
+          ...clearDocument(state),
           findings: { ...initialState.findings, pageUrl },
         };
       }

@@ -33,7 +33,12 @@ export const receivePageMessage =
     }
 
     if (message.isTopFrame && message.documentId !== documentId) {
-      dispatch(documentLoaded(message.documentId));
+      dispatch(
+        documentLoaded({
+          documentId: message.documentId,
+          userAgent: message.userAgent,
+        }),
+      );
     }
     dispatch(findingsReceived(buildFindingsUpdate(message, findings.pageUrl)));
     const blockedHosts = message.events
@@ -46,17 +51,17 @@ export const receivePageMessage =
 
 /** Probes a link that the user opened and lists it first. Resolves to whether it is media. */
 export const reportMediaLink =
-  (link: { url: string; userAgent?: string }): AppThunk<Promise<boolean>> =>
+  (link: { url: string }): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, { adapters }) => {
     const url = parseHttpUrl(link.url)?.href;
     if (!url || isUrlBlocked(url)) {
       return false;
     }
-    const { documentId, findings } = getState().detection;
+    const { documentId, findings, userAgent } = getState().detection;
     const report = buildDetectedReport(
       { origin: 'link', sources: [{ url, format: getUrlFormat(url) }] },
       findings.pageUrl || url,
-      { referer: findings.pageUrl || undefined, userAgent: link.userAgent },
+      { referer: findings.pageUrl || undefined, userAgent },
     );
     const [source] = report.sources;
     const result = await probeSource(adapters, source);
