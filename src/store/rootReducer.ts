@@ -6,6 +6,7 @@ import { detectionReducer } from './detection/slice';
 import { deviceReducer } from './device/slice';
 import { downloadProgressReducer } from './downloads/progressSlice';
 import { downloadsReducer } from './downloads/slice';
+import { mediaImportReducer } from './library/importSlice';
 import { libraryReducer } from './library/slice';
 import { lockerReducer } from './locker/slice';
 import { playbackReducer } from './playback/slice';
@@ -20,6 +21,7 @@ export const rootReducer = combineReducers({
   downloads: downloadsReducer,
   library: libraryReducer,
   locker: lockerReducer,
+  mediaImport: mediaImportReducer,
   playback: playbackReducer,
   settings: settingsReducer,
 });

@@ -5,6 +5,7 @@ import {
   formatRelativeDate,
   formatResolution,
   joinMetadata,
+  formatTimeLeft,
 } from './format';
 
 test.each([
@@ -54,4 +55,13 @@ test.each([
 
 test('omits absent parts from a metadata line', () => {
   expect(joinMetadata('720p', undefined, false, '8 MB')).toBe('720p · 8 MB');
+});
+
+test.each([
+  [-500, '1 s left'],
+  [59_000, '59 s left'],
+  [59_600, '1 min left'],
+  [3_900_000, '1 h 5 min left'],
+])('formats %i ms remaining as "%s"', (remainingMs, expectedText) => {
+  expect(formatTimeLeft(remainingMs)).toBe(expectedText);
 });

@@ -21,6 +21,18 @@ export function formatDuration(durationMs: number): string {
     : `${minutes}:${seconds}`;
 }
 
+/** Formats remainingMs as "45 s left", "18 min left" or "1 h 5 min left". */
+export function formatTimeLeft(remainingMs: number): string {
+  const seconds = Math.max(1, Math.round(remainingMs / 1000));
+  const minutes = Math.round(seconds / 60);
+  if (seconds < 60) {
+    return `${seconds} s left`;
+  }
+  return minutes < 60
+    ? `${minutes} min left`
+    : `${Math.floor(minutes / 60)} h ${minutes % 60} min left`;
+}
+
 /** Formats an ISO 8601 time as "Today", "Yesterday", "6 Jan" or, in another year, "6 Jan 2025". */
 export function formatRelativeDate(
   isoTime: string,

@@ -31,27 +31,23 @@ export function clearPickerCache(): void {
 export async function pickVideos(
   outputDirectory: string,
 ): Promise<PickedVideo[]> {
-  try {
-    const { assets } = await launchImageLibraryAsync(PICKER_OPTIONS);
-    return (assets ?? []).map(asset => {
-      const copy = new File(asset.uri);
-      const path = `${outputDirectory}/${copy.name}`;
-      copy.moveSync(resolveFile(path));
-      return {
-        path,
-        info: {
-          durationMs: Math.round(asset.duration ?? 0),
-          width: asset.width,
-          height: asset.height,
-        },
-        original: {
-          assetId: asset.assetId ?? undefined,
-          fileName: asset.fileName ?? undefined,
-          sizeBytes: asset.fileSize ?? undefined,
-        },
-      };
-    });
-  } finally {
-    clearPickerCache();
-  }
+  const { assets } = await launchImageLibraryAsync(PICKER_OPTIONS);
+  return (assets ?? []).map(asset => {
+    const copy = new File(asset.uri);
+    const path = `${outputDirectory}/${copy.name}`;
+    copy.moveSync(resolveFile(path));
+    return {
+      path,
+      info: {
+        durationMs: Math.round(asset.duration ?? 0),
+        width: asset.width,
+        height: asset.height,
+      },
+      original: {
+        assetId: asset.assetId ?? undefined,
+        fileName: asset.fileName ?? undefined,
+        sizeBytes: asset.fileSize ?? undefined,
+      },
+    };
+  });
 }

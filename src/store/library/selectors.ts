@@ -4,7 +4,9 @@ import type { MediaFile, SubtitleTrack, ViewOptions } from '@/types/library';
 
 import { selectIsLockerOpen } from '../locker/selectors';
 import type { RootState } from '../types';
+import type { ImportDestination, ImportState } from './importSlice';
 
+const MAX_CONTINUE_WATCHING_COUNT = 10;
 const NO_TRACKS: SubtitleTrack[] = [];
 
 const selectFilesById = (state: RootState): Record<string, MediaFile> =>
@@ -62,6 +64,23 @@ export const selectLockerFiles = createSelector(
   (mediaFiles): MediaFile[] => mediaFiles.filter(file => file.locked),
 );
 
+/** The Library's partly watched videos, most recently played first. */
+export const selectContinueWatchingFiles = createSelector(
+  [selectLibraryFiles],
+  (mediaFiles): MediaFile[] =>
+    mediaFiles
+      .filter(
+        file =>
+          file.kind === 'video' && file.lastPositionMs > 0 && !file.isMissing,
+      )
+      .sort((first, second) => getPlayedTimeMs(second) - getPlayedTimeMs(first))
+      .slice(0, MAX_CONTINUE_WATCHING_COUNT),
+);
+
+function getPlayedTimeMs({ lastPlayedAt, createdAt }: MediaFile): number {
+  return Date.parse(lastPlayedAt ?? createdAt);
+}
+
 export const selectSubtitleTracks = (
   state: RootState,
   mediaFileId: string,
@@ -73,3 +92,8 @@ export const selectAllSubtitleTracks = (state: RootState): SubtitleTrack[] =>
 
 export const selectViewOptions = (state: RootState): ViewOptions =>
   state.library.viewOptions;
+
+export const selectImportState = (
+  state: RootState,
+  destination: ImportDestination,
+): ImportState => state.mediaImport[destination];

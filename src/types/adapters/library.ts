@@ -50,7 +50,7 @@ export interface Gallery {
   pickVideos(outputDirectory: string): Promise<PickedVideo[]>;
   /** Resolves to the count of deleted originals. Rejects when the user declines the system's prompt. */
   deleteOriginals(originals: GalleryOriginal[]): Promise<number>;
-  /** Deletes copies that the picker left in the cache when the process was killed. */
+  /** Deletes copies that a failed or killed pickVideos left in the cache. */
   clearPickerCache(): void;
 }
 

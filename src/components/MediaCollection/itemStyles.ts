@@ -1,0 +1,71 @@
+import { StyleSheet } from 'react-native';
+
+import { cornerRadii, palette, spacingScale } from '@/styles/tokens';
+import type { MediaLayout } from '@/types/library';
+
+const MAX_CARD_WIDTH = 260;
+const ROW_THUMBNAIL_WIDTH = 112;
+
+/** Half the gap between two items: each has this padding. */
+const ITEM_MARGIN = spacingScale.md / 2;
+
+/** With it, the outer items align with the page's gutter. */
+export const LIST_PADDING = spacingScale.gutter - ITEM_MARGIN;
+
+/** A grid has two columns on a phone, and more in a wider window. */
+export function getColumnCount(
+  layout: MediaLayout,
+  windowWidth: number,
+): number {
+  return layout === 'list'
+    ? 1
+    : Math.max(2, Math.ceil(windowWidth / MAX_CARD_WIDTH));
+}
+
+const card = {
+  flexGrow: 1,
+  borderRadius: cornerRadii.card,
+  backgroundColor: palette.cardSurface,
+  overflow: 'hidden',
+} as const;
+
+/** The geometry of an item in each layout, which the skeleton shares. */
+export const itemStylesByLayout = {
+  grid: StyleSheet.create({
+    cell: { flexGrow: 1, padding: ITEM_MARGIN },
+    card,
+    content: { flexGrow: 1 },
+    artwork: { width: '100%', aspectRatio: 16 / 10 },
+    text: {
+      gap: spacingScale.xs / 2,
+      paddingVertical: spacingScale.sm,
+      paddingLeft: spacingScale.md,
+      paddingRight: spacingScale.xl,
+    },
+    menu: {
+      position: 'absolute',
+      right: -spacingScale.sm,
+      bottom: spacingScale.xs,
+    },
+  }),
+  list: StyleSheet.create({
+    cell: { paddingHorizontal: ITEM_MARGIN, paddingVertical: spacingScale.xs },
+    card: { ...card, flexDirection: 'row', alignItems: 'center' },
+    content: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacingScale.md,
+      paddingVertical: spacingScale.sm,
+      paddingLeft: spacingScale.sm,
+    },
+    artwork: {
+      width: ROW_THUMBNAIL_WIDTH,
+      aspectRatio: 16 / 9,
+      borderRadius: cornerRadii.thumbnail,
+      overflow: 'hidden',
+    },
+    text: { flex: 1, gap: spacingScale.xs / 2 },
+    menu: {},
+  }),
+};
