@@ -94,6 +94,7 @@ const config: ExpoConfig = {
       { supportsBackgroundPlayback: true, supportsPictureInPicture: true },
     ],
     'react-native-quick-crypto',
+    './plugins/withBackupExclusion',
     './plugins/withDownloadService',
   ],
 };
