@@ -38,3 +38,16 @@ export interface Credential {
 
 /** "locked_out" means that the credential was neither counted nor compared. */
 export type AttemptResult = 'correct' | 'wrong' | 'locked_out';
+
+/** The state and handlers of a prompt for the PIN or the recovery answer. */
+export interface CredentialInput {
+  value: string;
+  onChange: (value: string) => void;
+  onSubmit: (value: string) => void;
+  isVerifying: boolean;
+  /** The outcome of the last attempt, until the next edit. */
+  errorMessage?: string;
+  /** The remaining attempts, once one has failed. */
+  attemptsMessage?: string;
+  lockoutUntil?: string;
+}

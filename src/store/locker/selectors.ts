@@ -1,5 +1,6 @@
 import type { LockerStatus, LockerSummary, PinOperation } from '@/types/locker';
 
+import { selectLifecycleState } from '../device/selectors';
 import type { RootState } from '../types';
 
 export const selectLockerStatus = (state: RootState): LockerStatus =>
@@ -34,3 +35,6 @@ export const selectActivityCount = (state: RootState): number =>
 
 export const selectIsScreenProtected = (state: RootState): boolean =>
   state.locker.isScreenProtected;
+
+export const selectIsScreenCovered = (state: RootState): boolean =>
+  state.locker.isScreenProtected && selectLifecycleState(state) !== 'active';

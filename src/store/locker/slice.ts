@@ -6,7 +6,7 @@ interface LockerState {
   status: LockerStatus;
   summary?: LockerSummary;
   isOpen: boolean;
-  /** The one change to the secure store that the user has proved the right to make. */
+  /** The one change to the secure store that the current screen may make. */
   authorizedOperation?: PinOperation;
   /** Increments when access ends, which invalidates a check still in progress. */
   sessionId: number;
