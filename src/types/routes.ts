@@ -19,7 +19,7 @@ export type RootStackParams = {
     { mediaFileIdsToLock?: string[]; opensLocker?: boolean } | undefined;
   /** Each operation asks for the current PIN first. */
   PinManagement: { operation: 'changePin' | 'changeRecovery' | 'removePin' };
-  PinRecovery: undefined;
+  PinRecovery: { opensLocker: boolean };
   About: undefined;
 };
 

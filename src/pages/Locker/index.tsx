@@ -1,7 +1,47 @@
 import React from 'react';
 
-import LockerIntro from './LockerIntro';
+import Page from '@/components/Page';
+import PageHeader from '@/components/PageHeader';
+import LockerUnavailable from '@/components/Pin/LockerUnavailable';
+import { useAppSelector } from '@/hooks/redux';
+import { useLockerConfig } from '@/hooks/useLockerConfig';
+import { useTabBarInset } from '@/hooks/useTabBarInset';
+import {
+  selectIsLockerOpen,
+  selectLockerSessionId,
+} from '@/store/locker/selectors';
 
-const LockerPage: React.FC = () => <LockerIntro />;
+import LockerIntro from './LockerIntro';
+import LockerUnlock from './LockerUnlock';
+import { useRelockOnTabChange } from './useRelockOnTabChange';
+
+/** The Locker tab. Closing it unmounts the contents, with their sheets and dialogs. */
+const LockerPage: React.FC = () => {
+  const { status, summary, refreshConfig } = useLockerConfig();
+  const isOpen = useAppSelector(selectIsLockerOpen);
+  const sessionId = useAppSelector(selectLockerSessionId);
+  const bottomInset = useTabBarInset();
+  useRelockOnTabChange();
+
+  if (isOpen) {
+    return (
+      <Page>
+        <PageHeader title="Locker" />
+      </Page>
+    );
+  }
+  if (summary) {
+    return <LockerUnlock key={sessionId} pinLength={summary.pinLength} />;
+  }
+  return (
+    <Page>
+      <PageHeader title="Locker" />
+      {status === 'no_pin' && <LockerIntro bottomInset={bottomInset} />}
+      {status === 'unreadable' && (
+        <LockerUnavailable onRetry={refreshConfig} bottomInset={bottomInset} />
+      )}
+    </Page>
+  );
+};
 
 export default LockerPage;

@@ -1,0 +1,15 @@
+import React from 'react';
+
+import NewPinSteps from '@/components/Pin/NewPinSteps';
+import { usePinChange } from '@/hooks/usePinChange';
+
+interface ChangePinStepsProps {
+  onClose: () => void;
+}
+
+/** Replaces the PIN. */
+const ChangePinSteps: React.FC<ChangePinStepsProps> = ({ onClose }) => (
+  <NewPinSteps {...usePinChange({ onClose })} />
+);
+
+export default ChangePinSteps;
