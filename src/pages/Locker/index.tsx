@@ -11,6 +11,7 @@ import {
   selectLockerSessionId,
 } from '@/store/locker/selectors';
 
+import LockerContents from './LockerContents';
 import LockerIntro from './LockerIntro';
 import LockerUnlock from './LockerUnlock';
 import { useRelockOnTabChange } from './useRelockOnTabChange';
@@ -24,11 +25,7 @@ const LockerPage: React.FC = () => {
   useRelockOnTabChange();
 
   if (isOpen) {
-    return (
-      <Page>
-        <PageHeader title="Locker" />
-      </Page>
-    );
+    return <LockerContents />;
   }
   if (summary) {
     return <LockerUnlock key={sessionId} pinLength={summary.pinLength} />;
