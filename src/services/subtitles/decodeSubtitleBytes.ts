@@ -1,16 +1,28 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import {
+  isomorphicDecode,
+  isomorphicEncode,
+  legacyHookDecode,
+} from '@exodus/bytes/encoding.js';
 import { detect } from 'chardet';
 
 const SAMPLE_BYTES = 16 * 1024;
-const MAX_ASCII_BYTE = 0x7f;
+const NOT_PRINTABLE_ASCII = /[^\t\r -~]/;
 
-/** Decodes UTF-8, UTF-16 or a legacy code page. */
+/** With fewer multi-byte characters, chardet takes English in UTF-8 for Windows-1252. */
+const MIN_MULTI_BYTE_COUNT = 4;
+
+/** Returns the start of bytes, preceded by its non-ASCII lines: a film can have a single "é", an hour in. */
+function buildSample(bytes: Uint8Array): Uint8Array {
+  const byteString = isomorphicDecode(bytes);
+  const nonAsciiLines = byteString
+    .split('\n')
+    .filter(line => NOT_PRINTABLE_ASCII.test(line))
+    .join('\n');
+  const sample = nonAsciiLines.repeat(MIN_MULTI_BYTE_COUNT) + byteString;
+  return isomorphicEncode(sample.slice(0, SAMPLE_BYTES));
+}
+
+/** Decodes UTF-8, UTF-16 or a legacy code page. Throws for an encoding that browsers lack. */
 export function decodeSubtitleBytes(bytes: Uint8Array): string {
-  // ASCII is the same in all of them, and an English file can have its first "♪" an hour in.
-  const offset = Math.max(
-    bytes.findIndex(byte => byte > MAX_ASCII_BYTE),
-    0,
-  );
-  const sample = bytes.subarray(offset, offset + SAMPLE_BYTES);
-  return legacyHookDecode(bytes, detect(sample) ?? undefined);
+  return legacyHookDecode(bytes, detect(buildSample(bytes)) ?? undefined);
 }
