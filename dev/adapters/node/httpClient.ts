@@ -1,10 +1,20 @@
+import dns from 'node:dns';
 import http, { type IncomingMessage } from 'node:http';
 import https from 'node:https';
+import type { LookupFunction } from 'node:net';
 import { pipeline, type Readable } from 'node:stream';
 import zlib from 'node:zlib';
 
 import type { HttpClient, HttpResponse } from '@/types/adapters/downloads';
 import { subscribeToAbort } from '@/utils/abort';
+
+/** Resolves every "*.localhost" name to loopback, as browsers do (RFC 6761, 6.3). */
+const lookUpHost: LookupFunction = (hostname, options, callback) =>
+  dns.lookup(
+    hostname.endsWith('.localhost') ? 'localhost' : hostname,
+    options,
+    callback,
+  );
 
 function decodeBody(message: IncomingMessage): Readable {
   const encoding = message.headers['content-encoding'] ?? '';
@@ -35,7 +45,7 @@ export function createNodeHttpClient(): HttpClient {
       new Promise((resolve, reject) => {
         let response: IncomingMessage | undefined;
         const request = (url.startsWith('https:') ? https : http)
-          .get(url, { headers }, message => {
+          .get(url, { headers, lookup: lookUpHost }, message => {
             response = message;
             resolve(toHttpResponse(message));
           })

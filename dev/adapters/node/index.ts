@@ -1,3 +1,5 @@
+import { setMaxListeners } from 'node:events';
+
 import type { FileSystem } from '@/types/adapters/fileSystem';
 
 import { createHttpFileTransfer } from '../httpFileTransfer';
@@ -12,6 +14,8 @@ export type NodeAdapters = Omit<MemoryAdapters, 'fileSystem'> & {
 
 /** Models an Android phone with real HTTP, and real files below rootDirectory. */
 export function createNodeAdapters(rootDirectory: string): NodeAdapters {
+  // Node warns about a leak above 10 listeners; a task has one on its signal per connection.
+  setMaxListeners(0);
   const device = {
     ...createMemoryDeviceAdapters(),
     fileSystem: createNodeFileSystem(rootDirectory),

@@ -2,7 +2,7 @@ import type { NetworkState } from '@/types/adapters/device';
 import type { DownloadTask } from '@/types/download';
 
 /** What keeps every task from transferring. */
-export type QueueBlocker = 'offline' | 'wifi';
+export type QueueBlocker = 'offline' | 'wifi' | 'suspension';
 
 export interface TransferConditions {
   network: NetworkState;
@@ -28,7 +28,10 @@ export function getQueueBlocker({
   if (!network.isOnline) {
     return 'offline';
   }
-  return wifiOnly && (!network.isWifi || isSuspending) ? 'wifi' : undefined;
+  if (wifiOnly && !network.isWifi) {
+    return 'wifi';
+  }
+  return wifiOnly && isSuspending ? 'suspension' : undefined;
 }
 
 /** Returns the transitions that bring tasks, given oldest first, in line with conditions. */

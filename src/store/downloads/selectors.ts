@@ -45,3 +45,7 @@ export const selectNotificationPermission = (
   state: RootState,
 ): RootState['downloads']['notificationPermission'] =>
   state.downloads.notificationPermission;
+
+export const selectFailedTasks = createSelector([selectAllTasks], tasks =>
+  tasks.filter(task => task.state === 'failed'),
+);

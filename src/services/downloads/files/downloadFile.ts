@@ -1,0 +1,133 @@
+import type { FileSystem } from '@/types/adapters/fileSystem';
+
+import { RestartError } from '../errors';
+import { assertNotHtml } from '../mediaSignature';
+import { downloadRanges, openRangeDownload } from '../ranges/downloadRanges';
+import { splitRanges } from '../ranges/rangePlan';
+import { type ProbedFile, probeFile } from '../requests/remoteFile';
+import type { DownloadSession } from '../session';
+import { commitFile, getWorkPaths, type WorkPaths } from '../workPaths';
+import { downloadSequentially } from './downloadSequentially';
+import { isMp4Truncated } from './isMp4Truncated';
+import { SAMPLE_BYTE_COUNT, verifyFile } from './verifyFile';
+
+const MIN_PARALLEL_BYTES = 8_000_000;
+const CONNECTIONS_PER_FILE = 8;
+const MAX_RESTART_COUNT = 3;
+
+/** Empties directory unless its bytes belong to version. */
+async function prepareDirectory(
+  fileSystem: FileSystem,
+  directory: string,
+  version: string,
+): Promise<void> {
+  const versionPath = `${directory}/version`;
+  const storedVersion =
+    fileSystem.getFileSize(versionPath) &&
+    (await fileSystem.readText(versionPath));
+  if (storedVersion !== version) {
+    fileSystem.deletePath(directory);
+    fileSystem.createDirectory(directory);
+    fileSystem.writeFile(versionPath, version);
+  }
+}
+
+async function downloadInParallel(
+  session: DownloadSession,
+  file: ProbedFile,
+  paths: WorkPaths,
+): Promise<void> {
+  const extent = { offset: 0, length: file.sizeBytes ?? 0 };
+  const download = openRangeDownload(session, {
+    file,
+    extent,
+    paths,
+    connectionCount: CONNECTIONS_PER_FILE,
+    latencyMs: file.latencyMs,
+  });
+  session.reserveSpace();
+  await downloadRanges(session, download);
+
+  const firstOffsets = splitRanges([extent], CONNECTIONS_PER_FILE)
+    .slice(0, CONNECTIONS_PER_FILE - 1)
+    .map(range => range.offset);
+  await verifyFile(session, file, paths.dataPath, firstOffsets);
+}
+
+async function downloadWhole(
+  session: DownloadSession,
+  file: ProbedFile,
+  paths: WorkPaths,
+): Promise<void> {
+  const { fileSystem, platform } = session.adapters;
+  const storedBytes = fileSystem.getFileSize(paths.dataPath);
+  const hiddenBytes = platform === 'ios' ? session.resumedBytes : 0;
+  session.progressTracker.setStoredBytes(
+    paths.path,
+    storedBytes ?? hiddenBytes,
+    file.sizeBytes,
+  );
+  session.reserveSpace();
+
+  const resumeMode = file.supportsRange ? 'always' : 'never';
+  const [firstResumeOffset] =
+    storedBytes && storedBytes === file.sizeBytes
+      ? [storedBytes]
+      : await downloadSequentially(session, { file, paths, resumeMode });
+
+  // Without a length, a connection that closes early looks like the end of the body.
+  const isComplete =
+    file.sizeBytes === undefined
+      ? !isMp4Truncated(fileSystem, paths.dataPath)
+      : fileSystem.getFileSize(paths.dataPath) === file.sizeBytes;
+  if (!isComplete) {
+    throw new RestartError('file_changed');
+  }
+  if (firstResumeOffset) {
+    const seamOffset = Math.max(0, firstResumeOffset - SAMPLE_BYTE_COUNT);
+    await verifyFile(session, file, paths.dataPath, [seamOffset]);
+  }
+}
+
+/** Downloads a file to path, continuing from what earlier runs stored for the same version. */
+export async function downloadFile(
+  session: DownloadSession,
+  probedFile: ProbedFile,
+  path: string,
+): Promise<void> {
+  const { fileSystem, platform } = session.adapters;
+  const paths = getWorkPaths(path);
+  let file = probedFile;
+  // On iOS, only a transfer of the whole file completes while the app is suspended.
+  let allowsRanges = platform === 'android';
+
+  for (let restartCount = 0; ; restartCount++) {
+    await prepareDirectory(fileSystem, paths.directory, file.version);
+    const isParallel =
+      allowsRanges &&
+      file.supportsRange &&
+      (file.sizeBytes ?? 0) >= MIN_PARALLEL_BYTES;
+    try {
+      await (isParallel ? downloadInParallel : downloadWhole)(
+        session,
+        file,
+        paths,
+      );
+      commitFile(fileSystem, paths);
+      return;
+    } catch (error) {
+      if (!(error instanceof RestartError)) {
+        throw error;
+      }
+      // The stored bytes are kept when a login page has taken the file's place.
+      file = await probeFile(session, file.url);
+      assertNotHtml(file.leadingBytes);
+      fileSystem.deletePath(paths.directory);
+      if (restartCount === MAX_RESTART_COUNT) {
+        throw error;
+      }
+      // A version that keeps changing can be downloaded only in one response.
+      allowsRanges &&= error.reason === 'file_changed' && restartCount === 0;
+    }
+  }
+}

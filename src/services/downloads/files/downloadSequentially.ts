@@ -1,0 +1,72 @@
+import { HttpStatusError } from '@/services/http/HttpStatusError';
+
+import {
+  isProbeNeeded,
+  probeRange,
+  type RemoteFile,
+} from '../requests/remoteFile';
+import { runRequest } from '../requests/runRequest';
+import { transferFile } from '../requests/transferFile';
+import type { DownloadSession } from '../session';
+import type { WorkPaths } from '../workPaths';
+
+interface SequentialJob {
+  file: RemoteFile;
+  paths: WorkPaths;
+  /** "always" also resumes on iOS; "when_stored" starts with a segment transfer; "never" restarts. */
+  resumeMode: 'always' | 'when_stored' | 'never';
+  /** True when HTTP 404 means that there is nothing to download. */
+  isOptional?: boolean;
+}
+
+function hasStatus(error: unknown, status: number): boolean {
+  return error instanceof HttpStatusError && error.status === status;
+}
+
+/** Downloads file to dataPath over one connection. Resolves to the offsets at which it resumed. */
+export async function downloadSequentially(
+  session: DownloadSession,
+  { file, paths, resumeMode, isOptional }: SequentialJob,
+): Promise<number[]> {
+  const {
+    adapters: { fileSystem },
+    progressTracker,
+  } = session;
+  const resumeOffsets: number[] = [];
+
+  async function attemptTransfer(previousError: unknown): Promise<void> {
+    // 416 answers a resume at or beyond the end of the file.
+    if (resumeMode === 'never' || hasStatus(previousError, 416)) {
+      fileSystem.deletePath(paths.dataPath);
+    }
+    const offset = fileSystem.getFileSize(paths.dataPath) ?? 0;
+    const isPartial = offset > 0;
+    if (isPartial) {
+      resumeOffsets.push(offset);
+      progressTracker.setStoredBytes(paths.path, offset);
+    }
+    if (await isProbeNeeded(session, file, previousError)) {
+      await probeRange(session, file, { offset, length: 1 });
+    }
+    await transferFile(session, file, {
+      method:
+        isPartial || resumeMode !== 'when_stored'
+          ? 'downloadResumable'
+          : 'downloadSegment',
+      isPartial,
+      path: paths.dataPath,
+      onProgress: ({ bytesWritten, totalBytes }) =>
+        progressTracker.setReceivedBytes(paths.path, bytesWritten, totalBytes),
+    });
+  }
+
+  await runRequest(session, file.finalUrl ?? file.url, previousError =>
+    attemptTransfer(previousError).catch(error => {
+      if (!isOptional || !hasStatus(error, 404)) {
+        throw error;
+      }
+      fileSystem.deletePath(paths.dataPath);
+    }),
+  );
+  return resumeOffsets;
+}

@@ -1,0 +1,29 @@
+import type { Mutex } from 'async-mutex';
+
+import type { DeviceAdapters } from '@/types/adapters/device';
+import type { DownloadAdapters } from '@/types/adapters/downloads';
+import type { RequestContext } from '@/types/http';
+
+import type { ProgressTracker } from './progressTracker';
+import type { ConnectionPool } from './requests/connectionPool';
+import type { RetryBudget } from './requests/retryBudget';
+
+export type EngineAdapters = Pick<DeviceAdapters, 'fileSystem' | 'platform'> &
+  Pick<DownloadAdapters, 'cookieStore' | 'fileTransfer' | 'httpClient'>;
+
+/** What every request of one run of a task shares. */
+export interface DownloadSession {
+  adapters: EngineAdapters;
+  requestContext: RequestContext;
+  signal: AbortSignal;
+  connectionPool: ConnectionPool;
+  mergeMutex: Mutex;
+  retryBudget: RetryBudget;
+  progressTracker: ProgressTracker;
+  /** The hosts that a probe has seen redirecting. */
+  redirectingHosts: Set<string>;
+  /** The bytes received by earlier runs, which iOS does not show on disk. */
+  resumedBytes: number;
+  /** Throws no_space unless the rest of this task fits beside that of the other running tasks. */
+  reserveSpace(): void;
+}

@@ -1,0 +1,20 @@
+import { TEMP_DIRECTORY } from '@/constants/directories';
+import type { FileSystem } from '@/types/adapters/fileSystem';
+
+const DOWNLOADS_DIRECTORY = `${TEMP_DIRECTORY}/downloads`;
+
+/** Returns the directory that holds every temporary file of a task. */
+export function getTaskDirectory(taskId: string): string {
+  return `${DOWNLOADS_DIRECTORY}/${taskId}`;
+}
+
+export function deleteUnusedTaskDirectories(
+  fileSystem: FileSystem,
+  isUsed: (taskId: string) => boolean,
+): void {
+  for (const taskId of fileSystem.listNames(DOWNLOADS_DIRECTORY)) {
+    if (!isUsed(taskId)) {
+      fileSystem.deletePath(getTaskDirectory(taskId));
+    }
+  }
+}

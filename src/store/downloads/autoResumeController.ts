@@ -1,0 +1,33 @@
+import { selectNetworkState } from '../device/selectors';
+import { observeStore } from '../observeStore';
+import type { RootState, StartController } from '../types';
+import { resumeTasks } from './taskThunks';
+
+/** Lets a connection that has just returned become usable. */
+const AUTO_RESUME_DELAY_MS = 5000;
+
+const selectIsOnline = (state: RootState): boolean =>
+  selectNetworkState(state).isOnline;
+
+/** Resumes the tasks that the network paused: at launch, and 5 s after the connection returns. */
+export const startAutoResumeController: StartController = store => {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function resumeInterruptedTasks(): void {
+    store.dispatch(resumeTasks(task => task.pauseReason === 'network'));
+  }
+
+  if (selectIsOnline(store.getState())) {
+    resumeInterruptedTasks();
+  }
+  const unsubscribe = observeStore(store, selectIsOnline, isOnline => {
+    clearTimeout(timer);
+    if (isOnline) {
+      timer = setTimeout(resumeInterruptedTasks, AUTO_RESUME_DELAY_MS);
+    }
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+};

@@ -1,0 +1,48 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import {
+  getQueueBlocker,
+  type QueueBlocker,
+} from '@/services/downloads/queuePolicy';
+import { sumProgress } from '@/services/downloads/queueTotals';
+import { isTaskPending } from '@/services/downloads/taskState';
+import type { PhonePlatform } from '@/types/adapters/device';
+
+import { selectLifecycleState, selectNetworkState } from '../device/selectors';
+import { selectSettings } from '../settings/selectors';
+import type { RootState } from '../types';
+import { selectProgressById, selectUnfinishedTasks } from './selectors';
+
+/** iOS suspends JavaScript soon after the app enters the background. */
+export const selectIsSuspending = (
+  state: RootState,
+  platform: PhonePlatform,
+): boolean =>
+  platform === 'ios' && selectLifecycleState(state) === 'background';
+
+export const selectQueueBlocker = (
+  state: RootState,
+  platform: PhonePlatform,
+): QueueBlocker | undefined =>
+  getQueueBlocker({
+    network: selectNetworkState(state),
+    wifiOnly: selectSettings(state).wifiOnly,
+    isSuspending: selectIsSuspending(state, platform),
+  });
+
+/** The tasks that run, or will run without an action by the user. */
+export const selectPendingTasks = createSelector(
+  [selectUnfinishedTasks],
+  tasks => tasks.filter(isTaskPending),
+);
+
+export const selectRunningTasks = createSelector(
+  [selectUnfinishedTasks],
+  tasks => tasks.filter(task => task.state === 'running'),
+);
+
+export const selectQueueTotals = createSelector(
+  [selectPendingTasks, selectProgressById],
+  (tasks, progressById) =>
+    sumProgress(tasks.map(task => progressById[task.id] ?? task)),
+);
