@@ -39,6 +39,8 @@ export function createStateStorage(
 
   async function replaceContent(content: string | undefined): Promise<void> {
     latestContent = content;
+    // redux-persist flushes from within its reducer, where onWriteResult must not dispatch.
+    await Promise.resolve();
     writePendingContent();
   }
 
