@@ -6,6 +6,7 @@ import { estimateSizeBytes } from './manifest/estimateSizeBytes';
 import { loadManifest } from './manifest/loadManifest';
 import { selectPresentations } from './manifest/selectPresentations';
 import type { Manifest, ManifestSource, Presentation } from './manifest/types';
+import { UnsupportedStreamError } from './UnsupportedStreamError';
 
 export interface StreamDetails {
   kind: MediaKind;
