@@ -12,7 +12,7 @@ export function createNativeAdapters(): Adapters {
   const device = createNativeDeviceAdapters();
   return {
     ...device,
-    ...createNativeAdAdapters(device),
+    ...createNativeAdAdapters(),
     ...createNativeBrowserAdapters(device),
     ...createNativeDownloadAdapters(device),
     ...createNativeLibraryAdapters(device),

@@ -1,5 +1,4 @@
 import type { AdBanner, AdPlacement, AdProvider } from '@/types/adapters/ads';
-import type { DeviceAdapters } from '@/types/adapters/device';
 
 /** One transparent pixel, which leaves the slot a blank box. */
 const BLANK_BANNER: AdBanner = {
@@ -24,7 +23,7 @@ interface FakeAdProvider extends AdProvider {
 }
 
 /** Answers every request with a blank banner until setResponseMode selects a failure. */
-export function createMemoryAdAdapters(_device?: DeviceAdapters): {
+export function createMemoryAdAdapters(): {
   adProvider: FakeAdProvider;
 } {
   const requestedPlacements: AdPlacement[] = [];

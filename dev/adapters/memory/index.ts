@@ -26,7 +26,7 @@ export function createMemoryDomainAdapters(
   device: DeviceAdapters,
 ): MemoryDomainAdapters {
   return {
-    ...createMemoryAdAdapters(device),
+    ...createMemoryAdAdapters(),
     ...createMemoryBrowserAdapters(device),
     ...createMemoryDownloadAdapters(device),
     ...createMemoryLibraryAdapters(device),

@@ -1,30 +1,23 @@
 import type { AdBanner, AdPlacement, AdProvider } from '@/types/adapters/ads';
+import { raceWithAbort, runInAbortScope } from '@/utils/abort';
 
 const AD_TIMEOUT_MS = 3000;
 
 /** Resolves to undefined when adProvider refuses, fails or exceeds AD_TIMEOUT_MS, or signal aborts. */
-export async function requestBanner(
+export function requestBanner(
   adProvider: AdProvider,
   placement: AdPlacement,
   signal: AbortSignal,
 ): Promise<AdBanner | undefined> {
-  const request = new AbortController();
-  const abortRequest = (): void => request.abort();
-  const cancellation = new Promise<undefined>(resolve =>
-    request.signal.addEventListener('abort', () => resolve(undefined)),
-  );
-  const timer = setTimeout(abortRequest, AD_TIMEOUT_MS);
-  signal.addEventListener('abort', abortRequest);
-
-  try {
-    return await Promise.race([
-      adProvider.showBanner(placement, request.signal),
-      cancellation,
-    ]);
-  } catch {
-    return undefined;
-  } finally {
-    clearTimeout(timer);
-    signal.removeEventListener('abort', abortRequest);
-  }
+  return runInAbortScope(signal, async controller => {
+    const timer = setTimeout(() => controller.abort(), AD_TIMEOUT_MS);
+    try {
+      return await raceWithAbort(
+        adProvider.showBanner(placement, controller.signal),
+        controller.signal,
+      );
+    } finally {
+      clearTimeout(timer);
+    }
+  }).catch(() => undefined);
 }
