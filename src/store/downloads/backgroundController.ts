@@ -4,7 +4,7 @@ import { ignoreRejection } from '@/utils/ignoreRejection';
 import { observeStore } from '../observeStore';
 import type { RootState, StartController } from '../types';
 import { waitForState } from '../waitForState';
-import { selectPendingTasks, selectRunningTasks } from './queueSelectors';
+import { selectPendingTasks, selectRunningTasks } from './selectors';
 import { selectProgressNotification } from './selectProgressNotification';
 
 const selectHasPendingTask = (state: RootState): boolean =>

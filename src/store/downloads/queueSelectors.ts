@@ -5,13 +5,12 @@ import {
   type QueueBlocker,
 } from '@/services/downloads/queuePolicy';
 import { sumProgress } from '@/services/downloads/queueTotals';
-import { isTaskPending } from '@/services/downloads/taskState';
 import type { PhonePlatform } from '@/types/adapters/device';
 
 import { selectLifecycleState, selectNetworkState } from '../device/selectors';
 import { selectSettings } from '../settings/selectors';
 import type { RootState } from '../types';
-import { selectProgressById, selectUnfinishedTasks } from './selectors';
+import { selectPendingTasks, selectProgressById } from './selectors';
 
 /** iOS suspends JavaScript soon after the app enters the background. */
 export const selectIsSuspending = (
@@ -29,17 +28,6 @@ export const selectQueueBlocker = (
     wifiOnly: selectSettings(state).wifiOnly,
     isSuspending: selectIsSuspending(state, platform),
   });
-
-/** The tasks that run, or will run without an action by the user. */
-export const selectPendingTasks = createSelector(
-  [selectUnfinishedTasks],
-  tasks => tasks.filter(isTaskPending),
-);
-
-export const selectRunningTasks = createSelector(
-  [selectUnfinishedTasks],
-  tasks => tasks.filter(task => task.state === 'running'),
-);
 
 export const selectQueueTotals = createSelector(
   [selectPendingTasks, selectProgressById],

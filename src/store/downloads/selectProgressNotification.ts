@@ -3,18 +3,13 @@ import { createSelector } from '@reduxjs/toolkit';
 import {
   BLOCKER_LABELS,
   formatSpeed,
-  formatTimeLeft,
   getTaskTitle,
 } from '@/services/downloads/text/progressText';
 import type { ProgressNotification } from '@/types/adapters/downloads';
-import { formatCount, joinMetadata } from '@/utils/format';
+import { formatCount, formatTimeLeft, joinMetadata } from '@/utils/format';
 
-import {
-  selectPendingTasks,
-  selectQueueBlocker,
-  selectQueueTotals,
-} from './queueSelectors';
-import { selectProgressById } from './selectors';
+import { selectQueueBlocker, selectQueueTotals } from './queueSelectors';
+import { selectPendingTasks, selectProgressById } from './selectors';
 
 /** The content of the ongoing notification; undefined when no task is pending. */
 export const selectProgressNotification = createSelector(
@@ -43,7 +38,7 @@ export const selectProgressNotification = createSelector(
     const status = joinMetadata(
       percent ? `${percent}%` : 'Downloading',
       speedBps > 0 && formatSpeed(speedBps),
-      remainingMs !== undefined && `${formatTimeLeft(remainingMs)} left`,
+      remainingMs !== undefined && formatTimeLeft(remainingMs),
     );
     return { title, body: blocker ? BLOCKER_LABELS[blocker] : status, percent };
   },

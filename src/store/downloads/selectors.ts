@@ -1,11 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { isTaskUnfinished } from '@/services/downloads/taskState';
+import {
+  isTaskPending,
+  isTaskUnfinished,
+} from '@/services/downloads/taskState';
+import type { DownloadTask } from '@/types/download';
 
 import type { RootState } from '../types';
 import type { ProgressById } from './progressSlice';
 import { taskAdapter } from './slice';
-import type { DownloadTask } from '@/types/download';
 
 /** Oldest first. */
 export const selectAllTasks = taskAdapter.getSelectors(
@@ -25,8 +28,22 @@ export const selectUnfinishedTasks = createSelector([selectAllTasks], tasks =>
   tasks.filter(isTaskUnfinished),
 );
 
+/** The tasks that run, or will run without an action by the user. */
+export const selectPendingTasks = createSelector(
+  [selectUnfinishedTasks],
+  tasks => tasks.filter(isTaskPending),
+);
+
+export const selectRunningTasks = createSelector(
+  [selectUnfinishedTasks],
+  tasks => tasks.filter(task => task.state === 'running'),
+);
+
 export const selectActiveTaskCount = (state: RootState): number =>
-  selectUnfinishedTasks(state).length;
+  selectPendingTasks(state).length;
+
+export const selectPausedTaskCount = (state: RootState): number =>
+  selectUnfinishedTasks(state).length - selectActiveTaskCount(state);
 
 /** A private task has no record once it is completed or cancelled; a failed one can still be retried. */
 const selectPrivateTasks = createSelector([selectAllTasks], tasks =>

@@ -15,9 +15,8 @@ import {
   progressEnded,
   progressSampled,
 } from './progressSlice';
-import { selectRunningTasks } from './queueSelectors';
 import { runTask } from './runTask';
-import { selectTaskById } from './selectors';
+import { selectRunningTasks, selectTaskById } from './selectors';
 
 const PROGRESS_INTERVAL_MS = 500;
 

@@ -20,26 +20,19 @@ export function formatSpeed(speedBps: number): string {
   return `${formatBytes(speedBps)}/s`;
 }
 
-/** Formats durationMs as "8 s", "3 min" or "1 h 5 min", rounding up. */
-export function formatTimeLeft(durationMs: number): string {
-  const seconds = Math.max(1, Math.ceil(durationMs / 1000));
-  if (seconds < 60) {
-    return `${seconds} s`;
-  }
-  const minutes = Math.ceil(seconds / 60);
-  return minutes < 60
-    ? `${minutes} min`
-    : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
-}
-
-/** Formats the byte counts as "12 MB of 80 MB", with "~" before an estimated total. */
+/** Formats the byte counts as "264 / 412 MB", with "~" before an estimated total. */
 export function formatByteProgress({
   bytesReceived,
   bytesTotal,
   isTotalEstimated,
 }: DownloadProgress): string {
   const received = formatBytes(bytesReceived);
-  return bytesTotal
-    ? `${received} of ${isTotalEstimated ? '~' : ''}${formatBytes(bytesTotal)}`
-    : received;
+  if (!bytesTotal) {
+    return received;
+  }
+  const total = formatBytes(bytesTotal);
+  const [receivedNumber, receivedUnit] = received.split(' ');
+  const isUnitShared =
+    bytesReceived === 0 || total.endsWith(` ${receivedUnit}`);
+  return `${isUnitShared ? receivedNumber : received} / ${isTotalEstimated ? '~' : ''}${total}`;
 }
