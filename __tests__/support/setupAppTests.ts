@@ -11,14 +11,12 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 
-// Seeing Node's Buffer, which Hermes lacks, the library would take Expo's TextDecoder for a complete one.
-jest.mock('@exodus/bytes/encoding.js', () => {
-  const nodeBuffer = globalThis.Buffer;
-  globalThis.Buffer = undefined;
-  const encodingModule = jest.requireActual('@exodus/bytes/encoding.js');
-  globalThis.Buffer = nodeBuffer;
-  return encodingModule;
-});
+// Hermes has no Buffer. @exodus/bytes checks for it once, when any of its modules first loads,
+// and with Node's it would take Expo's UTF-8-only TextDecoder for a complete one.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+jest.requireActual('@exodus/bytes/hex.js');
+globalThis.Buffer = nodeBuffer;
 
 setUpTests();
 
