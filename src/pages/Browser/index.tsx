@@ -1,12 +1,42 @@
-import React from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import React, { useEffect, useLayoutEffect } from 'react';
 
 import Page from '@/components/Page';
-import PageHeader from '@/components/PageHeader';
+import { useAppDispatch, useAppSelector } from '@/hooks/redux';
+import {
+  selectBrowserSessionId,
+  selectPageRequest,
+} from '@/store/browser/selectors';
+import { browserFocusChanged, pageClosed } from '@/store/browser/slice';
 
-const BrowserPage: React.FC = () => (
-  <Page>
-    <PageHeader title="Browser" />
-  </Page>
-);
+import OpenPage from './OpenPage';
+import StartPage from './StartPage';
+import { useSharedLinks } from './useSharedLinks';
+
+const BrowserPage: React.FC = () => {
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const request = useAppSelector(selectPageRequest);
+  const sessionId = useAppSelector(selectBrowserSessionId);
+  useSharedLinks();
+
+  useLayoutEffect(() => {
+    dispatch(browserFocusChanged(isFocused));
+  }, [dispatch, isFocused]);
+
+  // The store outlives the screens when Android destroys the activity during a download.
+  useEffect(
+    () => () => {
+      dispatch(pageClosed());
+    },
+    [dispatch],
+  );
+
+  return (
+    <Page>
+      {request ? <OpenPage key={sessionId} request={request} /> : <StartPage />}
+    </Page>
+  );
+};
 
 export default BrowserPage;

@@ -3,7 +3,10 @@ import { formatBytes, joinMetadata } from '@/utils/format';
 import { getDisplayHost } from '@/utils/url';
 
 /** Returns text such as "example.com · English subtitles". */
-export function describeCandidateSource({ pageUrl, subtitles }: MediaCandidate): string {
+export function describeCandidateSource({
+  pageUrl,
+  subtitles,
+}: MediaCandidate): string {
   return joinMetadata(
     getDisplayHost(pageUrl),
     subtitles.length === 1 && `${subtitles[0].label} subtitles`,

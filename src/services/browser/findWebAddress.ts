@@ -1,16 +1,16 @@
 import { parse as parseHost } from 'tldts';
 
+import { getUrlFormat } from '@/services/detection/mediaFormat';
 import { parseHttpUrl } from '@/utils/url';
-
-import { hasMediaExtension } from './hasMediaExtension';
 
 /** Zero-width spaces and direction marks, which messaging apps add to copied text. */
 const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069]/g;
-const LINK_WITH_SCHEME = /https?:\/\/[^\s<>"“”«»，！？、（）【】「」]+/i;
+const LINK_WITH_SCHEME = /https?:\/\/[^\s<>"“”«»，。！？、（）【】「」]+/i;
 const LEADING_PUNCTUATION = /^[(<["'“‘«]+/;
-const TRAILING_PUNCTUATION = '.,;:!?"\'”’»>…。';
+const TRAILING_PUNCTUATION = '.,;:!?"\'”’»>…';
 const OPENING_BRACKETS: Record<string, string> = { ')': '(', ']': '[' };
-const HOST_AND_PORT = /^([^\s/?#:@]+|\[[\da-f:]+\])(:\d+)?(?=[/?#]|$)/i;
+const HOST_AND_PORT = /^([^/?#:@]+)(:\d+)?(?=[/?#]|$)/;
+const IPV4_ADDRESS = /^\d{1,3}(\.\d{1,3}){3}$/;
 
 /** Suffixes of hosts on a local network, which rarely have a certificate. */
 const LOCAL_SUFFIXES = ['localhost', 'local', 'lan', 'internal'];
@@ -34,10 +34,11 @@ function trimTrailingPunctuation(link: string): string {
 /** Accepts "example.com/a" and "192.168.1.2:8080", but not "node.js", "3.14" or "10:30". */
 function parseSchemelessAddress(word: string): string | undefined {
   const [, host = '', port] = HOST_AND_PORT.exec(word) ?? [];
-  const { domain, isIcann, isIp, publicSuffix } = parseHost(host);
+  const { domain, isIcann, publicSuffix } = parseHost(host);
   const suffix = publicSuffix ?? '';
   const isNamedServer = port !== undefined && /^[a-z][\w-]*$/i.test(host);
-  if (isIp || isNamedServer || (domain && LOCAL_SUFFIXES.includes(suffix))) {
+  const hasLocalSuffix = domain !== null && LOCAL_SUFFIXES.includes(suffix);
+  if (IPV4_ADDRESS.test(host) || isNamedServer || hasLocalSuffix) {
     return parseHttpUrl(`http://${word}`)?.href;
   }
   return domain && (isIcann || RESERVED_SUFFIXES.includes(suffix))
@@ -54,19 +55,27 @@ function findSchemelessAddress(words: string[]): string | undefined {
     .find(url => url !== undefined);
 }
 
+/** A link that is the whole text keeps its final punctuation and the spaces in its file name. */
+function findAddressWithScheme(text: string): string | undefined {
+  const link = LINK_WITH_SCHEME.exec(text)?.[0];
+  if (link === undefined) {
+    return undefined;
+  }
+  const isFileNameWithSpaces =
+    text.startsWith(link) &&
+    getUrlFormat(text) !== undefined &&
+    getUrlFormat(link) === undefined &&
+    !LINK_WITH_SCHEME.test(text.slice(link.length));
+  const isWholeText = link === text || isFileNameWithSpaces;
+  return parseHttpUrl(isWholeText ? text : trimTrailingPunctuation(link))?.href;
+}
+
 /** Returns the first http(s) URL in typed, pasted or shared text, or undefined without one. */
 export function findWebAddress(input: string): string | undefined {
   const text = input.replace(INVISIBLE_CHARACTERS, '').trim();
   const words = text.split(/\s+/);
-  const link = LINK_WITH_SCHEME.exec(text)?.[0];
-  if (link === undefined) {
-    return findSchemelessAddress(words);
-  }
-  const isFileNameWithSpaces =
-    hasMediaExtension(text) &&
-    !hasMediaExtension(link) &&
-    !LINK_WITH_SCHEME.test(text.slice(link.length));
-  const isWholeText =
-    text.startsWith(link) && (words.length === 1 || isFileNameWithSpaces);
-  return parseHttpUrl(isWholeText ? text : trimTrailingPunctuation(link))?.href;
+  // One word can be an address with another URL in its query.
+  return words.length === 1
+    ? (findSchemelessAddress(words) ?? findAddressWithScheme(text))
+    : (findAddressWithScheme(text) ?? findSchemelessAddress(words));
 }

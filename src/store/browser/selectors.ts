@@ -1,5 +1,5 @@
 import { isUrlBlocked } from '@/services/adBlock/blocklist';
-import type { PageProblem, PageRequest, PageStatus } from '@/types/browser';
+import type { PageProblem, PageRequest } from '@/types/browser';
 
 import { selectNetworkState } from '../device/selectors';
 import { selectSettings } from '../settings/selectors';
@@ -9,8 +9,22 @@ import type { RootState } from '../types';
 export const selectPageRequest = (state: RootState): PageRequest | undefined =>
   state.browser.request;
 
-export const selectPageStatus = (state: RootState): PageStatus =>
-  state.browser.status;
+export const selectLoadProgress = (state: RootState): number =>
+  state.browser.status.loadProgress;
+
+export const selectCanGoBack = (state: RootState): boolean =>
+  state.browser.status.canGoBack;
+
+export const selectCanGoForward = (state: RootState): boolean =>
+  state.browser.status.canGoForward;
+
+/** Returns "" while the address bar shows a pending or failed URL. */
+export const selectPageTitle = ({ browser }: RootState): string =>
+  browser.pendingUrl === undefined ? browser.status.title : '';
+
+/** Returns the URL of the document in the web view, or "" before the first one. */
+export const selectCommittedUrl = (state: RootState): string =>
+  state.browser.status.url;
 
 /** Returns the URL for the address bar. */
 export const selectPageUrl = ({ browser }: RootState): string =>
@@ -18,6 +32,9 @@ export const selectPageUrl = ({ browser }: RootState): string =>
 
 export const selectHasLoadFailed = (state: RootState): boolean =>
   state.browser.failure === 'load_failed';
+
+export const selectHasCrashed = (state: RootState): boolean =>
+  state.browser.failure === 'crashed';
 
 export const selectBrowserSessionId = (state: RootState): number =>
   state.browser.sessionId;
@@ -28,8 +45,11 @@ export const selectIsDesktopSite = (state: RootState): boolean =>
 export const selectIsAdBlockEnabled = (state: RootState): boolean =>
   selectSettings(state).adBlock;
 
+export const selectIsOnline = (state: RootState): boolean =>
+  selectNetworkState(state).isOnline;
+
 export function selectPageProblem(state: RootState): PageProblem | undefined {
-  if (!selectNetworkState(state).isOnline) {
+  if (!selectIsOnline(state)) {
     return 'offline';
   }
   if (selectIsAdBlockEnabled(state) && isUrlBlocked(selectPageUrl(state))) {

@@ -64,11 +64,14 @@ const browserSlice = createSlice({
       Object.assign(state.status, otherFields);
       if (parseHttpUrl(url)) {
         state.status.url = url;
-        state.pendingUrl = state.failure && state.pendingUrl;
+        state.pendingUrl = state.failure ? state.pendingUrl : undefined;
         addVisitedUrl(state, url);
       }
     },
     pageLoadFailed(state, action: PayloadAction<string>) {
+      if (!state.request) {
+        return;
+      }
       state.failure = 'load_failed';
       state.pendingUrl = action.payload;
       state.status.loadProgress = 1;

@@ -1,0 +1,42 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectLifecycleState } from '../device/selectors';
+import { selectPrivateTaskPageUrls } from '../downloads/selectors';
+import { selectLockedMediaRecords } from '../library/selectors';
+import type { RootState } from '../types';
+
+function removeFragment(url: string): string {
+  return url.split('#')[0];
+}
+
+const selectLockedSourceUrls = createSelector(
+  [selectLockedMediaRecords],
+  lockedFiles =>
+    new Set(lockedFiles.map(file => removeFragment(file.sourcePageUrl ?? ''))),
+);
+
+/** Returns whether the web view has shown the source of a locked file or private download. */
+const selectHasVisitedPrivateSource = createSelector(
+  [
+    (state: RootState) => state.browser.visitedUrls,
+    selectLockedSourceUrls,
+    selectPrivateTaskPageUrls,
+  ],
+  (visitedUrls, lockedSourceUrls, privateTaskPageUrls) => {
+    const taskSourceUrls = new Set(privateTaskPageUrls.map(removeFragment));
+    return visitedUrls
+      .map(removeFragment)
+      .some(url => lockedSourceUrls.has(url) || taskSourceUrls.has(url));
+  },
+);
+
+/** True while the app switcher could show a private source. */
+export const selectMustCoverPage = (state: RootState): boolean =>
+  selectLifecycleState(state) !== 'active' &&
+  selectHasVisitedPrivateSource(state);
+
+/** True once a web view that has shown a private source is out of view. */
+export const selectMustClosePage = (state: RootState): boolean =>
+  (!state.browser.isScreenFocused ||
+    selectLifecycleState(state) === 'background') &&
+  selectHasVisitedPrivateSource(state);
