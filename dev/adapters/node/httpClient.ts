@@ -8,6 +8,9 @@ import zlib from 'node:zlib';
 import type { HttpClient, HttpResponse } from '@/types/adapters/downloads';
 import { subscribeToAbort } from '@/utils/abort';
 
+/** A phone's HTTP stack has defaults too, and some servers refuse a request without them. */
+const DEFAULT_HEADERS = { Accept: '*/*', 'User-Agent': 'Reelkeep' };
+
 /** Resolves every "*.localhost" name to loopback, as browsers do (RFC 6761, 6.3). */
 const lookUpHost: LookupFunction = (hostname, options, callback) =>
   dns.lookup(
@@ -45,10 +48,14 @@ export function createNodeHttpClient(): HttpClient {
       new Promise((resolve, reject) => {
         let response: IncomingMessage | undefined;
         const request = (url.startsWith('https:') ? https : http)
-          .get(url, { headers, lookup: lookUpHost }, message => {
-            response = message;
-            resolve(toHttpResponse(message));
-          })
+          .get(
+            url,
+            { headers: { ...DEFAULT_HEADERS, ...headers }, lookup: lookUpHost },
+            message => {
+              response = message;
+              resolve(toHttpResponse(message));
+            },
+          )
           .on('error', reject);
         const unsubscribe = subscribeToAbort(signal, () =>
           (response ?? request).destroy(),

@@ -1,9 +1,12 @@
 import type { Variant } from '@/types/candidate';
 
+import { getManifestFormat } from '../streams/getManifestFormat';
 import type { Sidecars } from './downloadSidecars';
 import { downloadFile } from './files/downloadFile';
 import { identifyContainer, readSignature } from './mediaSignature';
-import { probeFile } from './requests/remoteFile';
+import { type ProbedFile, probeFile } from './requests/remoteFile';
+import { downloadStream } from './segments/downloadStream';
+import { hasStoredPlan } from './segments/loadStreamPlan';
 import type { DownloadSession } from './session';
 
 export interface DownloadedMedia extends Pick<Sidecars, 'subtitles'> {
@@ -26,15 +29,41 @@ function describeFile(
   }
 }
 
+/** Returns variant as a stream when the body of file is a manifest, whatever its URL or content type. */
+function toStreamVariant(
+  variant: Variant,
+  { leadingBytes, sizeBytes, finalUrl }: ProbedFile,
+): Variant | undefined {
+  const text = new TextDecoder().decode(leadingBytes);
+  const format = getManifestFormat(text);
+  if (!format) {
+    return undefined;
+  }
+  // A manifest that the probe has read whole is not requested again.
+  return leadingBytes.length === sizeBytes
+    ? { ...variant, format, url: finalUrl, manifestText: text }
+    : { ...variant, format };
+}
+
 /** Downloads variant into directory, continuing from whatever earlier runs left there. */
 export async function downloadMedia(
   session: DownloadSession,
   variant: Variant,
   directory: string,
 ): Promise<DownloadedMedia> {
+  const { fileSystem } = session.adapters;
+  if (variant.manifestText || hasStoredPlan(fileSystem, directory)) {
+    return downloadStream(session, variant, directory);
+  }
+
   const path = `${directory}/media`;
-  if (session.adapters.fileSystem.getFileSize(path) === undefined) {
+  if (fileSystem.getFileSize(path) === undefined) {
     const file = await probeFile(session, variant.url);
+    const streamVariant = toStreamVariant(variant, file);
+    if (streamVariant) {
+      return downloadStream(session, streamVariant, directory);
+    }
+    // Refuses any other body before it is transferred.
     identifyContainer(file.leadingBytes);
     session.progressTracker.addTrack([path]);
     await downloadFile(session, file, path);

@@ -32,7 +32,7 @@ export interface ProgressTracker {
     receivedBytes: number,
     sizeBytes?: number,
   ): void;
-  setMergeFraction(fraction: number): void;
+  setMergeFraction(fraction: number | undefined): void;
   /** Returns undefined until a track is declared. */
   getProgress(): ByteProgress | undefined;
   getHighestByteCount(): number;

@@ -6,7 +6,7 @@ import type { RequestContext } from '@/types/http';
 
 import type { ProgressTracker } from './progressTracker';
 import type { ConnectionPool } from './requests/connectionPool';
-import type { RetryBudget } from './requests/retryBudget';
+import { createRetryBudget, type RetryBudget } from './requests/retryBudget';
 
 export type EngineAdapters = Pick<DeviceAdapters, 'fileSystem' | 'platform'> &
   Pick<DownloadAdapters, 'cookieStore' | 'fileTransfer' | 'httpClient'>;
@@ -26,4 +26,12 @@ export interface DownloadSession {
   resumedBytes: number;
   /** Throws no_space unless the rest of this task fits beside that of the other running tasks. */
   reserveSpace(): void;
+}
+
+/** Returns a session whose requests share 3 retries and spend none of the task's. */
+export function withSeparateRetries(session: DownloadSession): DownloadSession {
+  return {
+    ...session,
+    retryBudget: createRetryBudget(() => 0, session.signal),
+  };
 }

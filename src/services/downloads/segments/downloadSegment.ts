@@ -1,0 +1,92 @@
+import type { Segment } from '@/types/downloadPlan';
+import type { ByteRange } from '@/types/http';
+
+import { appendByteRange } from '../appendByteRange';
+import { RestartError } from '../errors';
+import { downloadFile } from '../files/downloadFile';
+import { downloadSequentially } from '../files/downloadSequentially';
+import { assertNotHtml } from '../mediaSignature';
+import { downloadRanges, openRangeDownload } from '../ranges/downloadRanges';
+import { probeFile } from '../requests/remoteFile';
+import type { DownloadSession } from '../session';
+import { commitFile, getWorkPaths, type WorkPaths } from '../workPaths';
+
+export interface SegmentJob extends Segment {
+  path: string;
+  /** True when the segment is a whole audio or video track, which may have gigabytes. */
+  isWholeTrack: boolean;
+}
+
+/** By URL, the path of each file that was downloaded whole because its server ignores Range. */
+export type WholeFileCache = Map<string, Promise<string>>;
+
+async function downloadUrl(
+  session: DownloadSession,
+  url: string,
+  path: string,
+): Promise<string> {
+  if (session.adapters.fileSystem.getFileSize(path) === undefined) {
+    const file = await probeFile(session, url);
+    assertNotHtml(file.leadingBytes);
+    await downloadFile(session, file, path);
+  }
+  return path;
+}
+
+async function downloadExtent(
+  session: DownloadSession,
+  { url, extent, paths }: { url: string; extent: ByteRange; paths: WorkPaths },
+  wholeFiles: WholeFileCache,
+): Promise<void> {
+  if (!wholeFiles.has(url)) {
+    try {
+      const job = { file: { url }, extent, paths, connectionCount: 1 };
+      return await downloadRanges(session, openRangeDownload(session, job));
+    } catch (error) {
+      if (!(error instanceof RestartError)) {
+        throw error;
+      }
+    }
+  }
+  const wholeFile =
+    wholeFiles.get(url) ?? downloadUrl(session, url, `${paths.path}.whole`);
+  wholeFiles.set(url, wholeFile);
+  session.adapters.fileSystem.deletePath(paths.dataPath);
+  await appendByteRange(session, await wholeFile, extent, paths.dataPath);
+}
+
+/** Downloads job to its path. An optional segment that the server lacks leaves no file. */
+export async function downloadSegment(
+  session: DownloadSession,
+  { url, byteRange, isOptional, isWholeTrack, path }: SegmentJob,
+  wholeFiles: WholeFileCache,
+): Promise<void> {
+  if (isWholeTrack && !byteRange) {
+    await downloadUrl(session, url, path);
+    return;
+  }
+
+  const { fileSystem } = session.adapters;
+  const paths = getWorkPaths(path);
+  fileSystem.createDirectory(paths.directory);
+  if (byteRange) {
+    await downloadExtent(
+      session,
+      { url, extent: byteRange, paths },
+      wholeFiles,
+    );
+  } else {
+    await downloadSequentially(session, {
+      file: { url },
+      paths,
+      resumeMode: 'when_stored',
+      isOptional,
+    });
+  }
+
+  const sizeBytes = fileSystem.getFileSize(paths.dataPath);
+  session.progressTracker.setStoredBytes(path, sizeBytes ?? 0, sizeBytes ?? 0);
+  if (sizeBytes !== undefined) {
+    commitFile(fileSystem, paths);
+  }
+}
