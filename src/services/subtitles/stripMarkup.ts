@@ -8,24 +8,35 @@ const TAG_NAMES =
  * No pattern reads past the next opening bracket, which keeps the scan linear.
  */
 const MARKUP_PATTERNS = {
-  rubyAnnotation: '<r[pt]>[^<]*</r[pt]>',
   openingTag: `<(?:${TAG_NAMES})(?:\\.[^\\s<>]*)? ?/?>`,
   spacedItalicTag: '< i >',
   closingTag: '< ?/ ?[a-z][^\\s<>]* ?>',
-  tagWithAttributes: '<[a-z][a-z\\d]* +[a-z-]+ ?=[^<>]*>',
+  tagWithAttributes: '<[a-z][\\w-]* +[a-z-]+ ?=[^<>]*>',
   voiceOrLanguageTag: '<(?:v|lang)(?:\\.[^\\s<>]*)?\\s[^<>]*>',
   karaokeTimestamp: '<\\d+:[\\d:.,]+>',
   assOverride: '\\{\\\\[^{}]*\\}',
   microDvdCode: '\\{[cfpsy]:[^\\s{}]*\\}',
+  braceTag: '\\{/?[biu]\\}',
 };
 
 const MARKUP = new RegExp(Object.values(MARKUP_PATTERNS).join('|'), 'gi');
+const RUBY_ANNOTATION = /<r[pt]>[^<]*<\/r[pt]>/gi;
+const PLAIN_OPENING_TAG = /<([a-z][\w-]*)>/gi;
+const PLAIN_CLOSING_TAG = /<\/[\w-]+>/g;
 const LINE_BREAK_MARKUP = /<\/?[bB][rR] ?\/?>|\\N/g;
 const ASS_HARD_SPACE = /\\h/g;
 
+/** Removes the opening tags, of any name, that text also closes. */
+function removePairedTags(text: string): string {
+  const closingTags = new Set(text.match(PLAIN_CLOSING_TAG));
+  return text.replace(PLAIN_OPENING_TAG, (tag, name) =>
+    closingTags.has(`</${name}>`) ? '' : tag,
+  );
+}
+
 /** Converts the text of a cue to plain text without tags, entities or blank lines. */
 export function stripMarkup(cueText: string): string {
-  const text = cueText
+  const text = removePairedTags(cueText.replace(RUBY_ANNOTATION, ''))
     .replace(LINE_BREAK_MARKUP, '\n')
     .replace(MARKUP, '')
     .replace(ASS_HARD_SPACE, ' ');

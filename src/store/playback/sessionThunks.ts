@@ -2,6 +2,7 @@ import { buildPlayerSource } from '@/services/playback/buildPlayerSource';
 import { getResumePositionMs } from '@/services/playback/getResumePositionMs';
 import { getAdjacentQueueId } from '@/services/playback/getAdjacentQueueId';
 import type { MediaFile } from '@/types/library';
+import type { PlaybackSession } from '@/types/playback';
 
 import { selectVisibleMediaFileById } from '../library/selectors';
 import type { AppThunk, RootState } from '../types';
@@ -22,23 +23,33 @@ import {
 /** Past this position, Previous restarts the current file. */
 const RESTART_THRESHOLD_MS = 3000;
 
-/** Returns the ids of the visible files that have the given kind and locked values. */
+/** Returns the queueIds whose files are visible and belong in session. Only the current file may be missing. */
 function filterQueueIds(
   state: RootState,
-  ids: string[],
-  { kind, locked }: Pick<MediaFile, 'kind' | 'locked'>,
+  { queueIds, mediaFileId, kind, locked }: PlaybackSession,
 ): string[] {
-  return ids.filter(id => {
+  return queueIds.filter(id => {
     const mediaFile = selectVisibleMediaFileById(state, id);
-    return mediaFile?.kind === kind && mediaFile.locked === locked;
+    return (
+      mediaFile?.kind === kind &&
+      mediaFile.locked === locked &&
+      (id === mediaFileId || !mediaFile.isMissing)
+    );
   });
+}
+
+function buildSession(
+  { id, kind, locked }: MediaFile,
+  queueIds: string[],
+): PlaybackSession {
+  return { mediaFileId: id, kind, locked, queueIds };
 }
 
 const startFile =
   (mediaFile: MediaFile, queueIds: string[], positionMs: number): AppThunk =>
   (dispatch, _getState, { adapters: { fileSystem, mediaPlayer } }) => {
-    const { id, kind, locked, durationMs } = mediaFile;
-    const session = { mediaFileId: id, kind, locked, queueIds };
+    const session = buildSession(mediaFile, queueIds);
+    const { durationMs } = mediaFile;
     dispatch(fileStarted({ session, positionMs, durationMs }));
     mediaPlayer.playSource(
       buildPlayerSource(fileSystem, mediaFile, positionMs),
@@ -75,7 +86,7 @@ export const startSession =
     }
     const hasQueue = mediaFile.kind === 'audio' && listedIds.includes(id);
     const queueIds = hasQueue
-      ? filterQueueIds(state, listedIds, mediaFile)
+      ? filterQueueIds(state, buildSession(mediaFile, listedIds))
       : [id];
     const isCurrentFile = selectPlaybackSession(state)?.mediaFileId === id;
     if (isCurrentFile && !selectPlaybackFailure(state)) {
@@ -129,7 +140,7 @@ export const dropUnavailableFiles = (): AppThunk => (dispatch, getState) => {
   if (!session) {
     return;
   }
-  const queueIds = filterQueueIds(getState(), session.queueIds, session);
+  const queueIds = filterQueueIds(getState(), session);
   if (!queueIds.includes(session.mediaFileId)) {
     dispatch(endSession());
   } else if (queueIds.length < session.queueIds.length) {
