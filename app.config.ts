@@ -24,6 +24,7 @@ const config: ExpoConfig = {
   scheme: 'reelkeep',
   version,
   platforms: ['android', 'ios'],
+  orientation: 'portrait',
   icon: './src/assets/icon.png',
   userInterfaceStyle: 'dark',
   backgroundColor: palette.pageBackground,
@@ -41,6 +42,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     infoPlist: {
+      // Only the Video Player unlocks landscape.
+      UISupportedInterfaceOrientations: [
+        'UIInterfaceOrientationPortrait',
+        'UIInterfaceOrientationLandscapeLeft',
+        'UIInterfaceOrientationLandscapeRight',
+      ],
       // Users browse and download from plain http:// sites too.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
     },
