@@ -4,6 +4,8 @@ import {
   FLAC,
   Input,
   type InputFormat,
+  Logging,
+  LogLevel,
   MATROSKA,
   MP3,
   MP4,
@@ -15,6 +17,9 @@ import {
 } from 'mediabunny';
 
 import type { ByteReader } from './byteReader';
+
+// mediabunny logs every track and box that it skips; what the app must know, it throws.
+Logging.level = LogLevel.Silent;
 
 /** The containers that the app reads, with their file extensions. */
 export const EXTENSION_BY_FORMAT = new Map<InputFormat, string>([

@@ -1,6 +1,7 @@
 import type { Variant } from '@/types/candidate';
 import type { StreamContext, StreamPlan, StreamTrack } from '@/types/stream';
 
+import { HttpStatusError } from '../http/HttpStatusError';
 import { estimateSizeBytes } from './manifest/estimateSizeBytes';
 import { loadManifest } from './manifest/loadManifest';
 import { selectPresentations } from './manifest/selectPresentations';
@@ -30,28 +31,27 @@ function findPresentation(
   return presentation;
 }
 
-/** A subtitle rendition that cannot be read is left out: the video is complete without it. */
-async function loadSubtitleTracks(
-  renditions: SubtitleRendition[],
-): Promise<StreamTrack[]> {
-  const results = await Promise.allSettled(
-    renditions.map(async ({ label, loadSegments }): Promise<StreamTrack> => {
-      const { segments } = await loadSegments();
-      return {
-        role: 'subtitles',
-        label,
-        segments: segments.map(segment => ({ ...segment, isOptional: true })),
-      };
-    }),
-  );
-  return results
-    .flatMap(result => (result.status === 'fulfilled' ? result.value : []))
-    .filter(isTextTrack);
-}
-
-/** Subtitles with an initialization segment are in MP4, not in WebVTT files. */
-function isTextTrack({ segments }: StreamTrack): boolean {
-  return !segments[0].isInitialization;
+/** Returns no track for a rendition that is refused or not WebVTT: the video is complete without it. */
+async function loadSubtitleTracks({
+  label,
+  loadSegments,
+}: SubtitleRendition): Promise<StreamTrack[]> {
+  try {
+    const segments = (await loadSegments()).segments.map(segment => ({
+      ...segment,
+      isOptional: true,
+    }));
+    const isMp4 = segments[0].isInitialization;
+    return isMp4 ? [] : [{ role: 'subtitles', label, segments }];
+  } catch (error) {
+    if (
+      error instanceof UnsupportedStreamError ||
+      error instanceof HttpStatusError
+    ) {
+      return [];
+    }
+    throw error;
+  }
 }
 
 /** Lists every segment of variant. Throws UnsupportedStreamError when it cannot be saved. */
@@ -68,7 +68,7 @@ export async function buildStreamPlan(
   const [video, audio, subtitleTracks] = await Promise.all([
     presentation.video?.loadSegments(),
     presentation.audio?.loadSegments(),
-    loadSubtitleTracks(presentation.subtitles),
+    Promise.all(presentation.subtitles.map(loadSubtitleTracks)),
   ]);
 
   const tracks: StreamTrack[] = [];
@@ -79,7 +79,7 @@ export async function buildStreamPlan(
     tracks.push({ role: 'audio', segments: audio.segments });
   }
   return {
-    tracks: [...tracks, ...subtitleTracks],
+    tracks: [...tracks, ...subtitleTracks.flat()],
     estimatedSizeBytes: estimateSizeBytes(
       presentation.bitrate,
       (video ?? audio)!.durationSeconds,

@@ -8,6 +8,7 @@ import {
 
 import type { StreamSegment } from '@/types/stream';
 
+import { createByteRange } from '../manifest/createByteRange';
 import { resolveMemberUrl } from '../manifest/resolveMemberUrl';
 import { runParser } from '../manifest/runParser';
 import { buildTimeline } from './buildTimeline';
@@ -19,10 +20,9 @@ const MAX_ROUNDING_MS = 1000;
 function toSegment({ resolvedUri, byterange }: Resource): StreamSegment {
   return {
     url: resolveMemberUrl(resolvedUri),
-    byteRange: byterange && {
-      offset: Number(byterange.offset),
-      length: Number(byterange.length),
-    },
+    byteRange:
+      byterange &&
+      createByteRange(Number(byterange.offset), Number(byterange.length)),
   };
 }
 

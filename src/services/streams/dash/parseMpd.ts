@@ -12,6 +12,7 @@ import { UnsupportedStreamError } from '../UnsupportedStreamError';
 const STRUCTURAL_ELEMENT =
   /<(Period|AdaptationSet|Representation|BaseURL|EventStream)\b/g;
 const MAX_STRUCTURAL_ELEMENT_COUNT = 5000;
+const OVERSIZED_NUMBER_FORMAT = /%0\d{3,}d\$/;
 
 export interface Mpd {
   isProtected: boolean;
@@ -31,6 +32,12 @@ function parseDocument(text: string): Element {
   // The XML parser would accept a truncated document.
   if (!text.includes('</MPD')) {
     throw new UnsupportedStreamError('invalid_manifest', 'MPD has no end tag');
+  }
+  if (OVERSIZED_NUMBER_FORMAT.test(text)) {
+    throw new UnsupportedStreamError(
+      'invalid_manifest',
+      'URL template pads a number to over 99 digits',
+    );
   }
   return runParser(() => stringToMpdXml(text.trim()));
 }

@@ -1,9 +1,9 @@
 import type { types } from 'hls-parser';
 
-import type { ByteRange } from '@/types/http';
 import type { StreamSegment, UnsupportedStreamReason } from '@/types/stream';
 import { sumBy } from '@/utils/sumBy';
 
+import { createByteRange } from '../manifest/createByteRange';
 import type { SegmentList } from '../manifest/types';
 import { UnsupportedStreamError } from '../UnsupportedStreamError';
 import { type PlaylistScope, resolvePlaylistUri } from './playlistScope';
@@ -28,18 +28,16 @@ function findRefusalReason(
   return entries.some(({ gap }) => gap) ? 'gap' : undefined;
 }
 
-function toByteRange(range?: types.Byterange): ByteRange | undefined {
-  // hls-parser reports -1 for the omitted offset of a resource's first range.
-  return range && { offset: Math.max(0, range.offset), length: range.length };
-}
-
 function toInitializationSegment(
   { uri, byterange }: types.MediaInitializationSection,
   scope: PlaylistScope,
 ): StreamSegment {
   return {
     url: resolvePlaylistUri(uri, scope),
-    byteRange: toByteRange(byterange),
+    // hls-parser reports an omitted offset as -1.
+    byteRange:
+      byterange &&
+      createByteRange(Math.max(0, byterange.offset), byterange.length),
     isInitialization: true,
   };
 }
@@ -50,7 +48,7 @@ function toMediaSegment(
 ): StreamSegment {
   return {
     url: resolvePlaylistUri(uri, scope),
-    byteRange: toByteRange(byterange),
+    byteRange: byterange && createByteRange(byterange.offset, byterange.length),
     durationSeconds: duration > 0 ? duration : undefined,
     isDiscontinuity: discontinuity,
   };

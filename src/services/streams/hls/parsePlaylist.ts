@@ -29,6 +29,13 @@ function escapeLine(line: string): string {
     : line.replaceAll("'", ESCAPED_APOSTROPHE);
 }
 
+/** hls-parser would start a first byte range without an offset at -1, and so shift every later one. */
+function addFirstRangeOffset(text: string): string {
+  return text.replace(/^#EXT-X-BYTERANGE:.*/m, line =>
+    line.includes('@') ? line : `${line}@0`,
+  );
+}
+
 /** Restores a URI or name that parsePlaylist returned. */
 export function unescapeValue(value: string): string {
   return value.replaceAll(ESCAPED_APOSTROPHE, "'");
@@ -63,5 +70,6 @@ export function parsePlaylist(
     .map(line => line.trim())
     .filter(line => isUriLine(line) || USED_TAG.test(line));
   assertLineCounts(lines);
-  return runParser(() => parse(lines.map(escapeLine).join('\n')));
+  const escapedText = lines.map(escapeLine).join('\n');
+  return runParser(() => parse(addFirstRangeOffset(escapedText)));
 }

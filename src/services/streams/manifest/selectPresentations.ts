@@ -1,4 +1,6 @@
 import type { PhonePlatform } from '@/types/adapters/device';
+import { removeDuplicates } from '@/utils/removeDuplicates';
+import { sortByScores } from '@/utils/sortByScores';
 
 import { UnsupportedStreamError } from '../UnsupportedStreamError';
 import {
@@ -8,15 +10,6 @@ import {
   isAudioCodec,
 } from './codecs';
 import type { Presentation } from './types';
-
-function compareBestFirst(first: Presentation, second: Presentation): number {
-  return (
-    (second.height ?? 0) - (first.height ?? 0) ||
-    getCompatibilityScore(second.codecs) -
-      getCompatibilityScore(first.codecs) ||
-    (second.bitrate ?? 0) - (first.bitrate ?? 0)
-  );
-}
 
 /** Keeps those that every phone plays or, when there are none, those that some phones play. */
 function filterPlayable(
@@ -29,15 +22,6 @@ function filterPlayable(
     );
   const alwaysPlayable = filterBySupport('all');
   return alwaysPlayable.length > 0 ? alwaysPlayable : filterBySupport('some');
-}
-
-function keepFirstPerQuality(presentations: Presentation[]): Presentation[] {
-  const byQuality = new Map<number | undefined, Presentation>();
-  for (const presentation of presentations) {
-    const quality = presentation.height ?? presentation.bitrate;
-    byQuality.set(quality, byQuality.get(quality) ?? presentation);
-  }
-  return [...byQuality.values()];
 }
 
 /** Returns the sound of a video presentation; undefined when it is known to have none. */
@@ -77,11 +61,18 @@ export function selectPresentations(
       'manifest lists no video or audio',
     );
   }
-  const sorted = [...presentations].sort(compareBestFirst);
+  const sorted = sortByScores(presentations, ({ height, codecs, bitrate }) => [
+    height ?? 0,
+    getCompatibilityScore(codecs),
+    bitrate ?? 0,
+  ]);
   const withVideo = sorted.filter(({ video }) => video);
   const withoutVideo = sorted.filter(({ video }) => !video);
 
-  const videos = keepFirstPerQuality(filterPlayable(withVideo, platform));
+  const videos = removeDuplicates(
+    filterPlayable(withVideo, platform),
+    ({ height, bitrate }) => height ?? bitrate,
+  );
   const audioOnly =
     filterPlayable(withoutVideo, platform).at(0) ?? deriveAudioOnly(videos);
 

@@ -2,7 +2,7 @@ import { getSilentFrame, type SilentFrame } from '../codecs/aac';
 import type { AudioFormat, Packet } from '../packets';
 
 /** Timestamp jitter up to this much is ignored. */
-const MAX_DRIFT_SECONDS = 0.025;
+const MAX_DRIFT_SECONDS = 0.02;
 const MAX_OVERLAP_SECONDS = 1;
 
 /**

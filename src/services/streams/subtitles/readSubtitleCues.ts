@@ -66,11 +66,8 @@ export async function readSubtitleCues(
   for (const [index, segment] of segments.entries()) {
     await context.yieldIfDue();
     const path = getSegmentPath(index);
-    const content =
-      fileSystem.getFileSize(path) === undefined
-        ? undefined
-        : readSubtitleSegment(await fileSystem.readBytes(path));
-    if (content) {
+    if (fileSystem.getFileSize(path)) {
+      const content = readSubtitleSegment(await fileSystem.readBytes(path));
       const offset = getCueOffset(content, segment, playlistSeconds, sections);
       cuesBySegment.push(shiftCues(content.cues, offset));
     }

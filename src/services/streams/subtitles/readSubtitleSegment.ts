@@ -37,16 +37,8 @@ function parseCues(bytes: Uint8Array): SubtitleCue[] {
   }
 }
 
-/** Parses one WebVTT segment; returns undefined when bytes are not WebVTT. */
-export function readSubtitleSegment(
-  bytes: Uint8Array,
-): SubtitleSegment | undefined {
-  const header = new TextDecoder()
-    .decode(bytes.subarray(0, HEADER_LENGTH))
-    .trim();
-  if (header !== '' && !header.startsWith('WEBVTT')) {
-    return undefined;
-  }
+export function readSubtitleSegment(bytes: Uint8Array): SubtitleSegment {
+  const header = new TextDecoder().decode(bytes.subarray(0, HEADER_LENGTH));
   return {
     cues: parseCues(bytes),
     mediaOffsetSeconds: parseTimestampMap(header),
