@@ -1,6 +1,6 @@
-import { getUrlFormat } from '@/services/detection/mediaFormat';
 import { createId } from '@/utils/createId';
 
+import { buildMediaEvent } from './buildPageEvents';
 import { buildPageMessage } from './buildPageMessage';
 
 interface VideoPage {
@@ -16,12 +16,8 @@ export function buildVideoPageMessages({
   sourceUrls,
 }: VideoPage): string[] {
   const frame = { documentId: createId(), frameUrl: pageUrl };
-  const sources = sourceUrls.map(url => ({ url, format: getUrlFormat(url) }));
   return [
     buildPageMessage([{ type: 'page', details: { title } }], frame),
-    buildPageMessage(
-      [{ type: 'media', report: { origin: 'element', sources } }],
-      frame,
-    ),
+    buildPageMessage([buildMediaEvent('element', sourceUrls)], frame),
   ];
 }

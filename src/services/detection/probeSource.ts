@@ -15,6 +15,7 @@ import { MAX_MANIFEST_BYTES } from '../streams/limits';
 import { isManifestFormat } from './mediaFormat';
 import { decodeSignature } from './mediaSignature';
 import { LEADING_BYTE_COUNT, probeFile } from './probeFile';
+import type { StreamProbeContext } from './probeFirstSegment';
 import { probeStream } from './probeStream';
 import type { RangeFetcher } from './readRemoteMediaInfo';
 
@@ -51,33 +52,18 @@ function describeError(error: unknown): ProbeRejection {
 }
 
 async function identifySource(
-  adapters: ProbeAdapters,
   source: DetectedSource,
-  signal?: AbortSignal,
+  context: StreamProbeContext,
 ): Promise<ProbeResult> {
-  const { platform } = adapters;
-  const httpAdapters = refuseAdHosts(adapters);
-  const options = { requestContext: source.requestContext, signal };
-  const fetchRange: RangeFetcher = byteRange =>
-    fetchByteRange(httpAdapters, source.url, { ...options, byteRange });
-
-  if (!source.manifestText && !isManifestFormat(source.format)) {
-    const response = await fetchRange({
-      offset: 0,
-      length: LEADING_BYTE_COUNT,
-    });
-    if (!getManifestFormat(decodeSignature(response.bytes))) {
-      return probeFile(source, response, fetchRange, platform);
-    }
+  if (source.manifestText || isManifestFormat(source.format)) {
+    return probeStream(source, context);
   }
-  return probeStream(source, {
-    platform,
-    fetchText: url =>
-      fetchText(httpAdapters, url, {
-        ...options,
-        maxBytes: MAX_MANIFEST_BYTES,
-      }),
-  });
+  const fetchRange: RangeFetcher = byteRange =>
+    context.fetchRange(source.url, byteRange);
+  const response = await fetchRange({ offset: 0, length: LEADING_BYTE_COUNT });
+  return getManifestFormat(decodeSignature(response.bytes))
+    ? probeStream(source, context)
+    : probeFile(source, response, fetchRange, context.platform);
 }
 
 /** Finds out what source holds, with small requests. Never rejects. */
@@ -86,5 +72,16 @@ export function probeSource(
   source: DetectedSource,
   signal?: AbortSignal,
 ): Promise<ProbeResult> {
-  return identifySource(adapters, source, signal).catch(describeError);
+  const httpAdapters = refuseAdHosts(adapters);
+  const options = { requestContext: source.requestContext, signal };
+  return identifySource(source, {
+    platform: adapters.platform,
+    fetchRange: (url, byteRange) =>
+      fetchByteRange(httpAdapters, url, { ...options, byteRange }),
+    fetchText: url =>
+      fetchText(httpAdapters, url, {
+        ...options,
+        maxBytes: MAX_MANIFEST_BYTES,
+      }),
+  }).catch(describeError);
 }

@@ -3,11 +3,16 @@ import type {
   ProbeRejection,
   ProbeResult,
 } from '@/types/detection';
-import type { StreamContext, UnsupportedStreamReason } from '@/types/stream';
+import type { TextResponse } from '@/types/http';
+import type { UnsupportedStreamReason } from '@/types/stream';
 
 import { inspectStream } from '../streams/inspectStream';
 import { UnsupportedStreamError } from '../streams/UnsupportedStreamError';
 import { getResourceKey } from './mediaUrl';
+import {
+  probeFirstSegment,
+  type StreamProbeContext,
+} from './probeFirstSegment';
 
 const STATUSES_BY_REASON: Partial<
   Record<UnsupportedStreamReason, ProbeRejection['status']>
@@ -19,27 +24,34 @@ const STATUSES_BY_REASON: Partial<
 /** Reads the manifest of source. Rejects only when a request fails. */
 export async function probeStream(
   { url, manifestText }: DetectedSource,
-  context: StreamContext,
+  uncachedContext: StreamProbeContext,
 ): Promise<ProbeResult> {
-  let finalResourceKey: string | undefined;
-  const fetchText: StreamContext['fetchText'] = async requestUrl => {
-    const response = await context.fetchText(requestUrl);
-    if (requestUrl === url) {
-      finalResourceKey = getResourceKey(response.finalUrl);
-    }
-    return response;
+  const responsesByUrl = new Map<string, TextResponse>();
+  const context: StreamProbeContext = {
+    ...uncachedContext,
+    async fetchText(requestUrl) {
+      const response =
+        responsesByUrl.get(requestUrl) ??
+        (await uncachedContext.fetchText(requestUrl));
+      responsesByUrl.set(requestUrl, response);
+      return response;
+    },
   };
 
   try {
+    const stream = await inspectStream({ url, manifestText }, context);
     const { kind, durationMs, variants, hasAudio, memberUrls } =
-      await inspectStream({ url, manifestText }, { ...context, fetchText });
+      stream.kind === 'video' && !stream.variants[0].height
+        ? await probeFirstSegment(stream, context).catch(() => stream)
+        : stream;
+    const finalUrl = responsesByUrl.get(url)?.finalUrl;
     return {
       status: 'media',
       kind,
       durationMs,
       variants,
       isSilent: !hasAudio,
-      finalResourceKey,
+      finalResourceKey: finalUrl && getResourceKey(finalUrl),
       memberKeys: memberUrls.map(getResourceKey),
     };
   } catch (error) {
