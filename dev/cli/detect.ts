@@ -14,11 +14,7 @@ import { blockAdHosts } from './chromium/blockAdHosts';
 import { detectMedia } from './chromium/detectMedia';
 import { launchChromium } from './chromium/launchChromium';
 import { createContextCookieStore, openWebView } from './chromium/openWebView';
-import {
-  downloadCandidate,
-  type DownloadOutcome,
-  UNSUPPORTED_OUTCOME,
-} from './downloadCandidate';
+import { downloadCandidate, type DownloadOutcome } from './downloadCandidate';
 import { parseUrlArguments } from './parseUrlArguments';
 
 const USAGE =
@@ -37,7 +33,7 @@ async function downloadFirstCandidate(
 ): Promise<DownloadOutcome> {
   return candidate
     ? downloadCandidate(runtime, candidate, outputDirectory)
-    : UNSUPPORTED_OUTCOME;
+    : { state: 'failed', errorCode: 'unsupported', filePath: null };
 }
 
 async function inspectPage(

@@ -39,7 +39,7 @@ test('saves the subtitles of a track element, and not its chapters', async ({
 });
 
 test('saves the source of an audio element', async ({ app }) => {
-  await app.openPage('<audio src="/radio.m4a"></audio>');
+  await app.openPage('<audio src="/audio-track.mp4"></audio>');
 
   await app.expectCandidates([{ kind: 'audio', variants: ['m4a audio'] }]);
   expect(await app.downloadTracks()).toEqual(['audio']);

@@ -7,25 +7,21 @@ import {
   type KeyedItems,
 } from './groupJsonItems';
 import { getNumberField, type JsonObject, listFields } from './jsonFields';
-import { hasKeyRole } from './jsonKeys';
+import { hasKeyRole, type KeyRole } from './jsonKeys';
 
+const QUALITY_ROLES: KeyRole[] = ['quality', 'height', 'bitrate'];
 const JSON_LD_TYPE = /(Video|Audio)Object/;
 
-/** Adds the fields of object that describe an encoding or identify the item. */
+/** Adds the fields of object that describe an encoding or mark the item as JSON-LD. */
 function addSiblingFields(item: JsonItem, object: JsonObject): JsonItem {
   const width = getNumberField(object, 'width');
   const height = getNumberField(object, 'height');
   const bitrate = getNumberField(object, 'bitrate');
   return {
     ...item,
-    origin: JSON_LD_TYPE.test(String(object['@type']))
+    origin: JSON_LD_TYPE.test(JSON.stringify(object['@type'] ?? ''))
       ? 'json_ld'
       : item.origin,
-    quality: listFields(object, 'quality')[0],
-    itemIds: [...listFields(object, 'id'), ...(item.itemIds ?? [])].slice(
-      0,
-      MAX_ITEM_IDS_PER_REPORT,
-    ),
     sources: item.sources.map(source => ({
       ...source,
       width: source.width ?? width,
@@ -51,16 +47,33 @@ export function buildObjectItems(
     ({ key }) => fields.length === 1 || !hasKeyRole(key, 'soundtrack'),
   );
 
+  const quality = fields.some(({ key }) => typeof object[key] === 'string')
+    ? QUALITY_ROLES.flatMap(role => listFields(object, role))[0]
+    : undefined;
+  const objectIds = listFields(object, 'id');
+
   return groupFieldItems(contentFields, objectKey, description.title).map(
     item => {
-      // The videos of a carousel share the post's caption, and nothing else.
-      const title = item.title ?? description.title;
+      const sharedFields = {
+        title: item.title ?? description.title,
+        summary: item.summary ?? description.summary,
+        itemIds: [...objectIds, ...(item.itemIds ?? [])].slice(
+          0,
+          MAX_ITEM_IDS_PER_REPORT,
+        ),
+      };
+      // The videos of a carousel share the post's caption and id, and nothing else.
       if (item.isComplete) {
-        return { ...item, title };
+        return {
+          ...item,
+          ...sharedFields,
+          title: item.title ?? item.summary ?? description.title,
+        };
       }
       return {
         ...addSiblingFields(item, object),
-        title,
+        ...sharedFields,
+        quality,
         thumbnailUrl: item.thumbnailUrl ?? description.thumbnailUrl,
         durationMs: item.durationMs ?? description.durationMs,
         subtitles: item.subtitles ?? description.subtitles,

@@ -13,10 +13,14 @@ import { parseJsonUrl } from './parseSource';
 
 const MAX_FIELD_COUNT = 400;
 const MAX_PATH_LENGTH = 4;
-const TITLE_ROLES: KeyRole[] = ['title', 'caption', 'description'];
 const ISO_DURATION = /^PT(?:(\d+)H)?(?:(\d+)M)?(?:([\d.]+)S)?$/;
 /** X appends a short link to the text of each post that has media. */
 const TRAILING_LINK = / ?https?:\/\/\S+$/;
+
+export interface JsonDescription extends MediaDescription {
+  /** A description or alternative text, which stands in for a missing title. */
+  summary?: string;
+}
 
 interface Field {
   /** The keys that lead to value, without array indexes. */
@@ -66,15 +70,13 @@ function isTitleField({ path, value }: Field, role: KeyRole): boolean {
   );
 }
 
-function findTitle(fields: Field[]): string | undefined {
+function findText(fields: Field[], roles: KeyRole[]): string | undefined {
   const ownFields = fields.filter(({ path }) =>
-    TITLE_ROLES.some(role => hasKeyRole(path[0], role)),
+    roles.some(role => hasKeyRole(path[0], role)),
   );
   return [ownFields, fields]
     .flatMap(list =>
-      TITLE_ROLES.flatMap(role =>
-        list.filter(field => isTitleField(field, role)),
-      ),
+      roles.flatMap(role => list.filter(field => isTitleField(field, role))),
     )
     .map(({ value }) =>
       normalizeText(unescapeHtml(String(value)))?.replace(TRAILING_LINK, ''),
@@ -149,10 +151,11 @@ export function describeJsonItem(
   object: JsonObject,
   mediaKeys: Set<string>,
   baseUrl: string,
-): MediaDescription {
+): JsonDescription {
   const fields = listNearbyFields(object, mediaKeys);
   return {
-    title: findTitle(fields),
+    title: findText(fields, ['title', 'caption']),
+    summary: findText(fields, ['summary']),
     thumbnailUrl: findThumbnailUrl(fields, baseUrl),
     durationMs: findDurationMs(fields),
     subtitles: findSubtitles(fields, baseUrl),

@@ -2,16 +2,17 @@ import { MAX_SOURCES_PER_REPORT } from '@/constants/pageScript';
 import { removeQualityLabels } from '@/services/detection/mediaUrl';
 import type { MediaReport } from '@/types/pageMessage';
 
+import type { JsonDescription } from './describeJsonItem';
 import { hasKeyRole, isRenditionLabel } from './jsonKeys';
 
 /** A key such as "7301942", "Video:12" or "clip_2", in an object that is used as a list. */
 const ID_KEY = /\d{5}|^\d+$|^(v|video|clip|item|post|id)[_-]?\d+$|:./i;
 
 /** The media found in one JSON value. */
-export interface JsonItem extends MediaReport {
+export interface JsonItem extends MediaReport, JsonDescription {
   /** True once the item is known to be a whole video, so that no neighbour joins it. */
   isComplete?: boolean;
-  /** The page's name for the encoding, such as "HD". */
+  /** The label, height or bitrate beside the URL. Enclosing objects do not inherit it. */
   quality?: string;
 }
 
@@ -31,6 +32,10 @@ function hasConflict(
   return countDistinct(items.map(item => item[field])) > 1;
 }
 
+function hasDistinctIds(items: JsonItem[]): boolean {
+  return countDistinct(items.map(item => item.itemIds?.[0])) > 1;
+}
+
 function mergeItems(items: JsonItem[]): JsonItem {
   const findField = <Field extends keyof JsonItem>(
     field: Field,
@@ -42,6 +47,7 @@ function mergeItems(items: JsonItem[]): JsonItem {
       .slice(0, MAX_SOURCES_PER_REPORT),
     itemIds: items.flatMap(item => item.itemIds ?? []),
     title: findField('title'),
+    summary: findField('summary'),
     thumbnailUrl: findField('thumbnailUrl'),
     durationMs: findField('durationMs'),
     subtitles: findField('subtitles'),
@@ -75,10 +81,13 @@ function areRenditions(items: JsonItem[], key: string): boolean {
   if (hasKeyRole(key, 'renditions')) {
     return true;
   }
+  // Encodings can have ids too.
+  const areIdsOfEncodings =
+    !hasKeyRole(key, 'feed') && items.every(item => item.quality);
   const hasOwnIdentity =
     hasKeyRole(key, 'otherItem') ||
     hasConflict(items, 'thumbnailUrl') ||
-    countDistinct(items.map(item => item.itemIds?.[0])) > 1;
+    (hasDistinctIds(items) && !areIdsOfEncodings);
   const areDistinctEncodings =
     items.every(item => item.sources.length === 1) &&
     countDistinct(items.map(getEncodingKey)) === items.length;
@@ -98,6 +107,16 @@ export function groupListItems(items: JsonItem[], key: string): JsonItem[] {
     : items.map(item => ({ ...item, isComplete: true }));
 }
 
+function arePartsOfOneVideo(parts: JsonItem[], fields: KeyedItems[]): boolean {
+  const hasOwnIdentity =
+    hasConflict(parts, 'thumbnailUrl') ||
+    (hasDistinctIds(parts) && countDistinct(parts.map(getEncodingKey)) === 1);
+  return (
+    !hasConflict(parts, 'title') &&
+    (!hasOwnIdentity || fields.every(({ key }) => isRenditionLabel(key)))
+  );
+}
+
 /** Returns the videos that the fields of one object describe: one, unless there is evidence of several. */
 export function groupFieldItems(
   fields: KeyedItems[],
@@ -112,14 +131,12 @@ export function groupFieldItems(
   const parts = fields
     .filter(({ key }) => !hasKeyRole(key, 'otherItem'))
     .flatMap(field => field.items)
+    .filter(item => !item.isComplete)
     .filter(
-      item => !item.isComplete && countDistinct([item.title, objectTitle]) < 2,
+      item =>
+        allItems.length === 1 || countDistinct([item.title, objectTitle]) < 2,
     );
-  const areKeysQualities = fields.every(({ key }) => isRenditionLabel(key));
-  const isOneVideo =
-    parts.length > 0 &&
-    !hasConflict(parts, 'title') &&
-    (areKeysQualities || !hasConflict(parts, 'thumbnailUrl'));
+  const isOneVideo = parts.length > 0 && arePartsOfOneVideo(parts, fields);
   const mergedParts = new Set(isOneVideo ? parts : []);
   const otherItems = allItems
     .filter(item => !mergedParts.has(item))

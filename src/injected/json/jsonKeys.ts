@@ -29,6 +29,8 @@ const KEY_PATTERNS = {
   /** Collections whose members are encodings or mirrors of one video. */
   renditions:
     /(^|_)(variants|versions|sources?|formats|qualit(y|ies)|renditions|progressive|bit_?rates?|resolutions|encodings|permutations|representations|levels|streams|cdns|mirrors|url_list|video_files|auto)(_|$)/,
+  /** Collections whose members are separate videos. */
+  feed: /(^|_)(feed|items|posts|edges|entries|results|videos|clips|reels|stories|playlist|data)$|^$/,
   /** Another video than that of the enclosing object. */
   otherItem:
     /(^|_)(related|next|prev|previous|recommended|recommendations|suggested|suggestions|quoted|trailers?|carousel|sidecar)(_|$)/,
@@ -37,7 +39,8 @@ const KEY_PATTERNS = {
     /(^|_)(user|author|owner|actors?|channel|uploader|publisher|creator|pinner|board|profile|music|comments?|location|site|seo|category|tags?|share|ui|labels|i18n)(_|$)/,
   title: /^((video|grid|post|media|clip|episode)_)?(title|headline)$/,
   caption: /^(caption|desc|full_text|text|message|name|edge_media_to_caption)$/,
-  description: /^(description|alt|alt_text)$/,
+  /** A title of last resort. */
+  summary: /^(description|alt|alt_text)$/,
   /** The text of an enclosing title or caption object. */
   text: /^(text|simple_text|rendered|value|content)$/,
   thumbnail:
@@ -48,7 +51,7 @@ const KEY_PATTERNS = {
   width: /^(w|width)$/,
   height: /^(h|height)$/,
   bitrate: /^(bit_?rate|bandwidth)$/,
-  quality: /^(quality|label|res|resolution|quality_label)$/,
+  quality: /^(quality|label|name|res|resolution|quality_label)$/,
   label: /^(label|name)$/,
   language: /^(language|lang|srclang|locale)$/,
 };

@@ -50,13 +50,11 @@ function isMediaLocation({
   parentKey,
   declaredFormat,
 }: JsonLocation): boolean {
-  const isAddress = hasKeyRole(key, 'address');
-  const namingKey = isAddress ? parentKey : key;
+  const namingKey = hasKeyRole(key, 'address') ? parentKey : key;
   return (
-    (isAddress && declaredFormat !== undefined) ||
-    (hasKeyRole(namingKey, 'media') &&
-      !hasKeyRole(namingKey, 'thumbnail') &&
-      !hasKeyRole(namingKey, 'nonMedia'))
+    (declaredFormat !== undefined || hasKeyRole(namingKey, 'media')) &&
+    !hasKeyRole(namingKey, 'thumbnail') &&
+    !hasKeyRole(namingKey, 'nonMedia')
   );
 }
 

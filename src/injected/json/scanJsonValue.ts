@@ -17,8 +17,8 @@ import { type JsonLocation, parseSource } from './parseSource';
 const MAX_DEPTH = 80;
 const MAX_SOURCE_COUNT = 1000;
 const MAX_REPORT_COUNT = 200;
-/** The length of "a.mp4". */
-const MIN_SOURCE_LENGTH = 5;
+/** Rules out most text in one step: all but URLs, manifests and nested JSON. */
+const RELEVANT_TEXT_START = /^(\s*[<#{[]|[/.%&]|http|[\w%-]+[/.]\w)/i;
 const NESTED_JSON_START = /^\s*(\{\s*"|\[\s*[{["])/;
 
 const NO_ITEMS: JsonItem[] = [];
@@ -98,7 +98,7 @@ function scanValue(
   if (depth > MAX_DEPTH || scan.sourceCount >= MAX_SOURCE_COUNT) {
     return NO_ITEMS;
   }
-  if (typeof value === 'string' && value.length >= MIN_SOURCE_LENGTH) {
+  if (typeof value === 'string' && RELEVANT_TEXT_START.test(value)) {
     return scanString(value, location, depth, scan);
   }
   if (Array.isArray(value)) {
@@ -119,8 +119,9 @@ export function scanJsonValue(value: unknown, baseUrl: string): MediaReport[] {
     sourceCount: 0,
   })
     .slice(0, MAX_REPORT_COUNT)
-    .map(({ isComplete, quality, sources, ...report }) => ({
+    .map(({ isComplete, quality, summary, sources, ...report }) => ({
       ...report,
+      title: report.title ?? summary,
       sources: removeDuplicates(
         sources,
         source => source.manifestText ?? source.url,
