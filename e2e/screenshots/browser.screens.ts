@@ -135,7 +135,10 @@ test('sheet without candidates', async ({ page }) => {
     { type: 'media', report: { origin: 'network', sources } },
   ]);
   await saveScreenshot(page, 'browser-sheet-checking');
-  await playlistRoute.fulfill({ body: LIVE_PLAYLIST });
+  await playlistRoute.fulfill({
+    body: LIVE_PLAYLIST,
+    headers: { 'Access-Control-Allow-Origin': '*' },
+  });
   await saveScreenshot(page, 'browser-sheet-live');
 
   const player = {

@@ -3,13 +3,13 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { getTileTint } from '@/styles/getTileTint';
 import { fontFamilies } from '@/styles/tokens';
-import type { BookmarkFields } from '@/types/bookmark';
+import type { Bookmark } from '@/types/bookmark';
 
 const CORNER_RADIUS_RATIO = 0.28;
 const FONT_SIZE_RATIO = 0.38;
 
 interface BookmarkTileProps {
-  bookmark: BookmarkFields;
+  bookmark: Bookmark;
   size: number;
 }
 
@@ -21,7 +21,7 @@ function getInitial(title: string): string {
 
 /** A bookmark's tinted initial, hidden from screen readers. */
 const BookmarkTile: React.FC<BookmarkTileProps> = ({ bookmark, size }) => {
-  const tint = getTileTint(bookmark.url);
+  const tint = getTileTint(bookmark.id);
   return (
     <View
       aria-hidden

@@ -3,10 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import Icon from '@/components/Icon';
 import { useAppSelector } from '@/hooks/redux';
-import {
-  selectIsAdBlockEnabled,
-  selectPageProblem,
-} from '@/store/browser/selectors';
+import { selectIsAdBlockEnabled } from '@/store/browser/selectors';
 import { selectBlockedRequestCount } from '@/store/detection/selectors';
 import {
   COMPACT_FONT_SCALE_LIMIT,
@@ -21,9 +18,8 @@ import { formatCount } from '@/utils/format';
 /** Shows that the ad blocker is on, with the number of blocked requests that were reported. */
 const AdBlockShield: React.FC = () => {
   const isAdBlockEnabled = useAppSelector(selectIsAdBlockEnabled);
-  const problem = useAppSelector(selectPageProblem);
   const blockedCount = useAppSelector(selectBlockedRequestCount);
-  if (!isAdBlockEnabled || problem) {
+  if (!isAdBlockEnabled) {
     return null;
   }
 

@@ -5,7 +5,12 @@ import Icon from '@/components/Icon';
 import IconButton from '@/components/IconButton';
 import Touchable from '@/components/Touchable';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
-import { selectLoadProgress, selectPageUrl } from '@/store/browser/selectors';
+import {
+  selectCommittedUrl,
+  selectLoadProgress,
+  selectPageProblem,
+  selectPageUrl,
+} from '@/store/browser/selectors';
 import { reloadPage } from '@/store/browser/thunks';
 import {
   COMPACT_FONT_SCALE_LIMIT,
@@ -22,9 +27,19 @@ import AdBlockShield from './AdBlockShield';
 import LoadProgressBar from './LoadProgressBar';
 import PageMenu from './PageMenu';
 
+const ICONS_BY_SECURITY = {
+  secure: { name: 'lock', color: palette.secondaryText },
+  insecure: { name: 'alert-outline', color: palette.warning },
+  unknown: { name: 'web', color: palette.secondaryText },
+} as const;
+
 interface AddressBarProps {
   onEdit: () => void;
   onStop: () => void;
+}
+
+function getSecurity(url: string): 'secure' | 'insecure' {
+  return url.startsWith('https:') ? 'secure' : 'insecure';
 }
 
 /** The open page's host, shield, Reload or Stop, menu and load progress. */
@@ -32,24 +47,23 @@ const AddressBar: React.FC<AddressBarProps> = ({ onEdit, onStop }) => {
   const dispatch = useAppDispatch();
   const pageUrl = useAppSelector(selectPageUrl);
   const loadProgress = useAppSelector(selectLoadProgress);
+  const committedUrl = useAppSelector(selectCommittedUrl);
+  const hasProblem = useAppSelector(selectPageProblem) !== undefined;
   const host = getDisplayHost(pageUrl);
-  const isSecure = pageUrl.startsWith('https:');
-  const isLoading = loadProgress < 1;
+  const security =
+    hasProblem || pageUrl !== committedUrl ? 'unknown' : getSecurity(pageUrl);
+  const isLoading = loadProgress < 1 && !hasProblem;
 
   return (
     <View style={styles.bar}>
       <View style={styles.pill}>
         <Touchable
-          aria-label={`Address: ${host}${isSecure ? '' : ', not secure'}`}
+          aria-label={`Address: ${host}${security === 'insecure' ? ', not secure' : ''}`}
           accessibilityHint="Search or enter another address"
           onPress={onEdit}
           style={styles.address}
         >
-          <Icon
-            name={isSecure ? 'lock' : 'alert-outline'}
-            size={iconSizes.xs}
-            color={isSecure ? palette.secondaryText : palette.warning}
-          />
+          <Icon {...ICONS_BY_SECURITY[security]} size={iconSizes.xs} />
           {/* The end of a host identifies its owner, so a long one loses its start. */}
           <Text
             numberOfLines={1}
@@ -60,7 +74,7 @@ const AddressBar: React.FC<AddressBarProps> = ({ onEdit, onStop }) => {
             {host}
           </Text>
         </Touchable>
-        <AdBlockShield />
+        {!hasProblem && <AdBlockShield />}
         <IconButton
           icon={isLoading ? 'close' : 'refresh'}
           label={isLoading ? 'Stop loading' : 'Reload'}

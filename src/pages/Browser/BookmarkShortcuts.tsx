@@ -4,11 +4,9 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import BookmarkTile from '@/components/BookmarkTile';
 import Button from '@/components/Button';
-import NoticeCard from '@/components/NoticeCard';
 import SectionHeader from '@/components/SectionHeader';
 import Touchable from '@/components/Touchable';
 import { useAppSelector } from '@/hooks/redux';
-import { useBookmarkActions } from '@/hooks/useBookmarkActions';
 import { selectBookmarks } from '@/store/bookmarks/selectors';
 import {
   COMPACT_FONT_SCALE_LIMIT,
@@ -16,6 +14,8 @@ import {
   spacingScale,
   typography,
 } from '@/styles/tokens';
+
+import AddBookmarkPrompt from './AddBookmarkPrompt';
 
 const COLUMN_COUNT = 4;
 const MAX_SHORTCUT_COUNT = 2 * COLUMN_COUNT;
@@ -29,15 +29,12 @@ interface BookmarkShortcutsProps {
 const BookmarkShortcuts: React.FC<BookmarkShortcutsProps> = ({ onOpen }) => {
   const navigation = useNavigation();
   const bookmarks = useAppSelector(selectBookmarks);
-  const { openAddDialog, dialog } = useBookmarkActions();
   const isEmpty = bookmarks.length === 0;
 
   return (
     <View>
       <SectionHeader title="Bookmarks">
-        {isEmpty ? (
-          <Button variant="link" label="Add site" onPress={openAddDialog} />
-        ) : (
+        {!isEmpty && (
           <Button
             variant="link"
             label="See all"
@@ -45,13 +42,7 @@ const BookmarkShortcuts: React.FC<BookmarkShortcutsProps> = ({ onOpen }) => {
           />
         )}
       </SectionHeader>
-      {isEmpty && (
-        <NoticeCard
-          icon="star-outline"
-          iconColor={palette.warning}
-          message="Tap the star on any page to keep it here."
-        />
-      )}
+      {isEmpty && <AddBookmarkPrompt tileSize={TILE_SIZE} />}
       <View style={styles.grid}>
         {bookmarks.slice(0, MAX_SHORTCUT_COUNT).map(bookmark => (
           <Touchable
@@ -71,7 +62,6 @@ const BookmarkShortcuts: React.FC<BookmarkShortcutsProps> = ({ onOpen }) => {
           </Touchable>
         ))}
       </View>
-      {dialog}
     </View>
   );
 };
@@ -82,7 +72,7 @@ const styles = StyleSheet.create({
     width: `${100 / COLUMN_COUNT}%`,
     alignItems: 'center',
     gap: spacingScale.sm,
-    paddingHorizontal: spacingScale.xs / 2,
+    paddingHorizontal: spacingScale.xs,
     paddingBottom: spacingScale.sm,
   },
   title: { ...typography.metadata, color: palette.primaryText },

@@ -45,6 +45,7 @@ const DownloadButton: React.FC<DownloadButtonProps> = ({
     state => selectCandidates(state).length,
   );
   const hasCandidates = candidateCount > 0;
+  const color = hasCandidates ? palette.primaryText : palette.secondaryText;
 
   function handleLongPress(): void {
     playHaptic('longPress');
@@ -62,13 +63,13 @@ const DownloadButton: React.FC<DownloadButtonProps> = ({
       style={[styles.pill, hasCandidates && styles.activePill]}
     >
       {width >= MIN_WIDTH_FOR_ICON && (
-        <Icon name="download" size={iconSizes.sm} />
+        <Icon name="download" size={iconSizes.sm} color={color} />
       )}
       <Text
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        style={styles.label}
+        style={[styles.label, { color }]}
       >
         Download
       </Text>

@@ -7,7 +7,7 @@ import Animated, {
 
 import { motionDurationsMs, palette } from '@/styles/tokens';
 
-const BAR_HEIGHT = 2;
+const BAR_HEIGHT = 3;
 
 /** Shown from the start, so that a slow server still gives feedback. */
 const MIN_PERCENT = 8;

@@ -40,7 +40,7 @@ const CONTENT_BY_PROBLEM: Record<PageProblem, ProblemContent> = {
     icon: 'web-off',
     title: 'This page did not load',
     message:
-      'Check the address. The site may be down, or its connection may not be secure.',
+      'Check the address. The site may be down, or it may not be secure.',
     actionLabel: 'Try again',
   },
   crashed: {

@@ -9,6 +9,7 @@ import {
   PAUSE_MEDIA_SCRIPT,
 } from '@/services/detection/buildPageScript';
 import {
+  selectCommittedUrl,
   selectHasCrashed,
   selectIsAdBlockEnabled,
   selectIsDesktopSite,
@@ -21,6 +22,7 @@ import {
 } from '@/store/browser/slice';
 import { requestsBlocked } from '@/store/detection/slice';
 import { receivePageMessage } from '@/store/detection/thunks';
+import { palette } from '@/styles/tokens';
 import type { WebViewHandle } from '@/types/adapters/browser';
 import type { PageRequest } from '@/types/browser';
 
@@ -46,6 +48,7 @@ const PageView: React.FC<PageViewProps> = ({
   const { BrowserWebView } = useAdapters();
   const dispatch = useAppDispatch();
   const problem = useAppSelector(selectPageProblem);
+  const isBlank = useAppSelector(state => selectCommittedUrl(state) === '');
   const hasCrashed = useAppSelector(selectHasCrashed);
   const isDesktopSite = useAppSelector(selectIsDesktopSite);
   const isAdBlockEnabled = useAppSelector(selectIsAdBlockEnabled);
@@ -79,6 +82,7 @@ const PageView: React.FC<PageViewProps> = ({
           />
         )}
       </View>
+      {isBlank && <View style={[StyleSheet.absoluteFill, styles.blankCover]} />}
       {problem && <PageProblemMessage problem={problem} />}
     </>
   );
@@ -86,6 +90,8 @@ const PageView: React.FC<PageViewProps> = ({
 
 const styles = StyleSheet.create({
   webView: { flex: 1 },
+  // An empty web view is white.
+  blankCover: { backgroundColor: palette.pageBackground },
 });
 
 export default PageView;
