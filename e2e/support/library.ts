@@ -5,6 +5,8 @@ import path from 'node:path';
 
 import { libraryReducer, mediaFilesAdded } from '@/store/library/slice';
 
+import { pressButton } from './preview';
+
 const HOUR_MS = 3_600_000;
 const VIDEO_ITEMS = DEMO_ITEMS.filter(item => item.delivery !== 'audio');
 const AUDIO_ITEM = DEMO_ITEMS.find(item => item.delivery === 'audio');
@@ -64,4 +66,19 @@ export function buildLibrarySeed(overrides) {
     files: Object.assign({}, ...entries.map(entry => entry.files)),
     state: buildLibraryState(entries.map(entry => entry.mediaFile)),
   };
+}
+
+/** Runs openPicker, and answers the file chooser that it opens with files. */
+export async function pickFiles(page, openPicker, files) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    openPicker(),
+  ]);
+  await chooser.setFiles(files);
+}
+
+/** Opens the action sheet of the file called name, and presses the row actionLabel. */
+export async function runFileAction(page, name, actionLabel) {
+  await pressButton(page, `Actions for ${name}`);
+  await pressButton(page, actionLabel);
 }

@@ -1,0 +1,44 @@
+import { seedMediaFiles } from '@dev/testing/seedMediaFiles';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  createTestAdapters,
+  openTab,
+  pressButton,
+  renderApp,
+} from './renderApp';
+
+const MENU_LABEL_PREFIX = 'Actions for ';
+
+/** Renders the app on the Library tab, with one file per item of overrides. */
+export async function renderLibrary(
+  overrides,
+  adapters = createTestAdapters(),
+) {
+  const { store } = await renderApp(adapters);
+  await act(async () => seedMediaFiles(store, adapters.fileSystem, overrides));
+  await openTab('Library');
+  return { adapters, store };
+}
+
+/** Returns the names of the rendered cards, in the order in which they were mounted. */
+export function getListedNames() {
+  return screen
+    .queryAllByLabelText(new RegExp(`^${MENU_LABEL_PREFIX}`))
+    .map(button =>
+      button.props.accessibilityLabel.slice(MENU_LABEL_PREFIX.length),
+    );
+}
+
+/** Opens the action sheet of the file called name, and presses the row actionLabel. */
+export async function runFileAction(name, actionLabel) {
+  await pressButton(MENU_LABEL_PREFIX + name);
+  await pressButton(actionLabel);
+}
+
+export async function selectFiles(names) {
+  await pressButton('Select');
+  for (const name of names) {
+    fireEvent.press(screen.getByRole('checkbox', { name }));
+  }
+}
