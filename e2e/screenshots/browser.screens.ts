@@ -37,15 +37,20 @@ function postPageEvents(page, events) {
     .locator('body')
     .evaluate(
       (_body, message) =>
-        window.ReactNativeWebView.postMessage(
-          message.replaceAll('"/clips/', `"${location.origin}/clips/`),
+        window.parent.postMessage(
+          {
+            type: 'message',
+            value: message.replaceAll('"/clips/', `"${location.origin}/clips/`),
+          },
+          '*',
         ),
       buildPageMessage(events, { isTopFrame: false }),
     );
 }
 
 async function openPageWithManyVideos(page) {
-  const files = ['dunes-720.mp4', 'radio.m4a', 'missing.mp4'];
+  const files = ['dunes-720.mp4', 'radio.m4a', 'unreachable.mp4'];
+  await page.route('**/unreachable.mp4', route => route.abort());
   await openVideoPage(page);
   await postPageEvents(
     page,
@@ -59,7 +64,7 @@ async function openPageWithManyVideos(page) {
       },
     })),
   );
-  await pressButton(page, /^Download, [34] found/);
+  await pressButton(page, 'Download, 4 found');
 }
 
 test('start page', async ({ page }) => {

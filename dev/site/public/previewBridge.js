@@ -5,7 +5,12 @@ if (window.parent !== window && window.name !== '') {
   const runScript = script => new Function(script)();
 
   window.ReactNativeWebView = {
-    postMessage: data => postEvent('message', data),
+    // This iframe stands for the web view's top frame.
+    postMessage: data =>
+      postEvent(
+        'message',
+        JSON.stringify({ ...JSON.parse(data), isTopFrame: true }),
+      ),
   };
   window.addEventListener('DOMContentLoaded', () =>
     postEvent('load', document.title),
