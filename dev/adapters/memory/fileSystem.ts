@@ -128,6 +128,7 @@ export function createMemoryFileSystem(
     getDiskSpace: () => ({ freeBytes, totalBytes: TOTAL_BYTES }),
     listDirectory,
     listNames: directory => listDirectory(directory).map(entry => entry.name),
+    listNamesAsync: async path => listDirectory(path).map(entry => entry.name),
     createDirectory(path) {
       for (
         let directory = path;

@@ -86,6 +86,7 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
     },
     listDirectory,
     listNames: path => listDirectory(path).map(entry => entry.name),
+    listNamesAsync: async path => listDirectory(path).map(entry => entry.name),
     createDirectory: path =>
       fs.mkdirSync(resolvePath(path), { recursive: true }),
     readBytes: async path =>

@@ -1,5 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { getInfoAsync } from 'expo-file-system/legacy';
+import { getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileHandle, FileSystem } from '@/types/adapters/fileSystem';
 
@@ -71,6 +71,10 @@ export function createNativeFileSystem(): FileSystem {
     },
     // info() is one native call; list() creates a native object and parses URLs for each child.
     listNames: path => resolveDirectory(path).info().files ?? [],
+    async listNamesAsync(path) {
+      const directory = resolveDirectory(path);
+      return directory.exists ? readDirectoryAsync(directory.uri) : [];
+    },
     createDirectory: path =>
       resolveDirectory(path).create({ intermediates: true, idempotent: true }),
     readBytes: path => resolveFile(path).bytes(),

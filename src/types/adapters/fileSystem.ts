@@ -34,6 +34,8 @@ export interface FileSystem {
   listDirectory(path: string): DirectoryEntry[];
   /** Returns only the names from listDirectory, at a cost that suits thousands of files. */
   listNames(path: string): string[];
+  /** Resolves to the same names without blocking JavaScript. */
+  listNamesAsync(path: string): Promise<string[]>;
   /** Creates path and its parents; does nothing when it exists. */
   createDirectory(path: string): void;
   readBytes(path: string): Promise<Uint8Array>;
