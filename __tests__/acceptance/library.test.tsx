@@ -1,6 +1,8 @@
 import { readDemoClip } from '@dev/testing/readDemoClip';
 import { seedPin } from '@dev/testing/seedPin';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { createApp } from '@/index';
 
 import {
   getListedNames,
@@ -40,6 +42,23 @@ async function setLifecycleState({ appLifecycle }, state) {
 }
 
 describe('Library', () => {
+  test('shows skeleton cards until the records are reconciled', async () => {
+    const adapters = createTestAdapters();
+    let finishListing;
+    const listing = new Promise(resolve => (finishListing = resolve));
+    adapters.fileSystem.listNamesAsync = () => listing;
+    const { App, getRuntime } = createApp(adapters);
+    render(<App />);
+    await screen.findByLabelText('Settings');
+    await openTab('Library');
+    const skeleton = screen.getByLabelText('Loading files');
+
+    await act(async () => finishListing([]));
+
+    expect(skeleton).not.toBeOnTheScreen();
+    await act((await getRuntime()).stopRuntime);
+  });
+
   test('the Audio chip lists only audio', async () => {
     await renderLibrary(FILES);
 
@@ -124,6 +143,16 @@ describe('Library', () => {
 
     await screen.findByText('1 file deleted');
     expect(adapters.fileSystem.listFilePaths()).toContain('media/sailing.mp4');
+  });
+
+  test('locking a file clears the search text that found it', async () => {
+    await renderLibraryWithPin(FILES);
+    const searchInput = screen.getByLabelText('Search your Library');
+    fireEvent.changeText(searchInput, 'sailing');
+
+    await runFileAction('Sailing home', 'Move to Locker');
+
+    expect(searchInput).toHaveDisplayValue('');
   });
 
   test('locking several files without a PIN completes after PIN Setup', async () => {

@@ -11,14 +11,14 @@ export interface DeleteOriginalsDialogProps {
 const TEXT_FOR_ONE = {
   title: 'Delete the original?',
   message:
-    'The video is now in Reelkeep, and still in your gallery.\n\nThe gallery’s trash may keep it for a while. After that, uninstalling Reelkeep deletes the only copy.',
+    'The video is now in Reelkeep, and still in your gallery.\n\nIf you delete it there, the gallery’s trash may keep it for a while, and uninstalling Reelkeep deletes the only copy.',
   confirmLabel: 'Delete original',
 };
 
 const TEXT_FOR_SEVERAL = {
   title: 'Delete the originals?',
   message:
-    'The videos are now in Reelkeep, and still in your gallery.\n\nThe gallery’s trash may keep them for a while. After that, uninstalling Reelkeep deletes the only copies.',
+    'The videos are now in Reelkeep, and still in your gallery.\n\nIf you delete them there, the gallery’s trash may keep them for a while, and uninstalling Reelkeep deletes the only copies.',
   confirmLabel: 'Delete originals',
 };
 

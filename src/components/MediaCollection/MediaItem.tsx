@@ -1,28 +1,16 @@
 import React from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import {
-  controlSizes,
-  iconSizes,
-  opacities,
-  palette,
-  typography,
-} from '@/styles/tokens';
+import { controlSizes, iconSizes, palette } from '@/styles/tokens';
 import type { MediaFile, MediaLayout } from '@/types/library';
-import {
-  formatBytes,
-  formatDuration,
-  formatRelativeDate,
-  formatResolution,
-  joinMetadata,
-} from '@/utils/format';
+import { formatDuration, joinMetadata } from '@/utils/format';
 
-import IconButton from '../IconButton';
-import Thumbnail from '../Thumbnail';
+import Icon from '../Icon';
 import Touchable from '../Touchable';
+import { describeMediaFile } from './describeMediaFile';
 import { itemStylesByLayout } from './itemStyles';
+import MediaItemContent from './MediaItemContent';
 import SelectionMark from './SelectionMark';
-import WatchProgressBar from './WatchProgressBar';
 
 /** What every view of a media file needs from its screen. */
 export interface MediaItemCallbacks {
@@ -39,16 +27,6 @@ interface MediaItemProps extends MediaItemCallbacks {
   isSelected?: boolean;
 }
 
-function describeMediaFile({
-  isMissing,
-  sizeBytes,
-  createdAt,
-}: MediaFile): string {
-  return isMissing
-    ? 'File missing'
-    : joinMetadata(formatBytes(sizeBytes), formatRelativeDate(createdAt));
-}
-
 /** One file, as a card of the grid or a row of the list. */
 const MediaItem: React.FC<MediaItemProps> = ({
   mediaFile,
@@ -59,7 +37,7 @@ const MediaItem: React.FC<MediaItemProps> = ({
   onLongPress,
   onMenuPress,
 }) => {
-  const { id, name, kind, durationMs, isMissing } = mediaFile;
+  const { name, kind, durationMs } = mediaFile;
   const itemStyles = itemStylesByLayout[layout];
   const isSelecting = isSelected !== undefined;
   const details = describeMediaFile(mediaFile);
@@ -83,45 +61,26 @@ const MediaItem: React.FC<MediaItemProps> = ({
             isSelecting && layout === 'list' && styles.selectableRow,
           ]}
         >
-          <View
-            style={[itemStyles.artwork, isMissing && styles.missingArtwork]}
-          >
-            <Thumbnail
-              uri={getThumbnailUri(mediaFile)}
-              kind={kind}
-              tintKey={id}
-              qualityLabel={
-                kind === 'audio' ? 'Audio' : formatResolution(mediaFile)
-              }
-              durationMs={durationMs}
-              style={styles.thumbnail}
-            />
-            <WatchProgressBar mediaFile={mediaFile} />
-          </View>
-          <View style={itemStyles.text}>
-            <Text numberOfLines={layout === 'list' ? 2 : 1} style={styles.name}>
-              {name}
-            </Text>
-            <Text
-              numberOfLines={1}
-              style={[styles.details, isMissing && styles.missingDetails]}
-            >
-              {details}
-            </Text>
-          </View>
+          <MediaItemContent
+            mediaFile={mediaFile}
+            layout={layout}
+            thumbnailUri={getThumbnailUri(mediaFile)}
+          />
         </Touchable>
         {isSelecting ? (
           <SelectionMark layout={layout} isSelected={isSelected} />
         ) : (
-          <View style={itemStyles.menu}>
-            <IconButton
-              icon="dots-vertical"
-              label={`Actions for ${name}`}
+          <Touchable
+            aria-label={`Actions for ${name}`}
+            onPress={() => onMenuPress(mediaFile)}
+            style={itemStyles.menu}
+          >
+            <Icon
+              name="dots-vertical"
+              size={iconSizes.md}
               color={palette.secondaryText}
-              iconSize={iconSizes.md}
-              onPress={() => onMenuPress(mediaFile)}
             />
-          </View>
+          </Touchable>
         )}
       </View>
     </View>
@@ -130,11 +89,6 @@ const MediaItem: React.FC<MediaItemProps> = ({
 
 const styles = StyleSheet.create({
   selectableRow: { paddingRight: controlSizes.touchTarget },
-  thumbnail: { flex: 1, borderRadius: 0 },
-  missingArtwork: { opacity: opacities.disabled },
-  name: { ...typography.cardTitle, textAlign: 'left' },
-  details: { ...typography.metadata, ...typography.tabular },
-  missingDetails: { color: palette.warning },
 });
 
 export default MediaItem;

@@ -46,11 +46,7 @@ const SelectionHeader: React.FC<SelectionHeaderProps> = ({
       {selectedCount.toLocaleString('en')} selected
     </Text>
     <IconButton
-      icon={
-        areAllSelected
-          ? 'checkbox-multiple-marked-circle'
-          : 'checkbox-multiple-marked-circle-outline'
-      }
+      icon={areAllSelected ? 'select-off' : 'select-all'}
       label={areAllSelected ? 'Deselect all' : 'Select all'}
       onPress={onToggleAll}
     />

@@ -35,13 +35,13 @@ const SORT_CHOICES: (SortOrder & { label: string; icon: IconName })[] = [
     key: 'size',
     isDescending: true,
     label: 'Largest first',
-    icon: 'sort-descending',
+    icon: 'sort-variant',
   },
   {
     key: 'size',
     isDescending: false,
     label: 'Smallest first',
-    icon: 'sort-ascending',
+    icon: 'sort-reverse-variant',
   },
 ];
 

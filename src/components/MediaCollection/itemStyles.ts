@@ -1,6 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { cornerRadii, palette, spacingScale } from '@/styles/tokens';
+import {
+  controlSizes,
+  cornerRadii,
+  palette,
+  spacingScale,
+} from '@/styles/tokens';
 import type { MediaLayout } from '@/types/library';
 
 const MAX_CARD_WIDTH = 260;
@@ -29,6 +34,13 @@ const card = {
   overflow: 'hidden',
 } as const;
 
+const menu = {
+  width: controlSizes.touchTarget,
+  height: controlSizes.touchTarget,
+  alignItems: 'center',
+  justifyContent: 'center',
+} as const;
+
 /** The geometry of an item in each layout, which the skeleton shares. */
 export const itemStylesByLayout = {
   grid: StyleSheet.create({
@@ -43,9 +55,11 @@ export const itemStylesByLayout = {
       paddingRight: spacingScale.xl,
     },
     menu: {
+      ...menu,
       position: 'absolute',
-      right: -spacingScale.sm,
+      right: 0,
       bottom: spacingScale.xs,
+      alignItems: 'flex-end',
     },
   }),
   list: StyleSheet.create({
@@ -61,11 +75,11 @@ export const itemStylesByLayout = {
     },
     artwork: {
       width: ROW_THUMBNAIL_WIDTH,
-      aspectRatio: 16 / 9,
+      aspectRatio: 16 / 10,
       borderRadius: cornerRadii.thumbnail,
       overflow: 'hidden',
     },
     text: { flex: 1, gap: spacingScale.xs / 2 },
-    menu: {},
+    menu,
   }),
 };

@@ -1,3 +1,5 @@
+import { Keyboard } from 'react-native';
+
 import type { MediaCollectionModel } from '@/components/MediaCollection';
 import type { QueryControls } from '@/components/MediaCollection/QueryBar';
 import { selectIsStorageReconciled } from '@/store/device/selectors';
@@ -10,9 +12,9 @@ import type { MediaFile } from '@/types/library';
 import { playHaptic } from '@/utils/haptics';
 
 import { useAppSelector } from '../redux';
+import { useFileOperations } from '../useFileOperations';
 import { useOpenMediaFile } from '../useOpenMediaFile';
 import { useTabBarInset } from '../useTabBarInset';
-import { useFileCommands } from './useFileCommands';
 import { useFileOverlays } from './useFileOverlays';
 import { useFileQuery } from './useFileQuery';
 import { useFileSelection } from './useFileSelection';
@@ -21,7 +23,7 @@ import { useVideoImport } from './useVideoImport';
 interface MediaCollectionState {
   model: MediaCollectionModel;
   queryControls: QueryControls;
-  startImport: () => void;
+  importButtonProps: { label: string; disabled: boolean; onPress: () => void };
 }
 
 function getListStatus(
@@ -46,16 +48,29 @@ export function useMediaCollection(
   const { layout } = useAppSelector(selectViewOptions);
   const bottomInset = useTabBarInset();
   const openMediaFile = useOpenMediaFile();
-  const { moveFiles } = useFileCommands();
+  const { moveFiles, deleteFiles } = useFileOperations();
   const { listedFiles, ...query } = useFileQuery(mediaFiles);
   const { selectedIds, ...selection } = useFileSelection(listedFiles);
   const { overlayProps, showOverlay, runIfPresent } = useFileOverlays(
     mediaFiles,
-    selection.endSelection,
+    { onMove: handleMove, onDelete: handleDelete },
   );
   const { startImport, ...importState } = useVideoImport(name);
 
+  function handleMove(ids: string[]): void {
+    selection.endSelection();
+    // The search text would remain as a trace of a locked file's name.
+    query.controls.onSearchTextChange('');
+    void moveFiles(ids, !locked);
+  }
+
+  function handleDelete(ids: string[]): void {
+    selection.endSelection();
+    void deleteFiles(ids);
+  }
+
   function handlePress(mediaFile: MediaFile): void {
+    Keyboard.dismiss();
     const listedIds = listedFiles
       .filter(file => !file.isMissing || file === mediaFile)
       .map(file => file.id);
@@ -94,14 +109,19 @@ export function useMediaCollection(
       selectedCount: selectedIds.size,
       areAllSelected: selection.areAllSelected,
       onToggleAll: selection.toggleAll,
-      onMove() {
-        selection.endSelection();
-        void moveFiles([...selectedIds], !locked);
-      },
+      onMove: () => handleMove([...selectedIds]),
       onDelete: () => showOverlay('delete', [...selectedIds]),
       onClose: selection.endSelection,
     },
     onQueryReset: query.resetQuery,
   };
-  return { model, queryControls: query.controls, startImport };
+  return {
+    model,
+    queryControls: query.controls,
+    importButtonProps: {
+      label: 'Import from this phone',
+      disabled: importState.isImporting || !isReconciled,
+      onPress: startImport,
+    },
+  };
 }

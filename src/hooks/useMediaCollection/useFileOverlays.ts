@@ -13,7 +13,13 @@ import type { MediaFile } from '@/types/library';
 import { useAppDispatch } from '../redux';
 import { useAdapters } from '../useAdapters';
 import { useAttachSubtitle } from '../useAttachSubtitle';
-import { useFileCommands } from './useFileCommands';
+import { useShareFile } from './useShareFile';
+
+interface FileHandlers {
+  onMove: (ids: string[]) => void;
+  /** Called after the confirmation. */
+  onDelete: (ids: string[]) => void;
+}
 
 interface FileOverlays {
   overlayProps: MediaOverlaysProps;
@@ -25,12 +31,12 @@ interface FileOverlays {
 /** Holds the open sheet or dialog, which vanishes when its file leaves mediaFiles. */
 export function useFileOverlays(
   mediaFiles: MediaFile[],
-  onDeleteConfirm: () => void,
+  { onMove, onDelete }: FileHandlers,
 ): FileOverlays {
   const dispatch = useAppDispatch();
   const { fileSystem } = useAdapters();
   const attachSubtitle = useAttachSubtitle();
-  const { shareFile, moveFiles, deleteFiles } = useFileCommands();
+  const shareFile = useShareFile();
   const [openOverlay, setOpenOverlay] = useState<OverlayName>();
   const [targetIds, setTargetIds] = useState<string[]>([]);
   const targetFiles = useMemo(() => {
@@ -59,7 +65,7 @@ export function useFileOverlays(
   const handlersByAction: Record<MediaAction, () => void> = {
     rename: () => setOpenOverlay('rename'),
     share: () => runIfPresent(targetFile, () => shareFile(targetFile)),
-    move: () => moveFiles(targetIds, !targetFile.locked),
+    move: () => onMove(targetIds),
     attachSubtitle: () => attachSubtitle(targetFile.id),
     delete: () => setOpenOverlay('delete'),
   };
@@ -86,8 +92,7 @@ export function useFileOverlays(
       onRenameInput: () => dispatch(activityReported()),
       onDelete() {
         closeOverlay();
-        onDeleteConfirm();
-        void deleteFiles(targetIds);
+        onDelete(targetIds);
       },
       onClose: closeOverlay,
     },

@@ -4,15 +4,17 @@ import { StyleSheet, View } from 'react-native';
 
 import AdSlot from '@/components/AdSlot';
 import Button from '@/components/Button';
+import IconButton from '@/components/IconButton';
 import MediaCollection from '@/components/MediaCollection';
 import QueryBar from '@/components/MediaCollection/QueryBar';
+import PageHeader from '@/components/PageHeader';
 import StatusMessage from '@/components/StatusMessage';
 import { useAdBanner } from '@/hooks/useAdBanner';
 import { useMediaCollection } from '@/hooks/useMediaCollection';
 import { spacingScale } from '@/styles/tokens';
 
 import ContinueWatching from './ContinueWatching';
-import LibraryHeader from './LibraryHeader';
+import LayoutToggle from './LayoutToggle';
 
 const LibraryAd: React.FC = () => (
   <View style={styles.ad}>
@@ -23,18 +25,22 @@ const LibraryAd: React.FC = () => (
 /** The files that are not locked. */
 const LibraryPage: React.FC = () => {
   const navigation = useNavigation();
-  const { model, queryControls, startImport } = useMediaCollection('library');
+  const { model, queryControls, importButtonProps } =
+    useMediaCollection('library');
   const isSearching = queryControls.searchText.trim() !== '';
 
   return (
     <MediaCollection
       model={model}
       header={
-        <LibraryHeader
-          hasActions={model.status !== 'empty'}
-          isImporting={model.isImporting}
-          onImport={startImport}
-        />
+        <PageHeader title="Library">
+          {model.status !== 'empty' && (
+            <View style={styles.headerActions}>
+              <LayoutToggle />
+              <IconButton icon="plus" {...importButtonProps} />
+            </View>
+          )}
+        </PageHeader>
       }
       queryBar={
         <QueryBar {...queryControls} placeholder="Search your Library" />
@@ -50,12 +56,7 @@ const LibraryPage: React.FC = () => {
             label="Open Browser"
             onPress={() => navigation.navigate('Home', { screen: 'Browser' })}
           />
-          <Button
-            variant="link"
-            label="Import from this phone"
-            disabled={model.isImporting}
-            onPress={startImport}
-          />
+          <Button variant="link" {...importButtonProps} />
         </StatusMessage>
       }
     >
@@ -71,6 +72,7 @@ const LibraryPage: React.FC = () => {
 };
 
 const styles = StyleSheet.create({
+  headerActions: { flexDirection: 'row', marginRight: -spacingScale.md },
   ad: { paddingHorizontal: spacingScale.gutter },
 });
 

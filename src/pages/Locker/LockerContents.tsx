@@ -18,13 +18,9 @@ import { palette, spacingScale } from '@/styles/tokens';
 const LockerContents: React.FC = () => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { model, queryControls, startImport } = useMediaCollection('locker');
+  const { model, queryControls, importButtonProps } =
+    useMediaCollection('locker');
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const importButtonProps = {
-    label: 'Import from this phone',
-    disabled: model.isImporting,
-    onPress: startImport,
-  };
 
   function handleSearchToggle(): void {
     model.onQueryReset();

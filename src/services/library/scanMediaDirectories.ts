@@ -27,15 +27,15 @@ function parseFileName(name: string): { id: string; isSidecar: boolean } {
 }
 
 /** Groups the files of the Library and the Locker by id, with one native call per directory. */
-export function scanMediaDirectories(
+export async function scanMediaDirectories(
   fileSystem: FileSystem,
-): Map<string, StoredFiles> {
+): Promise<Map<string, StoredFiles>> {
   const storedFilesById = new Map<string, StoredFiles>();
 
   // The Locker is last, so that media in both directories counts as locked.
   for (const locked of [false, true]) {
     const directory = getMediaDirectory(locked);
-    for (const name of fileSystem.listNames(directory)) {
+    for (const name of await fileSystem.listNamesAsync(directory)) {
       if (name.startsWith('.')) {
         continue;
       }

@@ -69,10 +69,10 @@ export function deleteShareCopies(
 
 /** Deletes the copies of each file that was last shared over SHARE_COPY_LIFETIME_MS ago. */
 export function deleteExpiredShareCopies(fileSystem: FileSystem): void {
-  for (const { name: id } of fileSystem.listDirectory(SHARE_DIRECTORY)) {
+  for (const id of fileSystem.listNames(SHARE_DIRECTORY)) {
     const isExpired = fileSystem
-      .listDirectory(`${SHARE_DIRECTORY}/${id}`)
-      .every(({ name }) => Date.now() - Number(name) > SHARE_COPY_LIFETIME_MS);
+      .listNames(`${SHARE_DIRECTORY}/${id}`)
+      .every(name => Date.now() - Number(name) > SHARE_COPY_LIFETIME_MS);
     if (isExpired) {
       deleteShareCopies(fileSystem, id);
     }

@@ -24,11 +24,11 @@ function updateRecords(dispatch: AppDispatch, plan: ReconciliationPlan): void {
 export const reconcileLibrary =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { adapters: { fileSystem }, flushState }) => {
+    const storedFilesById = await scanMediaDirectories(fileSystem);
     const plan = buildReconciliationPlan(
       selectMediaRecords(getState()),
-      scanMediaDirectories(fileSystem),
+      storedFilesById,
     );
-    // This precedes the first await, so no screen renders a file whose move into the Locker was killed.
     updateRecords(dispatch, plan);
 
     for (const { sourcePath, destinationPath } of plan.sidecarMoves) {
