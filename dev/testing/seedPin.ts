@@ -14,7 +14,7 @@ export const TEST_RECOVERY: Recovery = {
   answer: 'Blue Heron',
 };
 
-interface PinSeed {
+export interface PinSeed {
   recovery?: Recovery;
   failedAttempts?: number;
 }

@@ -1,18 +1,47 @@
-import React from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import React, { useEffect, useRef } from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View,
+} from 'react-native';
 
 import { spacingScale } from '@/styles/tokens';
 
-/** The scrolling fields of a PinStepPage. */
-const PinStepForm: React.FC<React.PropsWithChildren> = ({ children }) => (
-  <ScrollView
-    alwaysBounceVertical={false}
-    keyboardShouldPersistTaps="handled"
-    contentContainerStyle={styles.content}
-  >
-    {children}
-  </ScrollView>
-);
+/** The space above a focused input that keeps its label in view. */
+const LABEL_HEIGHT = spacingScale.xxl;
+
+/** The fields of a PinStepPage. It scrolls the focused one clear of the keyboard. */
+const PinStepForm: React.FC<React.PropsWithChildren> = ({ children }) => {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (contentRef.current) {
+        TextInput.State.currentlyFocusedInput()?.measureLayout(
+          contentRef.current,
+          (_left, top) =>
+            scrollViewRef.current?.scrollTo({ y: top - LABEL_HEIGHT }),
+        );
+      }
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View ref={contentRef} style={styles.content}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+};
 
 const styles = StyleSheet.create({
   content: {

@@ -8,7 +8,7 @@ const SUGGESTED_QUESTIONS = [
   'What is your secret word?',
   'Who was your first crush?',
   'Which job do you secretly want?',
-  'Which fictional place would you live in?',
+  'Where do you dream of living?',
 ];
 
 interface QuestionSheetProps {

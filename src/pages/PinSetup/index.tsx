@@ -1,11 +1,10 @@
 import React, { useEffect, useEffectEvent, useState } from 'react';
 
 import LockerStatusPage from '@/components/Pin/LockerStatusPage';
-import { useAppDispatch } from '@/hooks/redux';
 import { useLockerConfig } from '@/hooks/useLockerConfig';
+import { useFileCommands } from '@/hooks/useMediaCollection/useFileCommands';
 import { usePinSession } from '@/hooks/usePinSession';
 import { useToast } from '@/hooks/useToast';
-import { moveMediaFiles } from '@/store/library/moveMediaFiles';
 import type { RootScreenProps } from '@/types/routes';
 
 import SetupSteps from './SetupSteps';
@@ -14,7 +13,7 @@ import SetupSteps from './SetupSteps';
 const PinSetupPage: React.FC<RootScreenProps<'PinSetup'>> = ({ route }) => {
   const { mediaFileIdsToLock, opensLocker = false } = route.params ?? {};
   const { status, refreshConfig } = useLockerConfig();
-  const dispatch = useAppDispatch();
+  const { moveFiles } = useFileCommands();
   const showToast = useToast();
   const { sessionId, closeScreen } = usePinSession();
   const [initialSessionId] = useState(sessionId);
@@ -22,18 +21,7 @@ const PinSetupPage: React.FC<RootScreenProps<'PinSetup'>> = ({ route }) => {
   const finishSetup = useEffectEvent(() => {
     closeScreen();
     if (mediaFileIdsToLock) {
-      void dispatch(
-        moveMediaFiles({ ids: mediaFileIdsToLock, locked: true }),
-      ).then(({ failedIds }) =>
-        showToast(
-          failedIds.length > 0
-            ? {
-                tone: 'error',
-                message: 'Could not move to the Locker. Try again.',
-              }
-            : { tone: 'success', message: 'Moved to Locker' },
-        ),
-      );
+      void moveFiles(mediaFileIdsToLock, true);
     } else {
       showToast({ tone: 'success', message: 'PIN set' });
     }
