@@ -1,8 +1,8 @@
 import React, { useEffect, useEffectEvent, useState } from 'react';
 
 import LockerStatusPage from '@/components/Pin/LockerStatusPage';
+import { useFileOperations } from '@/hooks/useFileOperations';
 import { useLockerConfig } from '@/hooks/useLockerConfig';
-import { useFileCommands } from '@/hooks/useMediaCollection/useFileCommands';
 import { usePinSession } from '@/hooks/usePinSession';
 import { useToast } from '@/hooks/useToast';
 import type { RootScreenProps } from '@/types/routes';
@@ -13,7 +13,7 @@ import SetupSteps from './SetupSteps';
 const PinSetupPage: React.FC<RootScreenProps<'PinSetup'>> = ({ route }) => {
   const { mediaFileIdsToLock, opensLocker = false } = route.params ?? {};
   const { status, refreshConfig } = useLockerConfig();
-  const { moveFiles } = useFileCommands();
+  const { moveFiles } = useFileOperations();
   const showToast = useToast();
   const { sessionId, closeScreen } = usePinSession();
   const [initialSessionId] = useState(sessionId);

@@ -8,8 +8,8 @@ const INSTALL_MARKER_PATH = 'install-marker';
 /** The directory's .nomedia file does not count. */
 function hasLockedFile(fileSystem: FileSystem): boolean {
   return fileSystem
-    .listDirectory(LOCKER_DIRECTORY)
-    .some(entry => !entry.name.startsWith('.'));
+    .listNames(LOCKER_DIRECTORY)
+    .some(name => !name.startsWith('.'));
 }
 
 /** Records that the PIN belongs to this installation. Uninstalling deletes the marker. */
