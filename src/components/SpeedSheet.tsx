@@ -3,6 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { PLAYBACK_SPEEDS } from '@/constants/playback';
 import {
+  COMPACT_FONT_SCALE_LIMIT,
   controlSizes,
   cornerRadii,
   palette,
@@ -43,7 +44,10 @@ const SpeedSheet: React.FC<SpeedSheetProps> = ({
             onPress={() => handleOptionPress(option)}
             style={[styles.option, option === speed && styles.selectedOption]}
           >
-            <Text style={typography.bodyStrong}>{`${option}×`}</Text>
+            <Text
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+              style={typography.bodyStrong}
+            >{`${option}×`}</Text>
           </Touchable>
         ))}
       </View>
@@ -61,7 +65,7 @@ const styles = StyleSheet.create({
   },
   option: {
     flexGrow: 1,
-    minWidth: '22%',
+    flexBasis: '22%',
     minHeight: controlSizes.button,
     alignItems: 'center',
     justifyContent: 'center',

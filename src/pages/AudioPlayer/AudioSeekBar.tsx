@@ -10,15 +10,15 @@ import { formatDuration } from '@/utils/format';
 const AudioSeekBar: React.FC = () => {
   const seekBar = useSeekBar();
   const { positionMs, durationMs } = seekBar;
+  // Subtracting whole seconds makes both times change in the same tick.
+  const remainingMs = durationMs - Math.floor(positionMs / 1000) * 1000;
 
   return (
     <View>
       <SeekSlider {...seekBar} />
       <View aria-hidden style={styles.times}>
         <Text style={styles.time}>{formatDuration(positionMs)}</Text>
-        <Text
-          style={styles.time}
-        >{`-${formatDuration(durationMs - positionMs)}`}</Text>
+        <Text style={styles.time}>{`-${formatDuration(remainingMs)}`}</Text>
       </View>
     </View>
   );

@@ -88,7 +88,7 @@ const OptionBar: React.FC<OptionBarProps> = ({
 };
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', justifyContent: 'center' },
+  bar: { flexDirection: 'row', justifyContent: 'center', gap: spacingScale.sm },
 });
 
 export default OptionBar;

@@ -54,7 +54,7 @@ const SubtitleLayer: React.FC<SubtitleLayerProps> = ({
       style={[
         styles.layer,
         {
-          paddingHorizontal: layout.sideInset,
+          paddingHorizontal: layout.sideInset - spacingScale.sm,
           paddingBottom: layout.bottomInset + barsHeight + spacingScale.sm,
         },
       ]}

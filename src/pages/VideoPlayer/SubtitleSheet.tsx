@@ -88,7 +88,7 @@ const SubtitleSheet: React.FC<SubtitleSheetProps> = ({
       {trackToRemove && (
         <ActionDialog
           title="Remove these subtitles?"
-          message={`“${trackToRemove.label}” will be removed from this video.`}
+          message={`The track “${trackToRemove.label}” will be removed from this video.`}
           confirmLabel="Remove"
           onConfirm={() => handleRemoveConfirm(trackToRemove.id)}
           onCancel={() => setTrackToRemove(undefined)}
