@@ -10,6 +10,7 @@ import {
 import { changeSpeed } from '@/store/playback/transportThunks';
 import { selectSettings } from '@/store/settings/selectors';
 import { settingsChanged } from '@/store/settings/slice';
+import { spacingScale } from '@/styles/tokens';
 import type { MediaFile } from '@/types/library';
 
 import OptionButton from './OptionButton';
