@@ -65,7 +65,10 @@ function inspectAttributes(element: Element): void {
 /** Reports the media that element holds or names, and blocks it if it loads an ad. */
 export function inspectElement(element: Element): void {
   const { localName, parentElement } = element;
-  blockParsedElement(element);
+  if (element.hasAttributes()) {
+    blockParsedElement(element);
+    inspectAttributes(element);
+  }
   if (localName === 'video' || localName === 'audio') {
     inspectMediaElement(element as HTMLMediaElement);
   } else if (localName === 'source' || localName === 'track') {
@@ -77,5 +80,4 @@ export function inspectElement(element: Element): void {
   } else if (localName === 'iframe') {
     trackFrame(element as HTMLIFrameElement);
   }
-  inspectAttributes(element);
 }

@@ -1,6 +1,7 @@
 import { MAX_URL_LENGTH } from '@/constants/pageScript';
 import { decodePercentEncoding } from '@/services/detection/decodePercentEncoding';
 import {
+  getContentTypeFormat,
   getUrlExtension,
   getUrlFormat,
 } from '@/services/detection/mediaFormat';
@@ -9,7 +10,8 @@ import type { VariantFormat } from '@/types/candidate';
 import type { ReportedSource } from '@/types/pageMessage';
 
 import { resolveUrl, unescapeHtml } from '../pageText';
-import { hasKeyRole } from './jsonKeys';
+import type { JsonObject } from './jsonFields';
+import { CONTENT_TYPE_KEYS, hasKeyRole } from './jsonKeys';
 
 const URL_START = /^(https?:\/|\.{0,2})\//i;
 const RELATIVE_MEDIA_URL = /^[\w/.%-]+\.(mp4|webm|m4a|mp3|m3u8|mpd)(\?|$)/;
@@ -21,8 +23,18 @@ const HANDLER_EXTENSION = /^(php|aspx?|ashx|jsp|cgi|\d*)$/;
 export interface JsonLocation {
   key: string;
   parentKey: string;
-  /** The format that a content type beside the value names. */
-  declaredFormat?: VariantFormat;
+  owner: JsonObject;
+}
+
+/** Returns the format that a content type among the fields of object names. */
+function getDeclaredFormat(object: JsonObject): VariantFormat | undefined {
+  for (const key of CONTENT_TYPE_KEYS) {
+    const value = object[key];
+    if (typeof value === 'string' && value.includes('/')) {
+      return getContentTypeFormat(value);
+    }
+  }
+  return undefined;
 }
 
 /** Returns the absolute URL that a JSON string holds, if it has the form of a URL. */
@@ -45,14 +57,11 @@ function decodeText(text: string): string {
 }
 
 /** True when the keys suggest that an extensionless URL is media. A probe then decides. */
-function isMediaLocation({
-  key,
-  parentKey,
-  declaredFormat,
-}: JsonLocation): boolean {
+function isMediaLocation({ key, parentKey, owner }: JsonLocation): boolean {
   const namingKey = hasKeyRole(key, 'address') ? parentKey : key;
   return (
-    (declaredFormat !== undefined || hasKeyRole(namingKey, 'media')) &&
+    (getDeclaredFormat(owner) !== undefined ||
+      hasKeyRole(namingKey, 'media')) &&
     !hasKeyRole(namingKey, 'thumbnail') &&
     !hasKeyRole(namingKey, 'nonMedia')
   );
@@ -79,7 +88,9 @@ function parseUrlSource(
     (isMediaLocation(location) &&
       HANDLER_EXTENSION.test(getUrlExtension(text)));
   const url = isMedia ? parseJsonUrl(text, baseUrl) : undefined;
-  return url ? { url, format: format ?? location.declaredFormat } : undefined;
+  return url
+    ? { url, format: format ?? getDeclaredFormat(location.owner) }
+    : undefined;
 }
 
 /** Returns the source that a JSON string holds: a media URL or the text of a manifest. */

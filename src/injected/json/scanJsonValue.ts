@@ -1,6 +1,4 @@
-import { getContentTypeFormat } from '@/services/detection/mediaFormat';
 import { parseJson } from '@/services/detection/parseJson';
-import type { VariantFormat } from '@/types/candidate';
 import type { MediaReport } from '@/types/pageMessage';
 import { removeDuplicates } from '@/utils/removeDuplicates';
 
@@ -11,7 +9,7 @@ import {
   type KeyedItems,
 } from './groupJsonItems';
 import { isJsonContainer, type JsonObject } from './jsonFields';
-import { CONTENT_TYPE_KEYS, hasKeyRole } from './jsonKeys';
+import { hasKeyRole } from './jsonKeys';
 import { type JsonLocation, parseSource } from './parseSource';
 
 const MAX_DEPTH = 80;
@@ -19,6 +17,7 @@ const MAX_SOURCE_COUNT = 1000;
 const MAX_REPORT_COUNT = 200;
 /** Rules out most text in one step: all but URLs, manifests and nested JSON. */
 const RELEVANT_TEXT_START = /^(\s*[<#{[]|[/.%&]|http|[\w%-]+[/.]\w)/i;
+const IMAGE_URL = /^[h/][^?]*\.(jpe?g|png|webp|gif|svg|avif|heic)(\?|$)/;
 const NESTED_JSON_START = /^\s*(\{\s*"|\[\s*[{["])/;
 
 const NO_ITEMS: JsonItem[] = [];
@@ -26,16 +25,6 @@ const NO_ITEMS: JsonItem[] = [];
 interface Scan {
   baseUrl: string;
   sourceCount: number;
-}
-
-function getDeclaredFormat(object: JsonObject): VariantFormat | undefined {
-  for (const key of CONTENT_TYPE_KEYS) {
-    const value = object[key];
-    if (typeof value === 'string' && value.includes('/')) {
-      return getContentTypeFormat(value);
-    }
-  }
-  return undefined;
 }
 
 function markFallback(item: JsonItem): JsonItem {
@@ -62,21 +51,24 @@ function scanString(
   return [{ origin: 'json', sources: [source] }];
 }
 
+function mayHoldMedia(value: unknown): boolean {
+  return typeof value === 'string'
+    ? RELEVANT_TEXT_START.test(value) && !IMAGE_URL.test(value)
+    : isJsonContainer(value);
+}
+
 function scanObject(
-  object: JsonObject,
-  objectKey: string,
+  owner: JsonObject,
+  parentKey: string,
   depth: number,
   scan: Scan,
 ): JsonItem[] {
-  const declaredFormat = getDeclaredFormat(object);
   const fields: KeyedItems[] = [];
-  for (const key of Object.keys(object)) {
-    const items = scanValue(
-      object[key],
-      { key, parentKey: objectKey, declaredFormat },
-      depth + 1,
-      scan,
-    );
+  for (const key in owner) {
+    const value = owner[key];
+    const items = mayHoldMedia(value)
+      ? scanValue(value, { key, parentKey, owner }, depth + 1, scan)
+      : NO_ITEMS;
     if (items.length > 0 && !hasKeyRole(key, 'ignored')) {
       fields.push({
         key,
@@ -85,8 +77,21 @@ function scanObject(
     }
   }
   return fields.length > 0
-    ? buildObjectItems(object, objectKey, fields, scan.baseUrl)
+    ? buildObjectItems(owner, parentKey, fields, scan.baseUrl)
     : NO_ITEMS;
+}
+
+function scanArray(
+  members: unknown[],
+  location: JsonLocation,
+  depth: number,
+  scan: Scan,
+): JsonItem[] {
+  const items: JsonItem[] = [];
+  for (const member of members.filter(mayHoldMedia)) {
+    items.push(...scanValue(member, location, depth + 1, scan));
+  }
+  return groupListItems(items, location.key);
 }
 
 function scanValue(
@@ -98,14 +103,11 @@ function scanValue(
   if (depth > MAX_DEPTH || scan.sourceCount >= MAX_SOURCE_COUNT) {
     return NO_ITEMS;
   }
-  if (typeof value === 'string' && RELEVANT_TEXT_START.test(value)) {
+  if (typeof value === 'string') {
     return scanString(value, location, depth, scan);
   }
   if (Array.isArray(value)) {
-    return groupListItems(
-      value.flatMap(member => scanValue(member, location, depth + 1, scan)),
-      location.key,
-    );
+    return scanArray(value, location, depth, scan);
   }
   return isJsonContainer(value)
     ? scanObject(value, location.key, depth, scan)
@@ -114,7 +116,7 @@ function scanValue(
 
 /** Returns one report for each video or audio item in a parsed JSON value. */
 export function scanJsonValue(value: unknown, baseUrl: string): MediaReport[] {
-  return scanValue(value, { key: '', parentKey: '' }, 0, {
+  return scanValue(value, { key: '', parentKey: '', owner: {} }, 0, {
     baseUrl,
     sourceCount: 0,
   })

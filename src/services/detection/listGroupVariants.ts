@@ -3,7 +3,7 @@ import type { DetectedSource, ProbeResults } from '@/types/detection';
 import { removeDuplicates } from '@/utils/removeDuplicates';
 import { sortByScores } from '@/utils/sortByScores';
 
-import { isAudioFormat } from './mediaFormat';
+import { isAudioFormat, isManifestFormat } from './mediaFormat';
 import { getProbedMedia } from './probeResults';
 
 export interface SourceVariant {
@@ -79,7 +79,7 @@ function listVariants(
   );
 }
 
-/** Equal for copies of one encoding on different hosts. */
+/** Equal for copies of one encoding on different hosts, and for the sound of each manifest. */
 function getEncodingKey({
   format,
   height,
@@ -87,8 +87,8 @@ function getEncodingKey({
   bitrate,
   isAudioOnly,
 }: Variant): string {
-  return isAudioOnly
-    ? `${format} ${sizeBytes}`
+  return isAudioOnly && isManifestFormat(format)
+    ? 'stream audio'
     : `${format} ${height} ${sizeBytes ?? bitrate}`;
 }
 
