@@ -1,5 +1,7 @@
 import { execFile } from 'node:child_process';
+import { once } from 'node:events';
 import fs from 'node:fs';
+import net from 'node:net';
 
 import { findChromium } from '@dev/executables';
 
@@ -66,6 +68,30 @@ test("saves the highest variant with the page's cookies", async ({
       .readFileSync(filePath)
       .equals(fs.readFileSync(`${mediaDirectory}/high.mp4`)),
   ).toBe(true);
+});
+
+test('opens no connection to a blocked host', async ({ site }) => {
+  let connectionCount = 0;
+  const adServer = net.createServer(socket => {
+    connectionCount++;
+    socket.destroy();
+  });
+  await once(adServer.listen(0, '127.0.0.1'), 'listening');
+  const adOrigin = `http://ad.doubleclick.net:${adServer.address().port}`;
+  site.addPage(
+    '/watch',
+    `<link rel="preconnect" href="${adOrigin}"><iframe src="${adOrigin}"></iframe>`,
+  );
+
+  const { blockedHosts } = await runDetectCommand(
+    `${site.getOrigin('127.0.0.1')}/watch`,
+  );
+  adServer.close();
+
+  expect({ blockedHosts, connectionCount }).toEqual({
+    blockedHosts: ['ad.doubleclick.net'],
+    connectionCount: 0,
+  });
 });
 
 test('exits with 1 when there is nothing to save', async ({ site }) => {

@@ -1,3 +1,5 @@
+import { MAX_CANDIDATE_COUNT } from '@/services/detection/offerableGroups';
+
 import { test } from './support/fixtures';
 import { PLAYER_SCRIPT } from './support/playerScript';
 
@@ -34,6 +36,28 @@ test('lists first the stream behind a playing blob: source, not a later prefetch
   await page.evaluate(`fetch('/dunes-720.mp4').then(() => player.play())`);
 
   await app.expectCandidates(toCandidates(['Forest', 'Dunes', 'Glacier']));
+});
+
+test('lists the playing video first, with its title, from deep in a long feed', async ({
+  app,
+}) => {
+  const items = Array.from({ length: 150 }, (_, id) => ({
+    id,
+    title: `Clip ${id}`,
+    src: `/low.mp4?id=${id}`,
+  }));
+
+  await app.openPage(
+    `<script type="application/json">${JSON.stringify({ items })}</script><video muted loop autoplay src="/low.mp4?id=120"></video>`,
+  );
+
+  await app.expectCandidates(
+    toCandidates(
+      [items[120], ...items.slice(0, MAX_CANDIDATE_COUNT - 1)].map(
+        ({ title }) => title,
+      ),
+    ),
+  );
 });
 
 test('keeps the list after pushState, with the item that the URL names first', async ({

@@ -31,6 +31,7 @@ export interface ProbedMedia {
   kind: MediaKind;
   variants: Variant[];
   durationMs?: number;
+  /** Absent when the file's headers could not be read. */
   isSilent?: boolean;
   /** The resource key after redirects. */
   finalResourceKey?: string;

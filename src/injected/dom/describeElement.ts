@@ -8,6 +8,7 @@ import type { MediaDescription, ReportedSource } from '@/types/pageMessage';
 
 import { normalizeText, resolveUrl } from '../pageText';
 import { findElementTitle } from './findElementTitle';
+import { readEmbedDetails } from './pageDetails';
 
 function listSubtitles(element: HTMLMediaElement): SubtitleSource[] {
   return [...element.querySelectorAll('track')]
@@ -41,9 +42,11 @@ export function listElementSources(
 
 export function describeElement(element: HTMLMediaElement): MediaDescription {
   const { duration } = element;
+  const embed = readEmbedDetails();
   return {
-    title: findElementTitle(element),
-    thumbnailUrl: resolveUrl(element.getAttribute('poster')),
+    title: findElementTitle(element) ?? embed.title,
+    thumbnailUrl:
+      resolveUrl(element.getAttribute('poster')) ?? embed.thumbnailUrl,
     durationMs: Number.isFinite(duration)
       ? Math.round(duration * 1000)
       : undefined,

@@ -9,7 +9,7 @@ import { reportEvent, reportMedia } from '../reporter';
 import { observeCalls, suppressErrors, wrapMethod } from '../wrapNative';
 
 const MEDIA_PROPERTY =
-  /^(og:(video|audio)(:url|:secure_url)?|twitter:player:stream)$/;
+  /^(og:(video|audio)(:url|:secure_url)?|twitter:player:stream|contentU(rl|RL))$/;
 const TITLE_SEPARATORS = [' - ', ' – ', ' — ', ' | ', ' · ', ' • ', ' / '];
 
 /** The route at which each metadata value first appeared. */
@@ -17,7 +17,11 @@ const routesByValue = new Map<string, string>();
 let navigationCount = 0;
 
 function getMetaName(element: HTMLMetaElement): string {
-  return element.getAttribute('property') ?? element.name;
+  return (
+    element.getAttribute('property') ??
+    element.getAttribute('itemprop') ??
+    element.name
+  );
 }
 
 /** Ignores a value left over from before pushState: many sites update only document.title. */
@@ -78,13 +82,25 @@ function reportOpenGraphMedia(elements: HTMLMetaElement[]): void {
   reportMedia({ origin: 'open_graph', sources });
 }
 
+/** Returns what an embedded player's own document says about its video; nothing in the top frame. */
+export function readEmbedDetails(): PageDetails {
+  const elements =
+    window === window.top ? [] : [...document.querySelectorAll('meta')];
+  return {
+    title: normalizeText(getMetaContent(elements, 'og:title')),
+    thumbnailUrl: resolveUrl(getMetaContent(elements, 'og:image')),
+  };
+}
+
 /** Reports the page's title, image and Open Graph media, where they changed. */
 export function reportPageDetails(): void {
   const elements = [...document.querySelectorAll('meta')];
-  reportEvent(`page ${navigationCount} ${location.href}`, {
-    type: 'page',
-    details: readPageDetails(elements),
-  });
+  if (window === window.top) {
+    reportEvent(`page ${navigationCount} ${location.href}`, {
+      type: 'page',
+      details: readPageDetails(elements),
+    });
+  }
   reportOpenGraphMedia(elements);
 }
 

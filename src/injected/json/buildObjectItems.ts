@@ -1,12 +1,9 @@
 import { MAX_ITEM_IDS_PER_REPORT } from '@/constants/pageScript';
 
 import { describeJsonItem } from './describeJsonItem';
-import {
-  groupFieldItems,
-  type JsonItem,
-  type KeyedItems,
-} from './groupJsonItems';
+import { groupFieldItems, type KeyedItems } from './groupFieldItems';
 import { getNumberField, type JsonObject, listFields } from './jsonFields';
+import type { JsonItem } from './jsonItem';
 import { hasKeyRole, type KeyRole } from './jsonKeys';
 
 const QUALITY_ROLES: KeyRole[] = ['quality', 'height', 'bitrate'];

@@ -25,10 +25,10 @@ const KEY_PATTERNS = {
   address: /^(urls?|uri|src|file|href|link|source|url_list|base_url)$/,
   /** Copies that are offered only when the video has no other. */
   fallback:
-    /^download_addr$|^(?!.*(no|without|un)_?watermark).*watermark|(^|_)(preview|teaser|hover|thumb|thumbnail|animated)s?(_|$)/,
+    /^download_addr$|^(?!.*(no|without|un)_?watermark).*watermark|(^|_)(preview|teaser|hover|thumb|thumbnail|animated|wm)s?(_|$)/,
   /** Collections whose members are encodings or mirrors of one video. */
   renditions:
-    /(^|_)(variants|versions|sources?|formats|qualit(y|ies)|renditions|progressive|bit_?rates?|resolutions|encodings|permutations|representations|levels|streams|cdns|mirrors|url_list|video_files|auto)(_|$)/,
+    /(^|_)(variants|versions|sources?|formats|qualit(y|ies)|renditions|progressive|bit_?rates?|resolutions|encodings|permutations|representations|levels|streams|cdns|mirrors|urls|backups?|url_list|video_files|auto)(_|$)/,
   /** Collections whose members are separate videos. */
   feed: /(^|_)(feed|items|posts|edges|entries|results|videos|clips|reels|stories|playlist|data)$|^$/,
   /** Another video than that of the enclosing object. */
@@ -70,7 +70,7 @@ export const CONTENT_TYPE_KEYS = [
 export type KeyRole = keyof typeof KEY_PATTERNS;
 
 const RENDITION_WORDS =
-  /\b(download|save|here|link|file|video|audio|watch|play|auto|default|source|original|high|medium|low|large|small|tiny|mobile|full|quality|[fu]?hd|sd|[hl]q|[248]k|mp[34]|m4a|webm|hls|dash|h26[45]|[\d.]{1,6} ?[kmg]b)\b/gi;
+  /\b(v|download|save|here|link|file|video|audio|watch|play|auto|default|source|original|high|medium|low|large|small|tiny|mobile|full|quality|[fu]?hd|sd|[hl]q|[248]k|mp[34]|m4a|webm|hls|dash|h26[45]|[\d.]{1,6} ?[kmg]b)\b/gi;
 
 const rolesByKey = new Map<string, Set<KeyRole>>();
 

@@ -55,12 +55,34 @@ test.each([
       720: { url: '/b.mp4', thumb: '/b.jpg' },
     },
   ],
+  [
+    'a list of URLs beside a height',
+    { height: 720, hosts: ['/a.mp4', '/b.mp4'] },
+  ],
+  [
+    'encodings that each have a list of URLs',
+    {
+      ladder: [
+        { bitrate: 1, at: { hosts: ['/a.mp4'] } },
+        { bitrate: 2, at: { hosts: ['/b.mp4'] } },
+      ],
+    },
+  ],
   ['a list of mirrors', { UrlList: ['/a.mp4', '/b.mp4'] }],
 ])('reads %s as one video', (_, value) => {
   expect(listPaths(value)).toEqual([['/a.mp4', '/b.mp4']]);
 });
 
 test.each([
+  [
+    'items that each have a list of encodings',
+    {
+      slides: [
+        { files: [{ h: 360, at: '/a.mp4' }] },
+        { files: [{ h: 720, at: '/b.mp4' }] },
+      ],
+    },
+  ],
   ['a list of URLs', ['/a.mp4', '/b.mp4']],
   [
     'items with their own titles',

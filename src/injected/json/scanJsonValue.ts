@@ -3,12 +3,10 @@ import type { MediaReport } from '@/types/pageMessage';
 import { removeDuplicates } from '@/utils/removeDuplicates';
 
 import { buildObjectItems } from './buildObjectItems';
-import {
-  groupListItems,
-  type JsonItem,
-  type KeyedItems,
-} from './groupJsonItems';
+import type { KeyedItems } from './groupFieldItems';
+import { groupListItems, groupUrlItems } from './groupListItems';
 import { isJsonContainer, type JsonObject } from './jsonFields';
+import type { JsonItem } from './jsonItem';
 import { hasKeyRole } from './jsonKeys';
 import { type JsonLocation, parseSource } from './parseSource';
 
@@ -91,7 +89,12 @@ function scanArray(
   for (const member of members.filter(mayHoldMedia)) {
     items.push(...scanValue(member, location, depth + 1, scan));
   }
-  return groupListItems(items, location.key);
+  return members.some(isJsonContainer)
+    ? groupListItems(items, location.key).map(item => ({
+        ...item,
+        hasEncodingList: true,
+      }))
+    : groupUrlItems(items, location);
 }
 
 function scanValue(
@@ -121,12 +124,21 @@ export function scanJsonValue(value: unknown, baseUrl: string): MediaReport[] {
     sourceCount: 0,
   })
     .slice(0, MAX_REPORT_COUNT)
-    .map(({ isComplete, quality, summary, sources, ...report }) => ({
-      ...report,
-      title: report.title ?? summary,
-      sources: removeDuplicates(
+    .map(
+      ({
+        isComplete,
+        hasEncodingList,
+        quality,
+        summary,
         sources,
-        source => source.manifestText ?? source.url,
-      ),
-    }));
+        ...report
+      }) => ({
+        ...report,
+        title: report.title ?? summary,
+        sources: removeDuplicates(
+          sources,
+          source => source.manifestText ?? source.url,
+        ),
+      }),
+    );
 }

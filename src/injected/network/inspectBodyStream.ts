@@ -5,13 +5,16 @@ import {
   type ResponseSummary,
 } from './reportResponse';
 
+/** An endless body must not keep its connection open after the page has stopped reading. */
+const READ_TIMEOUT_MS = 30_000;
+
 type BodyReader = ReadableStreamDefaultReader<Uint8Array>;
 
-/** Returns undefined when the body exceeds MAX_JSON_LENGTH. */
+/** Returns "" when the body exceeds MAX_JSON_LENGTH. */
 async function readBodyText(
   firstChunk: Uint8Array,
   reader: BodyReader,
-): Promise<string | undefined> {
+): Promise<string> {
   const decoder = new TextDecoder();
   let text = '';
   let chunk: Uint8Array | undefined = firstChunk;
@@ -19,7 +22,7 @@ async function readBodyText(
     text += decoder.decode(chunk, { stream: true });
     chunk = (await reader.read()).value;
   }
-  return chunk ? undefined : text;
+  return chunk ? '' : text;
 }
 
 /** Reads the first chunk of body, and the rest only when it is needed. Never rejects. */
@@ -27,18 +30,17 @@ export async function inspectBodyStream(
   summary: ResponseSummary,
   body: ReadableStream<Uint8Array> | null,
 ): Promise<void> {
+  const reader = body?.getReader();
+  const cancelReader = (): void => void reader?.cancel().catch(() => {});
+  const timeoutId = setTimeout(cancelReader, READ_TIMEOUT_MS);
   try {
-    const reader = body?.getReader();
     const firstChunk = (await reader?.read())?.value ?? new Uint8Array();
-    const text =
-      reportResponseStart(summary, firstChunk) &&
-      reader &&
-      (await readBodyText(firstChunk, reader));
-    if (text) {
-      reportResponseText(summary, text);
+    if (reportResponseStart(summary, firstChunk) && reader) {
+      reportResponseText(summary, await readBodyText(firstChunk, reader));
     }
-    await reader?.cancel();
   } catch {
     // The page aborted its request, or the connection failed.
   }
+  clearTimeout(timeoutId);
+  cancelReader();
 }

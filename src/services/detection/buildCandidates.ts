@@ -3,7 +3,7 @@ import type { MediaGroup, PageFindings } from '@/types/detection';
 import { removeDuplicates } from '@/utils/removeDuplicates';
 
 import { getGroupTitle } from './getGroupTitle';
-import { getGroupField, hasOnlyOrigin } from './groupFields';
+import { getGroupField, hasOnlyOrigin, hasOrigin } from './groupFields';
 import { listGroupVariants } from './listGroupVariants';
 import { listUnprobedSources } from './offerableGroups';
 import { isManifestFormat } from './mediaFormat';
@@ -41,6 +41,14 @@ function canUsePageThumbnail(group: MediaGroup, groups: MediaGroup[]): boolean {
   );
 }
 
+/** A feed requests a stream on the page before the one that plays it. */
+function getGroupPageUrl(group: MediaGroup, { pageUrl }: PageFindings): string {
+  const { reports, players } = group;
+  return players.length > 0 && !hasOrigin(group, 'element')
+    ? pageUrl
+    : reports[reports.length - 1].pageUrl;
+}
+
 /** Returns a candidate for each of groups that has a variant to offer. */
 export function buildCandidates(
   groups: MediaGroup[],
@@ -55,8 +63,10 @@ export function buildCandidates(
       return [];
     }
     const [highest] = sourceVariants;
-    const { pageUrl } = group.reports[group.reports.length - 1];
-    const page = findings.pages.find(({ url }) => url === pageUrl);
+    const pageUrl = getGroupPageUrl(group, findings);
+    const page =
+      findings.pages.find(({ url, title }) => url === pageUrl && title) ??
+      findings.pages.at(-1);
     const subtitles = [...group.players, ...group.reports].flatMap(
       description => description.subtitles ?? [],
     );

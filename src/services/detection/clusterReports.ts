@@ -1,5 +1,6 @@
 import type {
   DetectedReport,
+  DetectedSource,
   PageFindings,
   ProbeResults,
 } from '@/types/detection';
@@ -31,13 +32,22 @@ function getQualityKey(
     : `${origin} ${playerId} ${removeQualityLabels(resourceKey)}`;
 }
 
+/** A page URL that several items share must not join them. */
+function isLikelyMedia(
+  { id, format }: DetectedSource,
+  probeResults: ProbeResults,
+): boolean {
+  const status = probeResults[id]?.status ?? 'failed';
+  return status === 'failed' ? format !== undefined : status !== 'unusable';
+}
+
 function listReportKeys(
   report: DetectedReport,
   probeResults: ProbeResults,
   manifestKeys: Map<string, string>,
 ): string[] {
   return report.sources
-    .filter(source => probeResults[source.id]?.status !== 'unusable')
+    .filter(source => isLikelyMedia(source, probeResults))
     .flatMap(source => [
       source.resourceKey,
       manifestKeys.get(source.resourceKey),

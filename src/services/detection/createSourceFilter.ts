@@ -30,16 +30,16 @@ export function createSourceFilter(findings: PageFindings): SourceFilter {
   );
   const areTracksSeparate = hasSeparateTracks(findings);
 
-  function isSingleTrackFile(source: DetectedSource): boolean {
+  function mayBeStreamPart(source: DetectedSource): boolean {
     const media = getProbedMedia(source, probeResults);
+    const hasBothTracks = media?.kind === 'video' && media.isSilent === false;
     return (
-      !isManifestFormat(source.format) &&
-      (media?.isSilent === true || media?.kind === 'audio')
+      media !== undefined && !hasBothTracks && !isManifestFormat(source.format)
     );
   }
 
   return (source, { origin }) =>
     probeResults[source.id]?.status !== 'unusable' &&
     !memberKeys.has(source.resourceKey) &&
-    !(origin === 'network' && areTracksSeparate && isSingleTrackFile(source));
+    !(origin === 'network' && areTracksSeparate && mayBeStreamPart(source));
 }

@@ -19,6 +19,10 @@ function keepPreferred(
   return sources.some(isPreferred) ? sources.filter(isPreferred) : sources;
 }
 
+function isOriginal(source: DetectedSource): boolean {
+  return !source.isFallback;
+}
+
 /** Drops silent, watermarked and preview copies when a better video exists. */
 function selectProbedSources(
   sources: DetectedSource[],
@@ -30,37 +34,37 @@ function selectProbedSources(
   const audioSources = sources.filter(
     source => getProbedMedia(source, probeResults)?.kind === 'audio',
   );
-  const audibleSources = keepPreferred(
-    videoSources,
-    source => !getProbedMedia(source, probeResults)?.isSilent,
-  );
-  return [audibleSources, audioSources].flatMap(list =>
-    keepPreferred(list, source => !source.isFallback),
+  const isAudible = (source: DetectedSource): boolean =>
+    !getProbedMedia(source, probeResults)?.isSilent;
+  if (sources.some(source => !probeResults[source.id])) {
+    // The better copy may be among the sources that are still being probed.
+    return videoSources.filter(isAudible).filter(isOriginal);
+  }
+  return [keepPreferred(videoSources, isAudible), audioSources].flatMap(list =>
+    keepPreferred(list, isOriginal),
   );
 }
 
 /** Describes sources whose probe failed by what the page says about them. */
 function listUnverifiedVariants(sources: DetectedSource[]): SourceVariant[] {
-  return keepPreferred(sources, source => !source.isFallback).flatMap(
-    source => {
-      const { url, manifestText, format, width, height, bitrate } = source;
-      const isAudioOnly = isAudioFormat(format);
-      return format
-        ? {
-            source,
-            variant: {
-              url,
-              manifestText,
-              format,
-              width,
-              height,
-              bitrate,
-              isAudioOnly,
-            },
-          }
-        : [];
-    },
-  );
+  return keepPreferred(sources, isOriginal).flatMap(source => {
+    const { url, manifestText, format, width, height, bitrate } = source;
+    const isAudioOnly = isAudioFormat(format);
+    return format
+      ? {
+          source,
+          variant: {
+            url,
+            manifestText,
+            format,
+            width,
+            height,
+            bitrate,
+            isAudioOnly,
+          },
+        }
+      : [];
+  });
 }
 
 function listVariants(

@@ -7,6 +7,8 @@ const TS_SYNC_BYTE = 0x47;
 /** The boxes that can open a media segment (ISO/IEC 14496-12, 8.16), and never a whole file. */
 const SEGMENT_BOX_TYPES = ['styp', 'sidx', 'moof', 'emsg', 'prft'];
 
+const MATROSKA_CLUSTER_ID = '\x1f\x43\xb6\x75';
+
 /** MP4, Matroska, and MP3 with a tag. */
 const FILE_SIGNATURE = /^([^]{4}ftyp|\x1aE\xdf\xa3|ID3)/;
 
@@ -29,6 +31,11 @@ export function decodeSignature(leadingBytes: Uint8Array): string {
   return new TextDecoder().decode(leadingBytes.subarray(0, SIGNATURE_LENGTH));
 }
 
+/** True for HTML, XML or JSON, such as an error page sent with a media content type. */
+export function isTextDocument(leadingBytes: Uint8Array): boolean {
+  return /^\s*[<{]/.test(decodeSignature(leadingBytes));
+}
+
 export function hasFileSignature(leadingBytes: Uint8Array): boolean {
   return FILE_SIGNATURE.test(readLatin1(leadingBytes, 0, BOX_HEADER_BYTES));
 }
@@ -36,6 +43,7 @@ export function hasFileSignature(leadingBytes: Uint8Array): boolean {
 export function hasSegmentSignature(leadingBytes: Uint8Array): boolean {
   return (
     SEGMENT_BOX_TYPES.includes(readLatin1(leadingBytes, 4, 4)) ||
+    readLatin1(leadingBytes, 0, 4) === MATROSKA_CLUSTER_ID ||
     (leadingBytes[0] === TS_SYNC_BYTE &&
       leadingBytes[TS_PACKET_BYTES] === TS_SYNC_BYTE)
   );

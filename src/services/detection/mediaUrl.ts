@@ -7,7 +7,7 @@ const SIGNATURE_PARAMETER =
   /^(_nc_\w+|x-amz-[\w-]+|\w*token|sig|signature|hash|hmac|auth|policy|key-pair-id|hdnts|hdnea|exp|expires?|oh|oe|efg|tag|source|e|s|t|ts|_)=/i;
 
 const QUALITY_LABEL =
-  /(^|[^a-z\d])(?:\d{3,4}x)?(144|240|270|360|480|540|576|720|1080|1440|2160)p?(?![a-z\d])/gi;
+  /(^|[^a-z\d])(?:\d{3,4}x)?(144|240|270|360|480|540|576|720|1080|1440|2160)(?:p\d{0,2})?(?![a-z\d])/gi;
 
 /** Removes the fragment and the matching query parameters; all other bytes stay as they are. */
 function removeParameters(url: string, pattern: RegExp): string {

@@ -14,10 +14,10 @@ import {
   isAudioFormat,
 } from './mediaFormat';
 import {
-  decodeSignature,
   hasFileSignature,
   hasSegmentSignature,
   isInitializationSegment,
+  isTextDocument,
 } from './mediaSignature';
 import { getResourceKey } from './mediaUrl';
 import { type RangeFetcher, readRemoteMediaInfo } from './readRemoteMediaInfo';
@@ -26,11 +26,6 @@ import { type RangeFetcher, readRemoteMediaInfo } from './readRemoteMediaInfo';
 export const LEADING_BYTE_COUNT = 128 * 1024;
 
 const IOS_UNPLAYABLE_EXTENSIONS = ['webm', 'mkv', 'ogg'];
-
-/** True for HTML, XML or JSON, such as an error page sent with a media content type. */
-function isTextDocument(leadingBytes: Uint8Array): boolean {
-  return /^\s*[<{]/.test(decodeSignature(leadingBytes));
-}
 
 function getFileFormat(
   source: DetectedSource,
@@ -65,7 +60,7 @@ function describeFile(
     status: 'media',
     kind,
     durationMs,
-    isSilent: details?.hasAudio === false,
+    isSilent: details && !details.hasAudio,
     finalResourceKey: getResourceKey(response.finalUrl),
     variants: [
       {

@@ -13,7 +13,11 @@ import { HttpStatusError } from '../http/HttpStatusError';
 import { getManifestFormat } from '../streams/getManifestFormat';
 import { MAX_MANIFEST_BYTES } from '../streams/limits';
 import { isManifestFormat } from './mediaFormat';
-import { decodeSignature } from './mediaSignature';
+import {
+  decodeSignature,
+  isTextDocument,
+  SIGNATURE_LENGTH,
+} from './mediaSignature';
 import { LEADING_BYTE_COUNT, probeFile } from './probeFile';
 import type { StreamProbeContext } from './probeFirstSegment';
 import { probeStream } from './probeStream';
@@ -60,10 +64,16 @@ async function identifySource(
   }
   const fetchRange: RangeFetcher = byteRange =>
     context.fetchRange(source.url, byteRange);
-  const response = await fetchRange({ offset: 0, length: LEADING_BYTE_COUNT });
-  return getManifestFormat(decodeSignature(response.bytes))
-    ? probeStream(source, context)
-    : probeFile(source, response, fetchRange, context.platform);
+  // A URL without a format is often a page, which its first bytes are enough to rule out.
+  const length = source.format ? LEADING_BYTE_COUNT : SIGNATURE_LENGTH;
+  let response = await fetchRange({ offset: 0, length });
+  if (getManifestFormat(decodeSignature(response.bytes))) {
+    return probeStream(source, context);
+  }
+  if (!source.format && !isTextDocument(response.bytes)) {
+    response = await fetchRange({ offset: 0, length: LEADING_BYTE_COUNT });
+  }
+  return probeFile(source, response, fetchRange, context.platform);
 }
 
 /** Finds out what source holds, with small requests. Never rejects. */

@@ -6,7 +6,7 @@ import { hasOnlyOrigin, hasOrigin } from './groupFields';
 /** Returns the values to compare, the most significant first. */
 function getRelevanceScores(
   group: MediaGroup,
-  { pageUrl, openedSourceId }: PageFindings,
+  { pageUrl, openedSourceId, probeResults }: PageFindings,
   pageUrlParts: Set<string>,
 ): (number | boolean)[] {
   const { reports, players } = group;
@@ -19,6 +19,10 @@ function getRelevanceScores(
     reports.some(({ itemIds }) => itemIds?.some(id => pageUrlParts.has(id))),
     players.some(player => player.hasPlayed && player.visibleArea > 0),
     reports.some(report => report.pageUrl === pageUrl),
+    group.sources.some(
+      ({ id, isFallback }) =>
+        !isFallback && probeResults[id]?.status !== 'failed',
+    ),
     hasOrigin(group, 'json_ld', 'open_graph'),
     Math.max(0, ...players.map(player => player.visibleArea)),
     hasOrigin(group, 'element', 'network'),

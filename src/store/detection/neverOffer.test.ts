@@ -20,6 +20,16 @@ const listUrls = candidates => [
   ),
 ];
 
+async function listEverShownUrls(events) {
+  const { postEvents, store } = startDetection();
+  const shownCandidates = [];
+  store.subscribe(() =>
+    shownCandidates.push(...selectCandidates(store.getState())),
+  );
+  await postEvents(events);
+  return listUrls(shownCandidates);
+}
+
 const buildMpd = (
   protection = '',
 ) => `<MPD type="static" mediaPresentationDuration="PT2S"><Period><AdaptationSet mimeType="video/mp4">${protection}
@@ -58,19 +68,13 @@ test.each([
 );
 
 test('never offers a child playlist, not even while its master is probed', async () => {
-  const { postEvents, store } = startDetection();
-  const shownCandidates = [];
-  store.subscribe(() =>
-    shownCandidates.push(...selectCandidates(store.getState())),
-  );
-
-  await postEvents(
+  const shownUrls = await listEverShownUrls(
     [MASTER_URL, `${CDN}/aurora/360.m3u8`].map(url =>
       buildMediaEvent('network', [url]),
     ),
   );
 
-  expect(listUrls(shownCandidates)).toEqual([MASTER_URL]);
+  expect(shownUrls).toEqual([MASTER_URL]);
 });
 
 test('offers the whole file, with its signature, in place of a byte-range slice', async () => {
@@ -100,14 +104,12 @@ test('never offers a single track of a known manifest', async () => {
   expect(candidates).toMatchObject([{ variants: [{ format: 'dash' }] }]);
 });
 
-test('never offers a silent copy when one with sound exists', async () => {
-  const { postEvents } = startDetection();
-
-  const candidates = await postEvents([
+test('never offers a silent copy when one with sound exists, not even while that is probed', async () => {
+  const shownUrls = await listEverShownUrls([
     buildMediaEvent('json', [`${CDN}/video-track.mp4`, FILE_URL]),
   ]);
 
-  expect(listUrls(candidates)).toEqual([FILE_URL]);
+  expect(shownUrls).toEqual([FILE_URL]);
 });
 
 test('offers a silent video that has no other copy', async () => {

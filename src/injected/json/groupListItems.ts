@@ -1,0 +1,80 @@
+import {
+  getResourceKey,
+  removeQualityLabels,
+} from '@/services/detection/mediaUrl';
+
+import { listFields } from './jsonFields';
+import {
+  countDistinct,
+  countEncodings,
+  hasConflict,
+  hasDistinctIds,
+  type JsonItem,
+  mergeItems,
+} from './jsonItem';
+import { hasKeyRole } from './jsonKeys';
+import type { JsonLocation } from './parseSource';
+
+/** Returns the URL without its host, extension, signature and quality label. */
+function getPathStem({ sources: [{ url, manifestText }] }: JsonItem): string {
+  return (
+    manifestText ??
+    removeQualityLabels(
+      getResourceKey(url).replace(
+        /^\w+:\/\/[^/]+|\.(mp4|webm|m3u8|mpd)\b/g,
+        '',
+      ),
+    )
+  );
+}
+
+/** True when the members of the list at key carry the marks of separate videos. */
+function areFeedItems(items: JsonItem[], key: string): boolean {
+  const isFeedKey = hasKeyRole(key, 'feed');
+  const areLabelled = items.every(item => item.quality);
+  return (
+    hasKeyRole(key, 'otherItem') ||
+    hasConflict(items, 'title') ||
+    hasConflict(items, 'thumbnailUrl') ||
+    items.some(item => item.hasEncodingList) ||
+    // Encodings can have ids too, and a list of them can be named "videos": one mark is not enough.
+    [isFeedKey, !areLabelled, hasDistinctIds(items)].filter(Boolean).length > 1
+  );
+}
+
+/** Decides whether the members of the list at key are encodings of one video, or a feed. */
+function areEncodings(items: JsonItem[], key: string): boolean {
+  if (hasKeyRole(key, 'renditions')) {
+    const heightCount = countDistinct(
+      items.map(item => item.sources[0].height),
+    );
+    return !hasConflict(items, 'title') || heightCount === items.length;
+  }
+  return (
+    !areFeedItems(items, key) &&
+    (countEncodings(items) === items.length ||
+      countDistinct(items.map(getPathStem)) === 1)
+  );
+}
+
+/** Returns the videos that the members of the list at key describe. */
+export function groupListItems(items: JsonItem[], key: string): JsonItem[] {
+  if (items.length < 2) {
+    return items;
+  }
+  return !items.some(item => item.isComplete) && areEncodings(items, key)
+    ? [mergeItems(items)]
+    : items.map(item => ({ ...item, isComplete: true }));
+}
+
+/** Like groupListItems, for a list of bare URLs. Beside a height or a bitrate, they are mirrors. */
+export function groupUrlItems(
+  items: JsonItem[],
+  { key, owner }: JsonLocation,
+): JsonItem[] {
+  const areMirrors =
+    items.length > 1 &&
+    [...listFields(owner, 'height'), ...listFields(owner, 'bitrate')].length >
+      0;
+  return areMirrors ? [mergeItems(items)] : groupListItems(items, key);
+}
