@@ -15,7 +15,8 @@ import DetectedMediaSheet from './DetectedMediaSheet';
 import DownloadButton from './DownloadButton';
 import PageView from './PageView';
 import Toolbar from './Toolbar';
-import { useDownloadFlow } from './useDownloadFlow';
+import { useDetectedMediaSheet } from './useDetectedMediaSheet';
+import { useOneTapDownload } from './useOneTapDownload';
 import { usePageNavigation } from './usePageNavigation';
 
 interface OpenPageProps {
@@ -29,11 +30,17 @@ const OpenPage: React.FC<OpenPageProps> = ({ request }) => {
   const mustCoverPage = useAppSelector(selectMustCoverPage);
   const webViewRef = useRef<WebViewHandle>(null);
   const { goBack, goForward, stopLoading } = usePageNavigation(webViewRef);
-  const { requestDownload, openFullSheet, isAwaitingProbes, sheetProps } =
-    useDownloadFlow();
+  const { openSheet, sheetProps } = useDetectedMediaSheet();
+  const { requestDownload, cancelRequest, isAwaitingProbes } =
+    useOneTapDownload(openSheet);
   const [isEditingAddress, setIsEditingAddress] = useState(false);
   if (isEditingAddress && !isFocused) {
     setIsEditingAddress(false);
+  }
+
+  function openFullSheet(): void {
+    cancelRequest();
+    openSheet('ask');
   }
 
   return (

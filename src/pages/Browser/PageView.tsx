@@ -4,10 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import { useAdapters } from '@/hooks/useAdapters';
 import { BLOCKED_HOSTS } from '@/services/adBlock/blocklist';
-import {
-  buildPageScript,
-  PAUSE_MEDIA_SCRIPT,
-} from '@/services/detection/buildPageScript';
+import { buildPageScript } from '@/services/detection/buildPageScript';
 import {
   selectCommittedUrl,
   selectHasCrashed,

@@ -187,9 +187,12 @@ describe('the address bar', () => {
     expect(selectPageUrl(store.getState())).toBe(OTHER_URL);
   });
 
-  test('ignores a URL that is not http(s)', () => {
+  test.each([
+    ['status', pageStatusChanged({ url: 'about:blank' })],
+    ['failure', pageLoadFailed('clips://video/1')],
+  ])('ignores the URL of a %s that is not http(s)', (_name, action) => {
     visitPage(SOURCE_URL);
-    store.dispatch(pageStatusChanged({ url: 'about:blank' }));
+    store.dispatch(action);
     expect(selectPageUrl(store.getState())).toBe(SOURCE_URL);
   });
 

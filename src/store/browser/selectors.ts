@@ -1,9 +1,14 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+
 import { isUrlBlocked } from '@/services/adBlock/blocklist';
 import type { PageProblem, PageRequest } from '@/types/browser';
 
 import { selectNetworkState } from '../device/selectors';
 import { selectSettings } from '../settings/selectors';
 import type { RootState } from '../types';
+
+/** Avoids parsing the same URL after every action. */
+const isPageUrlBlocked = lruMemoize(isUrlBlocked);
 
 /** Returns undefined while the start page shows. */
 export const selectPageRequest = (state: RootState): PageRequest | undefined =>
@@ -52,7 +57,7 @@ export function selectPageProblem(state: RootState): PageProblem | undefined {
   if (!selectIsOnline(state)) {
     return 'offline';
   }
-  if (selectIsAdBlockEnabled(state) && isUrlBlocked(selectPageUrl(state))) {
+  if (selectIsAdBlockEnabled(state) && isPageUrlBlocked(selectPageUrl(state))) {
     return 'blocked';
   }
   return state.browser.failure;

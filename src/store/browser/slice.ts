@@ -73,7 +73,10 @@ const browserSlice = createSlice({
         return;
       }
       state.failure = 'load_failed';
-      state.pendingUrl = action.payload;
+      // Android tries to load another app's link when the navigation check takes over 250 ms.
+      state.pendingUrl = parseHttpUrl(action.payload)
+        ? action.payload
+        : state.pendingUrl;
       state.status.loadProgress = 1;
     },
     pageCrashed(state) {

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import Sheet from '@/components/Sheet';
 import SwitchRow from '@/components/SwitchRow';
+import { useAppSelector } from '@/hooks/redux';
+import { selectCandidates } from '@/store/detection/selectors';
 import { spacingScale } from '@/styles/tokens';
 import type { MediaCandidate, Variant } from '@/types/candidate';
 import type { DefaultQuality } from '@/types/settings';
@@ -12,7 +14,6 @@ import NoMediaMessage from './NoMediaMessage';
 
 export interface DetectedMediaSheetProps {
   isOpen: boolean;
-  candidates: MediaCandidate[];
   /** "ask" lists every variant; otherwise each candidate is one row that saves this quality. */
   quality: DefaultQuality;
   isPrivate: boolean;
@@ -24,38 +25,41 @@ export interface DetectedMediaSheetProps {
 /** Lists the media found on the open page, or says why there is none. */
 const DetectedMediaSheet: React.FC<DetectedMediaSheetProps> = ({
   isOpen,
-  candidates,
   quality,
   isPrivate,
   onPrivateChange,
   onDownload,
   onClose,
-}) => (
-  <Sheet isOpen={isOpen} title="Found on this page" onClose={onClose}>
-    {candidates.length === 0 ? (
-      <NoMediaMessage onClose={onClose} />
-    ) : (
-      <>
-        <SwitchRow
-          icon="lock-outline"
-          label="Save to Locker"
-          value={isPrivate}
-          onValueChange={onPrivateChange}
-        />
-        <View style={styles.list}>
-          {candidates.map(candidate => (
-            <CandidateItem
-              key={candidate.id}
-              candidate={candidate}
-              quality={quality}
-              onDownload={variant => onDownload(candidate, variant)}
-            />
-          ))}
-        </View>
-      </>
-    )}
-  </Sheet>
-);
+}) => {
+  const candidates = useAppSelector(selectCandidates);
+
+  return (
+    <Sheet isOpen={isOpen} title="Found on this page" onClose={onClose}>
+      {candidates.length === 0 ? (
+        <NoMediaMessage onClose={onClose} />
+      ) : (
+        <>
+          <SwitchRow
+            icon="lock-outline"
+            label="Save to Locker"
+            value={isPrivate}
+            onValueChange={onPrivateChange}
+          />
+          <View style={styles.list}>
+            {candidates.map(candidate => (
+              <CandidateItem
+                key={candidate.id}
+                candidate={candidate}
+                quality={quality}
+                onDownload={variant => onDownload(candidate, variant)}
+              />
+            ))}
+          </View>
+        </>
+      )}
+    </Sheet>
+  );
+};
 
 const styles = StyleSheet.create({
   list: {
