@@ -2,6 +2,8 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { sumBy } from '@/utils/sumBy';
+
 import { DEMO_ITEMS, type DemoItem } from './catalog';
 import { CLIPS_DIRECTORY } from './demoSite';
 
@@ -37,6 +39,28 @@ function buildZoomOptions(
   return `-map 0:v -filter:v:${streamIndex} scale=3840:-1,zoompan=${zoom}:d=${frameCount}:s=${width}x${height}:fps=${FRAME_RATE},setsar=1`;
 }
 
+/** With -crf, ffmpeg states only the audio bitrate in a master playlist. */
+function writeMeasuredBandwidths({ slug, durationSeconds }: DemoItem): void {
+  const directory = path.join(CLIPS_DIRECTORY, slug);
+  const measureBitrate = (height: string): number => {
+    const names = fs
+      .readdirSync(directory)
+      .filter(name => name.startsWith(`${height}-`));
+    const sizeBytes = sumBy(
+      names,
+      name => fs.statSync(path.join(directory, name)).size,
+    );
+    return Math.round((8 * sizeBytes) / durationSeconds);
+  };
+  const masterPath = path.join(directory, 'master.m3u8');
+  const playlist = fs
+    .readFileSync(masterPath, 'utf8')
+    .replace(/\d+(?=,RESOLUTION=\d+x(\d+))/g, (_, height) =>
+      String(measureBitrate(height)),
+    );
+  fs.writeFileSync(masterPath, playlist);
+}
+
 function buildClip(item: DemoItem): void {
   const { slug, heights } = item;
   const input = buildInputOptions(item);
@@ -67,6 +91,7 @@ function buildClip(item: DemoItem): void {
           .join(' '),
         `${slug}/%v.m3u8`,
       );
+      writeMeasuredBandwidths(item);
       break;
     case 'dash':
       fs.mkdirSync(path.join(CLIPS_DIRECTORY, slug), { recursive: true });
