@@ -18,24 +18,15 @@ export function getNalType(unit: Uint8Array): number {
   return unit[0] & 0x1f;
 }
 
-/** Returns the offset of every 00 00 01. Most of the merge's time is spent in this loop. */
+/** Returns the offset of every 00 00 01. */
 function findStartCodes(bytes: Uint8Array): number[] {
   const offsets: number[] = [];
-  const { length } = bytes;
-  let index = 2;
-  while (index < length) {
-    // No start code ends at a byte above 1, or at either of the next two.
-    while (bytes[index] > 1) {
-      index += 3;
-    }
-    if (bytes[index] === 0) {
-      index++;
-      continue;
-    }
-    if (index < length && bytes[index - 1] === 0 && bytes[index - 2] === 0) {
+  let index = bytes.indexOf(1);
+  while (index >= 0) {
+    if (bytes[index - 1] === 0 && bytes[index - 2] === 0) {
       offsets.push(index - 2);
     }
-    index += 3;
+    index = bytes.indexOf(1, index + START_CODE_LENGTH);
   }
   return offsets;
 }

@@ -70,9 +70,9 @@ export class TransportDemuxer {
 
   /** Returns whether the current segment's continuity counters continue those before it. */
   followsIntactSegment(): boolean {
-    const statuses = this.listFirstPackets().map(
-      packet => packet.counterStatus,
-    );
+    const statuses = this.listFirstPackets()
+      .map(packet => packet.counterStatus)
+      .filter(status => status !== 'initial');
     return (
       statuses.length > 0 && statuses.every(status => status === 'consecutive')
     );
@@ -113,13 +113,12 @@ export class TransportDemuxer {
 
   private demuxChunk(packets: Uint8Array): DemuxedChunk {
     const chunk: DemuxedChunk = { video: [], audio: [] };
-    this.readers.forEach(({ kind, extractor, parser }, index) => {
-      const isLast = index === this.readers.length - 1;
-      const payload = extractor.extractPayload(
-        isLast ? packets : packets.slice(),
-      );
+    let remainingPackets = packets;
+    for (const { kind, extractor, parser } of this.readers) {
+      const payload = extractor.extractPayload(remainingPackets);
       chunk[kind] = parser.parsePayload(payload);
-    });
+      remainingPackets = payload.otherPackets;
+    }
     return chunk;
   }
 

@@ -4,13 +4,13 @@ import { concatBytes } from '@/utils/concatBytes';
 import { readUint } from '../segments/binary';
 import { classifyStream, type StreamHandling } from './classifyStream';
 import {
+  ASSOCIATION_TABLE_PID,
   getPayloadOffset,
   PACKET_LENGTH,
   readPid,
   UNIT_START_FLAG,
 } from './transportPacket';
 
-const ASSOCIATION_TABLE_PID = 0;
 const PID_MASK = 0x1fff;
 const LENGTH_MASK = 0x0fff;
 const CRC_LENGTH = 4;

@@ -2,6 +2,7 @@
 
 export const PACKET_LENGTH = 188;
 export const SYNC_BYTE = 0x47;
+export const ASSOCIATION_TABLE_PID = 0;
 
 /** In byte 1. */
 export const UNIT_START_FLAG = 0x40;
