@@ -2,10 +2,12 @@
 // Loading the app's several hundred modules through tsx takes over a second.
 const fs = require('node:fs');
 const path = require('node:path');
+const vm = require('node:vm');
 
 const [command] = process.argv.splice(2, 1);
 const cacheDirectory = path.join(module.path, 'dist');
 const bundlePath = path.join(cacheDirectory, `${command}.js`);
+const codeCachePath = path.join(cacheDirectory, `${command}.v8`);
 const inputsPath = path.join(cacheDirectory, `${command}.inputs.json`);
 
 const getModifiedMs = filePath =>
@@ -34,6 +36,9 @@ function buildBundle() {
     platform: 'node',
     mainFields: ['module', 'main'],
     define: { 'process.env.NODE_ENV': '"production"' },
+    banner: { js: '(require => {' },
+    footer: { js: '})' },
+    minifyWhitespace: true,
     metafile: true,
     write: false,
   });
@@ -42,11 +47,29 @@ function buildBundle() {
     .filter(fs.existsSync)
     .map(inputPath => [inputPath, getModifiedMs(inputPath)]);
   fs.mkdirSync(cacheDirectory, { recursive: true });
+  fs.rmSync(codeCachePath, { force: true });
   writeAtomically(bundlePath, outputFiles[0].contents);
   writeAtomically(inputsPath, JSON.stringify(inputs));
+}
+
+function runBundle() {
+  const cachedData = fs.existsSync(codeCachePath)
+    ? fs.readFileSync(codeCachePath)
+    : undefined;
+  const script = new vm.Script(fs.readFileSync(bundlePath, 'utf8'), {
+    filename: bundlePath,
+    cachedData,
+  });
+  if (!cachedData || script.cachedDataRejected) {
+    // At exit, V8's code cache also holds the functions that were compiled lazily.
+    process.on('exit', () =>
+      writeAtomically(codeCachePath, script.createCachedData()),
+    );
+  }
+  script.runInThisContext()(require);
 }
 
 if (!isBundleCurrent()) {
   buildBundle();
 }
-require(bundlePath);
+runBundle();

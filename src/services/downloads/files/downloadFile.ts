@@ -3,13 +3,12 @@ import type { FileSystem } from '@/types/adapters/fileSystem';
 import { RestartError } from '../errors';
 import { assertNotHtml } from '../mediaSignature';
 import { downloadRanges, openRangeDownload } from '../ranges/downloadRanges';
-import { splitRanges } from '../ranges/rangePlan';
 import { type ProbedFile, probeFile } from '../requests/remoteFile';
 import type { DownloadSession } from '../session';
 import { commitFile, getWorkPaths, type WorkPaths } from '../workPaths';
 import { downloadSequentially } from './downloadSequentially';
 import { isMp4Truncated } from './isMp4Truncated';
-import { SAMPLE_BYTE_COUNT, verifyFile } from './verifyFile';
+import { verifyFile } from './verifyFile';
 
 const MIN_PARALLEL_BYTES = 8_000_000;
 const CONNECTIONS_PER_FILE = 8;
@@ -47,11 +46,7 @@ async function downloadInParallel(
   });
   session.reserveSpace();
   await downloadRanges(session, download);
-
-  const firstOffsets = splitRanges([extent], CONNECTIONS_PER_FILE)
-    .slice(0, CONNECTIONS_PER_FILE - 1)
-    .map(range => range.offset);
-  await verifyFile(session, file, paths.dataPath, firstOffsets);
+  await verifyFile(session, file, paths.dataPath, download.responseRanges);
 }
 
 async function downloadWhole(
@@ -84,8 +79,9 @@ async function downloadWhole(
     throw new RestartError('file_changed');
   }
   if (firstResumeOffset) {
-    const seamOffset = Math.max(0, firstResumeOffset - SAMPLE_BYTE_COUNT);
-    await verifyFile(session, file, paths.dataPath, [seamOffset]);
+    await verifyFile(session, file, paths.dataPath, [
+      { offset: 0, length: firstResumeOffset },
+    ]);
   }
 }
 

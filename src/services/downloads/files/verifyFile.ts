@@ -8,7 +8,20 @@ import { runWorkers } from '../runWorkers';
 import type { DownloadSession } from '../session';
 import { isLinkExpired } from '../toDownloadFailure';
 
-export const SAMPLE_BYTE_COUNT = 1024;
+const SAMPLE_BYTE_COUNT = 1024;
+/** Two samples of each, and the file's two ends, take one request on each of 8 connections. */
+const SAMPLED_RESPONSE_COUNT = 3;
+
+/** If any response came from a replaced file, the oldest did. */
+function getSampleEnds(responseRanges: ByteRange[]): number[] {
+  return responseRanges
+    .filter(range => range.length > 0)
+    .slice(0, SAMPLED_RESPONSE_COUNT)
+    .flatMap(({ offset, length }) => [
+      offset + Math.floor(length / 2),
+      offset + length,
+    ]);
+}
 
 async function compareSample(
   session: DownloadSession,
@@ -32,22 +45,23 @@ async function compareSample(
 
 /**
  * Checks a file that was joined from several responses against the server, which may have
- * replaced it without honouring If-Range. Besides the version and both ends, it compares
- * the bytes at oldestOffsets unless a strong ETag vouches for them. Throws RestartError.
+ * replaced it without honouring If-Range. It compares the version, both ends and, unless a
+ * strong ETag vouches for them, samples of responseRanges (oldest first). Throws RestartError.
  */
 export function verifyFile(
   session: DownloadSession,
   file: ProbedFile,
   dataPath: string,
-  oldestOffsets: number[],
+  responseRanges: ByteRange[],
 ): Promise<void> {
   const sizeBytes = session.adapters.fileSystem.getFileSize(dataPath) ?? 0;
   const length = Math.min(SAMPLE_BYTE_COUNT, sizeBytes);
-  const offsets = new Set([
-    0,
-    sizeBytes - length,
-    ...(file.hasStrongEtag ? [] : oldestOffsets),
-  ]);
+  const sampleEnds = [
+    length,
+    sizeBytes,
+    ...(file.hasStrongEtag ? [] : getSampleEnds(responseRanges)),
+  ];
+  const offsets = new Set(sampleEnds.map(end => Math.max(0, end - length)));
 
   // A link that expires after the last byte leaves nothing to compare with.
   function ignoreExpiredLink(error: unknown): void {

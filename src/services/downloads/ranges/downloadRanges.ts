@@ -37,6 +37,8 @@ interface RangeDownload extends RangeJob {
   partStore: PartStore;
   /** The longest range that the server sends whole. */
   maxRequestBytes: number;
+  /** What each response has stored, in the order of the requests. */
+  responseRanges: ByteRange[];
 }
 
 function getReceivedBytes({ extent, queue }: RangeDownload): number {
@@ -89,6 +91,8 @@ async function transferNextRange(
   }
   const claimSession = { ...session, signal: controller.signal };
   const path = partStore.createPartPath(claim.range.offset);
+  const storedRange = { offset: claim.range.offset, length: 0 };
+  download.responseRanges.push(storedRange);
   try {
     if (await isProbeNeeded(session, file, previousError)) {
       await probeClaim(claimSession, download, claim, previousError);
@@ -110,7 +114,8 @@ async function transferNextRange(
       throw error;
     }
   } finally {
-    queue.releaseRange(claim, partStore.addPart(path, claim.range.offset));
+    storedRange.length = partStore.addPart(path, storedRange.offset);
+    queue.releaseRange(claim, storedRange.length);
   }
 }
 
@@ -145,12 +150,16 @@ export function openRangeDownload(
     paths.directory,
     paths.dataPath,
   );
-  const missingRanges = getMissingRanges(
-    partStore.getStoredRanges(),
-    extent.length,
-  );
+  const responseRanges = partStore.getStoredRanges();
+  const missingRanges = getMissingRanges(responseRanges, extent.length);
   const queue = createRangeQueue(missingRanges, connectionCount);
-  const download = { ...job, partStore, queue, maxRequestBytes: Infinity };
+  const download = {
+    ...job,
+    partStore,
+    queue,
+    responseRanges,
+    maxRequestBytes: Infinity,
+  };
   session.progressTracker.setStoredBytes(
     paths.path,
     getReceivedBytes(download),
