@@ -91,6 +91,7 @@ export function useVideoImport(destination: ImportDestination): VideoImport {
             onCancel: () => answerOffer(false),
           }
         : undefined,
-    startImport: () => dispatch(importVideos(destination)).then(reportImport),
+    startImport: () =>
+      void dispatch(importVideos(destination)).then(reportImport),
   };
 }

@@ -1,4 +1,4 @@
-const NON_ASCII_CHARACTERS = /[\u0080-\uffff]/g;
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 
 /** Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel marks, and the emoji variation selector. */
 const COMBINING_MARKS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f\ufe0f]/g;
@@ -18,19 +18,20 @@ const EQUIVALENTS: Record<string, string> = {
   '“': '"',
   '”': '"',
 };
+const REPLACED_CHARACTERS = new RegExp(
+  `[${Object.keys(EQUIVALENTS).join('')}]`,
+  'g',
+);
 
 /** Removes case and accents from text, for comparison. */
 export function foldText(text: string): string {
   // On Hermes, normalize() calls into the platform.
-  if (text.search(NON_ASCII_CHARACTERS) < 0) {
+  if (!NON_ASCII_CHARACTER.test(text)) {
     return text.toLowerCase();
   }
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(COMBINING_MARKS, '')
-    .replace(
-      NON_ASCII_CHARACTERS,
-      character => EQUIVALENTS[character] ?? character,
-    );
+    .replace(REPLACED_CHARACTERS, character => EQUIVALENTS[character]);
 }
