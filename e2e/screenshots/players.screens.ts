@@ -1,7 +1,8 @@
+import { getDemoClipPath } from '@dev/testing/readDemoClip';
 import { test } from '@playwright/test';
 import fs from 'node:fs';
 
-import { buildLibrarySeed, getClipPath } from '../support/library';
+import { buildLibrarySeed } from '../support/library';
 import {
   addSubtitleTrack,
   buildDamagedSeed,
@@ -20,7 +21,7 @@ const LONG_NAME = '🌄 The long way over the pass, and back again '
   .slice(0, 120)
   .trim();
 const ARABIC_NAME = 'شروق الشمس فوق الممر الجبلي';
-const SUBTITLES = fs.readFileSync(getClipPath('sunrise.vtt'));
+const SUBTITLES = fs.readFileSync(getDemoClipPath('sunrise.vtt'));
 
 async function rotateViewport(page) {
   const { width, height } = page.viewportSize();

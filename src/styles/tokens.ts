@@ -22,6 +22,7 @@ export const palette = {
   scrim: 'rgba(0, 0, 0, 0.6)',
   lightScrim: 'rgba(0, 0, 0, 0.35)',
   faintScrim: 'rgba(0, 0, 0, 0.2)',
+  invisibleFill: 'rgba(0, 0, 0, 0.004)',
   artworkLabel: 'rgba(0, 0, 0, 0.75)',
   transparent: 'rgba(0, 0, 0, 0)',
 } as const;

@@ -48,11 +48,21 @@ const ControlsLayer: React.FC<ControlsLayerProps> = ({
         locations={SCRIM_LOCATIONS}
         style={styles.scrim}
       />
-      <View style={{ marginTop: topInset, marginHorizontal: sideInset }}>
+      <View
+        style={[
+          styles.bar,
+          { marginTop: topInset, marginHorizontal: sideInset },
+        ]}
+      >
         {header}
       </View>
       <View style={styles.center}>{center}</View>
-      <View style={{ marginBottom: bottomInset, marginHorizontal: sideInset }}>
+      <View
+        style={[
+          styles.bar,
+          { marginBottom: bottomInset, marginHorizontal: sideInset },
+        ]}
+      >
         {children}
       </View>
     </FadingLayer>
@@ -61,6 +71,8 @@ const ControlsLayer: React.FC<ControlsLayerProps> = ({
 
 const styles = StyleSheet.create({
   layer: { justifyContent: 'space-between' },
+  // On Android, a touch on a view without a background also reaches the gestures beneath it.
+  bar: { backgroundColor: palette.invisibleFill },
   scrim: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   center: {
     ...StyleSheet.absoluteFill,

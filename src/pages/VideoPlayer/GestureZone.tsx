@@ -50,10 +50,10 @@ const GestureZone: React.FC<GestureZoneProps> = ({
     setSkippedMs(skippedMs + offsetMs);
   }
 
-  async function handleAdjust(direction: 1 | -1): Promise<void> {
+  function handleAdjust(direction: 1 | -1): void {
     if (!isLocked) {
-      await level.refreshLevel();
-      level.adjustLevel(direction * SCREEN_READER_STEP);
+      level.refreshLevel();
+      void level.adjustLevel(direction * SCREEN_READER_STEP);
     }
   }
 

@@ -14,9 +14,9 @@ export interface AdjustableLevel {
   /** True during a change and shortly after it. */
   isChanging: boolean;
   /** Reads the level again, which the hardware buttons or the system may have changed. */
-  refreshLevel: () => Promise<void>;
-  /** Adds delta to the level, within 0 to 1. */
-  adjustLevel: (delta: number) => void;
+  refreshLevel: () => void;
+  /** Adds delta to the level, within 0 to 1, once the latest read has finished. */
+  adjustLevel: (delta: number) => Promise<void>;
 }
 
 /** Tracks the level of control, and releases it when the player closes or the app is left. */
@@ -24,6 +24,7 @@ export function useLevelControl(control: LevelControl): AdjustableLevel {
   const { appLifecycle } = useAdapters();
   // Android rounds the volume to steps, so a swipe accumulates here instead of reading it back.
   const levelRef = useRef(DEFAULT_LEVEL);
+  const latestRead = useRef<Promise<void>>(undefined);
   const [percent, setPercent] = useState(DEFAULT_LEVEL * 100);
   const [isChanging = false, setIsChanging] = useTemporaryValue<true>(
     INDICATOR_DURATION_MS,
@@ -35,13 +36,12 @@ export function useLevelControl(control: LevelControl): AdjustableLevel {
   }, []);
 
   // Some Android phones refuse the read under adaptive brightness; the last level then stands.
-  const refreshLevel = useCallback(
-    () => control.getLevel().then(storeLevel, () => {}),
-    [control, storeLevel],
-  );
+  const refreshLevel = useCallback(() => {
+    latestRead.current = control.getLevel().then(storeLevel, () => {});
+  }, [control, storeLevel]);
 
   useEffect(() => {
-    void refreshLevel();
+    refreshLevel();
     const unsubscribe = appLifecycle.subscribe(state => {
       if (state !== 'active') {
         control.releaseControl();
@@ -57,7 +57,8 @@ export function useLevelControl(control: LevelControl): AdjustableLevel {
     percent,
     isChanging,
     refreshLevel,
-    adjustLevel(delta) {
+    async adjustLevel(delta) {
+      await latestRead.current;
       storeLevel(levelRef.current + delta);
       control.setLevel(levelRef.current);
       setIsChanging(true);

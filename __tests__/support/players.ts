@@ -1,0 +1,45 @@
+import { seedMediaFiles } from '@dev/testing/seedMediaFiles';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+
+import { setUpPin } from './locker';
+import { openTab, pressButton, renderApp } from './renderApp';
+
+/** Renders the app with one file per item of overrides, and opens the first from the Library or the Locker. */
+export async function renderPlayer(overrides) {
+  const { store, adapters } = await renderApp();
+  const mediaFiles = await act(async () =>
+    seedMediaFiles(store, adapters.fileSystem, overrides),
+  );
+  await (mediaFiles[0].locked ? setUpPin() : openTab('Library'));
+  await pressButton(mediaFiles[0].name);
+  return { ...adapters, store, mediaFiles };
+}
+
+/** Swipes upwards by distance on the half that controls "Brightness" or "Volume". */
+export function swipeZone(label, distance) {
+  return act(async () =>
+    fireGestureHandler(getByGestureTestId(`${label} swipe`), [
+      { state: State.ACTIVE, translationY: 0 },
+      { translationY: -distance },
+    ]),
+  );
+}
+
+export function tapZone(label, gesture = 'tap') {
+  return act(async () =>
+    fireGestureHandler(getByGestureTestId(`${label} ${gesture}`)),
+  );
+}
+
+export function selectOption(name) {
+  return act(async () => fireEvent.press(screen.getByRole('radio', { name })));
+}
+
+export function queryButton(name) {
+  return screen.queryByRole('button', { name });
+}
