@@ -6,11 +6,10 @@ import { startDetectionController } from '@/store/detection/controller';
 import { selectCandidates, selectIsProbing } from '@/store/detection/selectors';
 import { receivePageMessage } from '@/store/detection/thunks';
 import { rootReducer } from '@/store/rootReducer';
-import type { RootStore } from '@/store/types';
+import type { RootStore, StoreContext } from '@/store/types';
 import { waitForState } from '@/store/waitForState';
 import type { MediaCandidate } from '@/types/candidate';
 import type { PageEvent, PageMessage } from '@/types/pageMessage';
-import { createKeyedMutex } from '@/utils/keyedMutex';
 
 import { createMemoryAdapters, type MemoryAdapters } from '../adapters/memory';
 import { CLIPS_DIRECTORY } from '../site/demoSite';
@@ -61,7 +60,7 @@ interface Detection extends Pick<MemoryAdapters, 'remoteFiles'> {
   ): Promise<MediaCandidate[]>;
 }
 
-/** Starts a store with the detection controller alone. It holds no timer, so it needs no teardown. */
+/** Starts a store with the detection controller alone. It holds no timer once its probes finish, so it needs no teardown. */
 export function startDetection(
   overrides: Partial<MemoryAdapters> = {},
 ): Detection {
@@ -69,11 +68,8 @@ export function startDetection(
   for (const [filePath, body] of Object.entries(SERVED_FILES)) {
     adapters.remoteFiles.serveFile(`${CDN}/${filePath}`, { body });
   }
-  const context = {
-    adapters,
-    mediaFileMutex: createKeyedMutex(),
-    flushState: async () => true,
-  };
+  // Detection uses only the adapters of its context.
+  const context = { adapters } as unknown as StoreContext;
   const store: RootStore = configureStore({
     reducer: rootReducer,
     middleware: getDefaultMiddleware =>

@@ -13,6 +13,7 @@ import { parseJsonUrl } from './parseSource';
 
 const MAX_FIELD_COUNT = 400;
 const MAX_PATH_LENGTH = 4;
+const IDENTIFIER = /^[a-z]+(_[a-z]+)+$/;
 const ISO_DURATION = /^PT(?:(\d+)H)?(?:(\d+)M)?(?:([\d.]+)S)?$/;
 /** X appends a short link to the text of each post that has media. */
 const TRAILING_LINK = / ?https?:\/\/\S+$/;
@@ -81,7 +82,13 @@ function findText(fields: Field[], roles: KeyRole[]): string | undefined {
     .map(({ value }) =>
       normalizeText(unescapeHtml(String(value)))?.replace(TRAILING_LINK, ''),
     )
-    .find(text => text && !isRenditionLabel(text) && !getUrlFormat(text));
+    .find(
+      text =>
+        text &&
+        !isRenditionLabel(text) &&
+        !getUrlFormat(text) &&
+        !IDENTIFIER.test(text),
+    );
 }
 
 function findThumbnailUrl(

@@ -25,7 +25,7 @@ const KEY_PATTERNS = {
   address: /^(urls?|uri|src|file|href|link|source|url_list|base_url)$/,
   /** Copies that are offered only when the video has no other. */
   fallback:
-    /^download_addr$|^(?!.*(no|without|un)_?watermark).*watermark|(^|_)(preview|teaser|hover|thumb|thumbnail|animated|wm)s?(_|$)/,
+    /^download_addr$|^(?!.*(no|without|un)_?watermark).*watermark|(^|_)(preview|teaser|hover|scrubber|thumb|thumbnail|animated|wm)s?(_|$)/,
   /** Collections whose members are encodings or mirrors of one video. */
   renditions:
     /(^|_)(variants|versions|sources?|formats|qualit(y|ies)|renditions|progressive|bit_?rates?|resolutions|encodings|permutations|representations|levels|streams|cdns|mirrors|urls|backups?|url_list|video_files|auto)(_|$)/,

@@ -4,6 +4,7 @@ import type { MediaReport } from '@/types/pageMessage';
 import { createId } from '@/utils/createId';
 
 import { isUrlBlocked } from '../adBlock/blocklist';
+import { hashText } from './hashText';
 import { getResourceKey, removeByteRange } from './mediaUrl';
 
 /** Drops the sources on ad hosts, and replaces each byte-range slice with its whole file. */
@@ -16,11 +17,12 @@ export function buildDetectedReport(
     .filter(source => !isUrlBlocked(source.url))
     .map(source => {
       const url = removeByteRange(source.url);
+      const id = hashText(source.manifestText ?? url);
       return {
         ...source,
         url,
-        id: source.manifestText ? `manifest ${source.manifestText}` : url,
-        resourceKey: source.manifestText ?? getResourceKey(url),
+        id,
+        resourceKey: source.manifestText ? id : getResourceKey(url),
         requestContext,
       };
     });

@@ -1,6 +1,7 @@
 import type { MediaGroup, ProbeResults } from '@/types/detection';
 import type { PlayerReport } from '@/types/pageMessage';
 
+import { getGroupField } from './groupFields';
 import { isManifestFormat } from './mediaFormat';
 import { getResourceKey } from './mediaUrl';
 import { areDurationsEqual, getProbedMedia } from './probeResults';
@@ -11,7 +12,8 @@ function listResourceKeys(
 ): string[] {
   return sources.flatMap(source => [
     source.resourceKey,
-    getProbedMedia(source, probeResults)?.finalResourceKey ?? '',
+    getProbedMedia(source, probeResults)?.finalResourceKey ??
+      source.resourceKey,
     ...(probeResults[source.id]?.memberKeys ?? []),
   ]);
 }
@@ -27,20 +29,15 @@ function getCommonPrefixLength(first: string, second: string): number {
 /** Returns the streams on segmentUrl's host whose URLs share the longest prefix with it. */
 function findNearestStreams(
   segmentUrl: string,
-  keysByGroup: Map<MediaGroup, string[]>,
+  streamKeys: [MediaGroup, string[]][],
 ): MediaGroup[] {
-  const streams = [...keysByGroup]
-    .filter(([group]) =>
-      group.sources.some(({ format }) => isManifestFormat(format)),
-    )
-    .map(([group, keys]) => ({
-      group,
-      prefixLength: keys.reduce(
-        (length, key) =>
-          Math.max(length, getCommonPrefixLength(segmentUrl, key)),
-        0,
-      ),
-    }));
+  const streams = streamKeys.map(([group, keys]) => ({
+    group,
+    prefixLength: keys.reduce(
+      (length, key) => Math.max(length, getCommonPrefixLength(segmentUrl, key)),
+      0,
+    ),
+  }));
   const originLength = segmentUrl.split('/', 3).join('/').length;
   const maxLength = Math.max(
     originLength + 1,
@@ -49,6 +46,10 @@ function findNearestStreams(
   return streams
     .filter(({ prefixLength }) => prefixLength === maxLength)
     .map(({ group }) => group);
+}
+
+function getSoleMatch(groups: MediaGroup[]): MediaGroup | undefined {
+  return groups.length === 1 ? groups[0] : undefined;
 }
 
 /**
@@ -68,20 +69,25 @@ export function createPlayerMatcher(
     ),
   );
 
-  return ({ requestUrl, thumbnailUrl, durationMs }) => {
-    const exactMatch =
-      requestUrl && groupsByKey.get(getResourceKey(requestUrl));
-    if (exactMatch) {
-      return exactMatch;
-    }
-    return [
-      groups.filter(
-        ({ reports }) =>
-          thumbnailUrl &&
-          reports.some(report => report.thumbnailUrl === thumbnailUrl),
+  const streamKeys = [...keysByGroup].filter(([{ sources }]) =>
+    sources.some(({ format }) => isManifestFormat(format)),
+  );
+  const thumbnailUrls = groups.map(group =>
+    getGroupField(group, 'thumbnailUrl'),
+  );
+  const probedGroups = groups.filter(group => group.durationMs);
+
+  return ({ requestUrl = '', thumbnailUrl = '', durationMs }) =>
+    groupsByKey.get(getResourceKey(requestUrl)) ??
+    getSoleMatch(
+      groups.filter((_, index) => thumbnailUrls[index] === thumbnailUrl),
+    ) ??
+    getSoleMatch(
+      requestUrl ? findNearestStreams(requestUrl, streamKeys) : [],
+    ) ??
+    getSoleMatch(
+      probedGroups.filter(group =>
+        areDurationsEqual(group.durationMs, durationMs),
       ),
-      requestUrl ? findNearestStreams(requestUrl, keysByGroup) : [],
-      groups.filter(group => areDurationsEqual(group.durationMs, durationMs)),
-    ].find(matches => matches.length === 1)?.[0];
-  };
+    );
 }

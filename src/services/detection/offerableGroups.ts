@@ -5,6 +5,7 @@ import type {
   PageFindings,
   ProbeResults,
 } from '@/types/detection';
+import { removeDuplicates } from '@/utils/removeDuplicates';
 
 /** Bounds the sheet and, with it, the data that probes use on a long feed. */
 export const MAX_CANDIDATE_COUNT = 30;
@@ -44,9 +45,10 @@ export function listUnprobedSources(
   groups: MediaGroup[],
   probeResults: ProbeResults,
 ): DetectedSource[] {
-  return groups
-    .flatMap(group => group.sources)
-    .filter(source => !probeResults[source.id]);
+  const sources = groups.flatMap(group => group.sources);
+  return removeDuplicates(sources, ({ id }) => id).filter(
+    ({ id }) => !probeResults[id],
+  );
 }
 
 export function getEmptyReason({

@@ -20,10 +20,11 @@ import {
   isTextDocument,
 } from './mediaSignature';
 import { getResourceKey } from './mediaUrl';
-import { type RangeFetcher, readRemoteMediaInfo } from './readRemoteMediaInfo';
-
-/** The size of the first read of readMediaInfo, so that most files need one request. */
-export const LEADING_BYTE_COUNT = 128 * 1024;
+import {
+  PROBE_CHUNK_BYTES,
+  type RangeFetcher,
+  readRemoteMediaInfo,
+} from './readRemoteMediaInfo';
 
 const IOS_UNPLAYABLE_EXTENSIONS = ['webm', 'mkv', 'ogg'];
 
@@ -101,7 +102,7 @@ export async function probeFile(
   const format = getFileFormat(source, response, details);
   const isWholeFile = totalBytes
     ? bytes.length === totalBytes
-    : bytes.length < LEADING_BYTE_COUNT;
+    : bytes.length < PROBE_CHUNK_BYTES;
   if (
     !format ||
     (isWholeFile && isInitializationSegment(bytes)) ||

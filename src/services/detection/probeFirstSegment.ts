@@ -6,7 +6,9 @@ import type { ByteRangeResponse } from '../http/fetchByteRange';
 import { readMediaInfo } from '../media/readMediaInfo';
 import { buildStreamPlan } from '../streams/buildStreamPlan';
 import type { StreamDetails } from '../streams/inspectStream';
-import { LEADING_BYTE_COUNT } from './probeFile';
+
+/** MPEG-TS has no header: its first key frame and audio packet must be read. */
+const LEADING_BYTE_COUNT = 256 * 1024;
 
 export interface StreamProbeContext extends StreamContext {
   fetchRange(url: string, byteRange: ByteRange): Promise<ByteRangeResponse>;

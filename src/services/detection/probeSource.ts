@@ -18,10 +18,10 @@ import {
   isTextDocument,
   SIGNATURE_LENGTH,
 } from './mediaSignature';
-import { LEADING_BYTE_COUNT, probeFile } from './probeFile';
+import { probeFile } from './probeFile';
 import type { StreamProbeContext } from './probeFirstSegment';
 import { probeStream } from './probeStream';
-import type { RangeFetcher } from './readRemoteMediaInfo';
+import { PROBE_CHUNK_BYTES, type RangeFetcher } from './readRemoteMediaInfo';
 
 const MISSING_STATUSES = [404, 410];
 
@@ -65,13 +65,13 @@ async function identifySource(
   const fetchRange: RangeFetcher = byteRange =>
     context.fetchRange(source.url, byteRange);
   // A URL without a format is often a page, which its first bytes are enough to rule out.
-  const length = source.format ? LEADING_BYTE_COUNT : SIGNATURE_LENGTH;
+  const length = source.format ? PROBE_CHUNK_BYTES : SIGNATURE_LENGTH;
   let response = await fetchRange({ offset: 0, length });
   if (getManifestFormat(decodeSignature(response.bytes))) {
     return probeStream(source, context);
   }
   if (!source.format && !isTextDocument(response.bytes)) {
-    response = await fetchRange({ offset: 0, length: LEADING_BYTE_COUNT });
+    response = await fetchRange({ offset: 0, length: PROBE_CHUNK_BYTES });
   }
   return probeFile(source, response, fetchRange, context.platform);
 }

@@ -54,7 +54,7 @@ export async function queryMediaInput<Result>(
         throw error;
       }
     },
-    prefetchProfile: 'fileSystem',
+    prefetchProfile: reader.isRemote ? 'none' : 'fileSystem',
     // A failed prefetch is read again, and fails the query, if its bytes are needed.
     handleUnhandledError: () => undefined,
   });

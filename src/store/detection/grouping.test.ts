@@ -1,7 +1,4 @@
-import {
-  buildMediaEvent,
-  buildPlayerEvent,
-} from '@dev/testing/buildPageEvents';
+import { buildMediaEvent } from '@dev/testing/buildPageEvents';
 import {
   CDN,
   concatenateClips,

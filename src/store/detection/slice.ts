@@ -5,7 +5,7 @@ import {
   type FindingsUpdate,
   updateFindings,
 } from '@/services/detection/updateFindings';
-import type { PageFindings, ProbeResult } from '@/types/detection';
+import type { PageFindings, ProbeResults } from '@/types/detection';
 import type { PageMessage } from '@/types/pageMessage';
 import { parseHttpUrl } from '@/utils/url';
 
@@ -75,12 +75,8 @@ const detectionSlice = createSlice({
     linkOpened(state, action: PayloadAction<string>) {
       state.findings.openedSourceId = action.payload;
     },
-    probeFinished(
-      state,
-      action: PayloadAction<{ sourceId: string; result: ProbeResult }>,
-    ) {
-      state.findings.probeResults[action.payload.sourceId] =
-        action.payload.result;
+    probesFinished(state, action: PayloadAction<ProbeResults>) {
+      Object.assign(state.findings.probeResults, action.payload);
     },
     failedProbesDiscarded({ findings: { probeResults } }) {
       for (const [sourceId, result] of Object.entries(probeResults)) {
@@ -107,7 +103,7 @@ export const {
   linkOpened,
   messageCounted,
   pageUrlChanged,
-  probeFinished,
+  probesFinished,
   requestsBlocked,
 } = detectionSlice.actions;
 export const detectionReducer = detectionSlice.reducer;

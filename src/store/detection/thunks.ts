@@ -13,7 +13,7 @@ import {
   findingsReceived,
   linkOpened,
   messageCounted,
-  probeFinished,
+  probesFinished,
   requestsBlocked,
 } from './slice';
 
@@ -57,7 +57,7 @@ export const reportMediaLink =
     if (!url || isUrlBlocked(url)) {
       return false;
     }
-    const { documentId, findings, userAgent } = getState().detection;
+    const { findings, userAgent } = getState().detection;
     const report = buildDetectedReport(
       { origin: 'link', sources: [{ url, format: getUrlFormat(url) }] },
       findings.pageUrl || url,
@@ -70,8 +70,8 @@ export const reportMediaLink =
         ? source.format !== undefined
         : result.status !== 'unusable';
 
-    if (isMedia && getState().detection.documentId === documentId) {
-      dispatch(probeFinished({ sourceId: source.id, result }));
+    if (isMedia && getState().detection.findings.pageUrl === findings.pageUrl) {
+      dispatch(probesFinished({ [source.id]: result }));
       dispatch(
         findingsReceived({
           pageUrl: report.pageUrl,
