@@ -62,6 +62,22 @@ test('saves a manifest from a POST reply without requesting it again', async ({
   expect(await app.downloadTracks()).toEqual(['video 720', 'audio']);
 });
 
+test('offers a text/plain manifest that is opened directly', async ({
+  app,
+  site,
+}) => {
+  site.addRoute('/aurora/play', {
+    file: 'aurora/master.m3u8',
+    contentType: 'text/plain',
+  });
+
+  await app.openUrl(`${site.cdnOrigin}/aurora/play`);
+
+  await app.expectCandidates([
+    { variants: ['hls 720', 'hls 360', 'hls audio'] },
+  ]);
+});
+
 test('offers no segment of a stream whose manifest is unknown', async ({
   app,
 }) => {

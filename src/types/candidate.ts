@@ -9,6 +9,8 @@ export interface Variant {
   /** The file or manifest URL; with manifestText, the base for its relative URLs. */
   url: string;
   format: VariantFormat;
+  /** The probed container, such as "wav", for which format is only the nearest value. */
+  extension?: string;
   width?: number;
   height?: number;
   /** Bits per second. */

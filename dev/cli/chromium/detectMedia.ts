@@ -18,8 +18,12 @@ export async function loadPage(
 ): Promise<void> {
   try {
     const response = await page.goto(url, { waitUntil: 'commit' });
+    // A page whose parser stalls is observed as it is.
+    await page
+      .waitForLoadState('domcontentloaded', { timeout: OBSERVATION_MS })
+      .catch(() => {});
     if (!response?.headers()['content-type']?.includes('html')) {
-      await store.dispatch(reportMediaLink({ url }));
+      await store.dispatch(reportMediaLink({ url: page.url() }));
     }
   } catch (error) {
     // Chromium aborts a navigation whose response it would save.

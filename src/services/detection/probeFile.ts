@@ -34,7 +34,7 @@ function getFileFormat(
   details?: MediaDetails,
 ): VariantFormat | undefined {
   if (details) {
-    // VariantFormat has no value for WAV, Ogg, FLAC or AAC. The saved file gets its real extension.
+    // VariantFormat has no value for WAV, Ogg, FLAC or AAC.
     return getExtensionFormat(details.extension) ?? 'mp3';
   }
   return (
@@ -67,6 +67,7 @@ function describeFile(
       {
         url: source.url,
         format,
+        extension: details?.extension,
         width,
         height,
         bitrate,

@@ -40,7 +40,11 @@ export const receivePageMessage =
         }),
       );
     }
-    dispatch(findingsReceived(buildFindingsUpdate(message, findings.pageUrl)));
+    if (message.events.some(event => event.type !== 'blocked')) {
+      dispatch(
+        findingsReceived(buildFindingsUpdate(message, findings.pageUrl)),
+      );
+    }
     const blockedHosts = message.events
       .flatMap(event => (event.type === 'blocked' ? event.host : []))
       .filter(host => isUrlBlocked(`https://${host}`));
@@ -70,7 +74,10 @@ export const reportMediaLink =
         ? source.format !== undefined
         : result.status !== 'unusable';
 
-    if (isMedia && getState().detection.findings.pageUrl === findings.pageUrl) {
+    const hasNavigated = ![findings.pageUrl, url].includes(
+      getState().detection.findings.pageUrl,
+    );
+    if (isMedia && !hasNavigated) {
       dispatch(probesFinished({ [source.id]: result }));
       dispatch(
         findingsReceived({
