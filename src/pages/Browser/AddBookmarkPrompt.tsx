@@ -30,9 +30,7 @@ const AddBookmarkPrompt: React.FC<AddBookmarkPromptProps> = ({ tileSize }) => {
         </View>
         <View style={styles.textColumn}>
           <Text style={typography.cardTitle}>No bookmarks yet</Text>
-          <Text style={typography.caption}>
-            Add a site, or tap the star on any page.
-          </Text>
+          <Text style={typography.caption}>Add a site, or star any page.</Text>
         </View>
       </Touchable>
       {dialog}

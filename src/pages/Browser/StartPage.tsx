@@ -41,7 +41,7 @@ const StartPage: React.FC = () => {
             Reelkeep
           </Text>
           <Text style={styles.tagline}>
-            Save videos. Watch offline. Keep them private.
+            Save videos. Watch offline. Keep&nbsp;them&nbsp;private.
           </Text>
         </View>
         <AddressInput isLarge onSubmit={handleOpen} />

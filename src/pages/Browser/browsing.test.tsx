@@ -205,9 +205,13 @@ test("opening a player pauses the page's media", async () => {
 describe('bookmarks', () => {
   beforeEach(async () => {
     await renderFirstPage();
+    // The list updates itself from a timer, which would fire outside act().
+    jest.useFakeTimers();
     await pressButton('Bookmark this page');
     await pressButton('Save');
   });
+
+  afterEach(() => jest.useRealTimers());
 
   test('the filled star deletes the bookmark', async () => {
     await pressButton('Remove bookmark');

@@ -16,6 +16,7 @@ const MESSAGES_BY_OUTCOME: Record<PageDownloadOutcome, string> = {
   started_private: 'Saving to Locker',
   offline: 'Waiting for a connection',
   wifi: 'Waiting for Wi-Fi',
+  suspension: 'Download queued',
   no_space: 'Not enough space',
 };
 

@@ -1,12 +1,8 @@
-import {
-  getQueueBlocker,
-  type QueueBlocker,
-} from '@/services/downloads/queuePolicy';
+import type { QueueBlocker } from '@/services/downloads/queuePolicy';
 import { getSpaceShortfall } from '@/services/storage/freeSpace';
 
-import { selectNetworkState } from '../device/selectors';
 import { enqueueDownload } from '../downloads/enqueueDownload';
-import { selectSettings } from '../settings/selectors';
+import { selectQueueBlocker } from '../downloads/queueSelectors';
 import type { AppThunk } from '../types';
 import { downloadSourceRecorded } from './slice';
 
@@ -26,10 +22,6 @@ export const downloadFromPage =
     if (sizeBytes && getSpaceShortfall(adapters.fileSystem, sizeBytes) > 0) {
       return 'no_space';
     }
-    const blocker = getQueueBlocker({
-      network: selectNetworkState(getState()),
-      wifiOnly: selectSettings(getState()).wifiOnly,
-      isSuspending: false,
-    });
+    const blocker = selectQueueBlocker(getState(), adapters.platform);
     return blocker ?? (request.isPrivate ? 'started_private' : 'started');
   };

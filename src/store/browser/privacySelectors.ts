@@ -16,7 +16,7 @@ const selectLockedSourceUrls = createSelector(
 );
 
 /** Returns whether the web view has shown the source of a locked file or private download. */
-const selectHasVisitedPrivateSource = createSelector(
+export const selectHasVisitedPrivateSource = createSelector(
   [
     (state: RootState) => state.browser.visitedUrls,
     selectLockedSourceUrls,
