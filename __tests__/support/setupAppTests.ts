@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -19,6 +20,9 @@ jest.requireActual('@exodus/bytes/hex.js');
 globalThis.Buffer = nodeBuffer;
 
 setUpTests();
+
+// The preset ends each native animation on a real timer, which updates the tab bar outside act().
+NativeModules.NativeAnimatedModule.startAnimatingNode = () => undefined;
 
 // The first render transforms React Native's modules when Jest's cache is cold.
 configure({ asyncUtilTimeout: 10_000 });
