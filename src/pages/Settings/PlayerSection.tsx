@@ -29,7 +29,7 @@ const PlayerSection: React.FC = () => {
       <SwitchRow
         label="Background play"
         icon="headphones"
-        description="Keep listening outside the app."
+        description="Hear videos outside the app."
         {...backgroundPlay}
       />
     </CardSection>

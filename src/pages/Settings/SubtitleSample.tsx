@@ -18,7 +18,7 @@ const SubtitleSample: React.FC<SubtitleSampleProps> = ({ scale }) => (
       source={require('@/assets/subtitle-sample.jpg')}
       style={StyleSheet.absoluteFill}
     />
-    <SubtitleText text="Sample text" scale={scale} />
+    <SubtitleText text="Subtitle sample" scale={scale} />
   </View>
 );
 
