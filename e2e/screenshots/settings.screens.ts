@@ -1,6 +1,13 @@
 import { test } from '@playwright/test';
 
-import { openPreview, openTab, pressButton } from '../support/preview';
+import { buildLibrarySeed } from '../support/library';
+import { completePinSetup } from '../support/locker';
+import {
+  openPreview,
+  openTab,
+  pressButton,
+  setPhoneCondition,
+} from '../support/preview';
 import { saveScreenshot } from './saveScreenshot';
 
 function scrollToCenter(locator) {
@@ -9,39 +16,57 @@ function scrollToCenter(locator) {
   );
 }
 
-test.beforeEach(async ({ page }) => {
-  await openPreview(page);
+async function openSettings(page) {
+  await openPreview(page, buildLibrarySeed([{}, {}, {}, {}]));
   await openTab(page, 'Settings');
-});
+}
 
-test('settings', async ({ page }) => {
+test('Settings and its pickers', async ({ page }) => {
+  await openSettings(page);
   await saveScreenshot(page, 'settings');
-  await scrollToCenter(page.getByRole('button', { name: 'About' }));
-  await saveScreenshot(page, 'settings-end');
-});
-
-test('settings picker', async ({ page }) => {
   await page.getByRole('combobox', { name: 'Search engine' }).click();
   await saveScreenshot(page, 'settings-picker');
-});
+  await page.getByRole('option', { name: 'Brave' }).click();
 
-test('settings with the largest subtitles', async ({ page }) => {
-  const picker = page.getByRole('combobox', { name: 'Subtitle size' });
-  await picker.selectOption({ label: '200%' });
-  await scrollToCenter(picker);
+  const sizePicker = page.getByRole('combobox', { name: 'Subtitle size' });
+  await sizePicker.selectOption({ label: '200%' });
+  await scrollToCenter(sizePicker);
   await saveScreenshot(page, 'settings-subtitles');
 });
 
-test('settings clear browsing data', async ({ page }) => {
+test('Settings with a PIN', async ({ page }) => {
+  await openSettings(page);
+  await pressButton(page, 'Set PIN');
+  await completePinSetup(page);
+  await scrollToCenter(page.getByText('Remove PIN'));
+  await saveScreenshot(page, 'settings-pin');
+});
+
+test('Settings on a fresh install with low storage', async ({ page }) => {
+  await openPreview(page);
+  await setPhoneCondition(page, 'isStorageLow', true);
+  await openTab(page, 'Settings');
+  await saveScreenshot(page, 'settings-low-storage');
+});
+
+test('Clear browsing data', async ({ page }) => {
+  await openSettings(page);
   await pressButton(page, 'Clear browsing data');
   await saveScreenshot(page, 'settings-clear-dialog');
   await pressButton(page, 'Clear');
   await saveScreenshot(page, 'settings-cleared');
 });
 
-test('settings about', async ({ page }) => {
+test('About', async ({ page }) => {
+  await openSettings(page);
   await pressButton(page, 'About');
   await saveScreenshot(page, 'about');
   await scrollToCenter(page.getByText('Open-source libraries'));
   await saveScreenshot(page, 'about-credits');
+});
+
+test('the ad slot', async ({ page }) => {
+  await openPreview(page, buildLibrarySeed([{}, {}]));
+  await openTab(page, 'Library');
+  await saveScreenshot(page, 'ad-slot');
 });
