@@ -43,6 +43,10 @@ export async function pressButton(name) {
   await act(async () => fireEvent.press(buttons.at(-1)));
 }
 
+export async function setLifecycleState({ appLifecycle }, state) {
+  await act(async () => appLifecycle.setState(state));
+}
+
 async function closeApp() {
   cleanup();
   await currentRuntime?.stopRuntime();

@@ -1,0 +1,197 @@
+import { seedMediaFiles } from '@dev/testing/seedMediaFiles';
+import { seedPin, WRONG_PIN } from '@dev/testing/seedPin';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  getListedNames,
+  renderLibrary,
+  runFileAction,
+} from '../support/library';
+import {
+  enterPin,
+  openLocker,
+  renderAppWithPin,
+  setUpPin,
+} from '../support/locker';
+import {
+  createTestAdapters,
+  openTab,
+  pressButton,
+  renderApp,
+  setLifecycleState,
+} from '../support/renderApp';
+
+const advanceTime = delayMs =>
+  act(() => jest.advanceTimersByTimeAsync(delayMs));
+
+async function playLockedVideo() {
+  const { store, adapters } = await renderAppWithPin();
+  await act(async () =>
+    seedMediaFiles(store, adapters.fileSystem, [
+      { name: 'Cabin', locked: true },
+    ]),
+  );
+  await openLocker();
+  await pressButton('Cabin');
+  await screen.findByTestId('video-surface');
+  return adapters;
+}
+
+afterEach(() => jest.useRealTimers());
+
+test('check 9: a locked video leaves the Library, and the Locker asks for the PIN after the background', async () => {
+  const { adapters } = await renderLibrary([
+    { name: 'Cabin' },
+    { name: 'Sailing' },
+  ]);
+  await setUpPin('1234');
+  await openTab('Library');
+  await runFileAction('Cabin', 'Move to Locker');
+  await openLocker('1234');
+  expect(getListedNames()).toEqual(['Cabin']);
+
+  await setLifecycleState(adapters, 'background');
+  await setLifecycleState(adapters, 'active');
+
+  expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
+  await openTab('Library');
+  expect(getListedNames()).toEqual(['Sailing']);
+});
+
+test('check 10: five wrong PINs show a 30 s countdown and disable the keypad', async () => {
+  await renderAppWithPin();
+  await openTab('Locker');
+  jest.useFakeTimers();
+
+  for (let attemptIndex = 0; attemptIndex < 5; attemptIndex++) {
+    await enterPin(WRONG_PIN);
+  }
+
+  expect(screen.getByText('Try again in 0:30')).toBeOnTheScreen();
+  expect(
+    screen.getAllByRole('button', { name: /^\d$/, disabled: true }),
+  ).toHaveLength(10);
+});
+
+describe('Locker Unlock', () => {
+  async function startLockout() {
+    await renderAppWithPin({ failedAttempts: 4 });
+    await openTab('Locker');
+    jest.useFakeTimers();
+    await enterPin(WRONG_PIN);
+  }
+
+  test('shows the remaining attempts after a wrong PIN', async () => {
+    await renderAppWithPin({ failedAttempts: 1 });
+
+    await openLocker(WRONG_PIN);
+
+    expect(screen.getByText('Wrong PIN. 3 attempts left.')).toBeOnTheScreen();
+  });
+
+  test('ignores a deleted digit', async () => {
+    await renderAppWithPin();
+    await openLocker('129');
+
+    await pressButton('Delete digit');
+    await enterPin('34');
+
+    expect(screen.getByText('Your Locker is empty')).toBeOnTheScreen();
+  });
+
+  test('counts a lockout down', async () => {
+    await startLockout();
+
+    await advanceTime(3000);
+
+    expect(screen.getByText('Try again in 0:27')).toBeOnTheScreen();
+  });
+
+  test('accepts the PIN once the lockout has ended', async () => {
+    await startLockout();
+
+    await advanceTime(30_001);
+    await enterPin();
+
+    expect(screen.getByText('Your Locker is empty')).toBeOnTheScreen();
+  });
+
+  test('appears after Try again once the secure store is readable', async () => {
+    const adapters = createTestAdapters();
+    await seedPin(adapters);
+    adapters.secureStore.isReadable = false;
+    await renderApp(adapters);
+    await openTab('Locker');
+    adapters.secureStore.isReadable = true;
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
+  });
+});
+
+describe('relocking', () => {
+  test('the Lock button closes the Locker', async () => {
+    await renderAppWithPin();
+    await openLocker();
+
+    await pressButton('Lock');
+
+    expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['closes the Locker', '1234'],
+    ['discards a partly typed PIN', '123'],
+  ])('a change of tab %s', async (_outcome, digits) => {
+    await renderAppWithPin();
+    await openLocker(digits);
+
+    await openTab('Browser');
+    await openTab('Locker');
+
+    expect(screen.getByLabelText('0 of 4 digits entered')).toBeOnTheScreen();
+  });
+
+  test('a touch restarts the idle timeout', async () => {
+    await renderAppWithPin();
+    await openTab('Locker');
+    jest.useFakeTimers();
+    await enterPin();
+    await advanceTime(50_000);
+
+    fireEvent(
+      screen.getByTestId('locker-guard'),
+      'startShouldSetResponderCapture',
+    );
+    await advanceTime(50_000);
+
+    expect(screen.getByText('Your Locker is empty')).toBeOnTheScreen();
+  });
+
+  test('the background closes the player of a locked video', async () => {
+    const adapters = await playLockedVideo();
+
+    await setLifecycleState(adapters, 'background');
+    await setLifecycleState(adapters, 'active');
+
+    expect(screen.queryByTestId('video-surface')).toBeNull();
+    expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
+  });
+});
+
+describe('the player of a locked video', () => {
+  test('blocks screenshots', async () => {
+    const adapters = await playLockedVideo();
+
+    expect(adapters.screenProtection.isEnabled).toBe(true);
+  });
+
+  test('is covered in the app switcher', async () => {
+    const adapters = await playLockedVideo();
+
+    await setLifecycleState(adapters, 'inactive');
+
+    expect(screen.getByTestId('privacy-cover')).toBeOnTheScreen();
+  });
+});
