@@ -37,7 +37,7 @@ async function playLockedVideo() {
   return adapters;
 }
 
-afterEach(() => jest.useRealTimers());
+jest.useFakeTimers();
 
 test('check 9: a locked video leaves the Library, and the Locker asks for the PIN after the background', async () => {
   const { adapters } = await renderLibrary([
@@ -61,7 +61,6 @@ test('check 9: a locked video leaves the Library, and the Locker asks for the PI
 test('check 10: five wrong PINs show a 30 s countdown and disable the keypad', async () => {
   await renderAppWithPin();
   await openTab('Locker');
-  jest.useFakeTimers();
 
   for (let attemptIndex = 0; attemptIndex < 5; attemptIndex++) {
     await enterPin(WRONG_PIN);
@@ -76,9 +75,7 @@ test('check 10: five wrong PINs show a 30 s countdown and disable the keypad', a
 describe('Locker Unlock', () => {
   async function startLockout() {
     await renderAppWithPin({ failedAttempts: 4 });
-    await openTab('Locker');
-    jest.useFakeTimers();
-    await enterPin(WRONG_PIN);
+    await openLocker(WRONG_PIN);
   }
 
   test('shows the remaining attempts after a wrong PIN', async () => {
@@ -155,9 +152,7 @@ describe('relocking', () => {
 
   test('a touch restarts the idle timeout', async () => {
     await renderAppWithPin();
-    await openTab('Locker');
-    jest.useFakeTimers();
-    await enterPin();
+    await openLocker();
     await advanceTime(50_000);
 
     fireEvent(

@@ -66,6 +66,8 @@ async function completeDownload(options) {
   await waitFor(() => expect(adapters.notifications.delivered.size).toBe(1));
 }
 
+jest.useFakeTimers();
+
 beforeEach(async () => {
   ({ store, adapters } = await renderAppWithPin());
 });

@@ -42,6 +42,8 @@ async function authorizeInSettings(rowName) {
   await enterPin();
 }
 
+jest.useFakeTimers();
+
 describe('PIN Setup', () => {
   let adapters;
 
