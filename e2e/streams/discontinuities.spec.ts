@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { analyzeMedia } from './support/analyzeMedia';
 import { expectCompleteFile, expectInSync } from './support/expectCompleteFile';
+import { expectRefusal } from './support/expectRefusal';
 import { AAC, H264, H265, HLS, HLS_FMP4 } from './support/ffmpeg';
 import { joinPlaylists, SEPARATE_AUDIO_MASTER } from './support/playlists';
 import { test } from './support/streamSite';
@@ -150,9 +151,6 @@ for (const [name, adOptions] of Object.entries(FORMAT_CHANGES)) {
   test(`refuses an ad with another ${name}`, async ({ site }) => {
     encodeAdBreak(site, `${H264} ${AAC} ${HLS}`, `${adOptions} ${HLS}`);
 
-    expect(await site.downloadStream('index.m3u8')).toMatchObject({
-      state: 'failed',
-      errorCode: 'unsupported',
-    });
+    expectRefusal(await site.downloadStream('index.m3u8'), 'codec_change');
   });
 }

@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { buildTimestampTag } from '@dev/testing/streams/buildTimestampTag';
 
 import { expectCompleteFile } from './support/expectCompleteFile';
+import { expectRefusal } from './support/expectRefusal';
 import { AAC, H264, H265, HLS, HLS_FMP4 } from './support/ffmpeg';
 import { SEPARATE_AUDIO_MASTER } from './support/playlists';
 import { test } from './support/streamSite';
@@ -78,9 +79,7 @@ for (const [audioCodec, options] of Object.entries(PACKED_ENCODINGS)) {
     site.encodeClip(options);
     site.editBytes(`audio1.${audioCodec}`, bytes => bytes.subarray(0, 2001));
 
-    expect(await site.downloadStream('audio.m3u8')).toMatchObject({
-      state: 'failed',
-    });
+    expectRefusal(await site.downloadStream('audio.m3u8'), 'damaged_segment');
   });
 }
 

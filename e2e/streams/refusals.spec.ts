@@ -1,27 +1,45 @@
 import { expect } from '@playwright/test';
 
 import { expectCompleteFile } from './support/expectCompleteFile';
+import { expectRefusal } from './support/expectRefusal';
 import { AAC, H264, H265, HLS, HLS_FMP4 } from './support/ffmpeg';
 import { listSegmentNames } from './support/playlists';
 import { test } from './support/streamSite';
 
-const UNSUPPORTED = { state: 'failed', errorCode: 'unsupported' };
 const KEY = '0123456789abcdef0123456789abcdef';
 
-const REFUSED_ENCODINGS = {
-  'AES-128 encryption': `${H264} ${AAC} ${HLS} -hls_enc 1`,
-  'encrypted samples that the playlist does not declare': `${H264} ${AAC} ${HLS_FMP4} -hls_segment_options encryption_scheme=cenc-aes-ctr:encryption_key=${KEY}:encryption_kid=${KEY}`,
-  'a live playlist': `${H264} ${AAC} -f hls -hls_flags omit_endlist`,
-  'MPEG-2 video, instead of saving only the sound': `-c:v mpeg2video ${AAC} ${HLS}`,
-  'AAC in LATM, instead of saving a silent file': `${H264} ${AAC} ${HLS} -hls_segment_options mpegts_flags=latm`,
-  'Opus in MPEG-TS, instead of saving a silent file': `${H264} -c:a libopus ${HLS}`,
-};
+const COMMON_ENCRYPTION = `encryption_scheme=cenc-aes-ctr:encryption_key=${KEY}:encryption_kid=${KEY}`;
 
-for (const [name, options] of Object.entries(REFUSED_ENCODINGS)) {
-  test(`refuses ${name}`, async ({ site }) => {
+const REFUSED_ENCODINGS = [
+  [
+    'AES-128',
+    'encrypted',
+    `${H264} ${AAC} ${HLS} -hls_enc 1 -hls_enc_key ${KEY}`,
+  ],
+  [
+    'encryption that the playlist does not declare',
+    'encrypted',
+    `${H264} ${AAC} ${HLS_FMP4} -hls_segment_options ${COMMON_ENCRYPTION}`,
+  ],
+  [
+    'a playlist without an end',
+    'live',
+    `${H264} ${AAC} -f hls -hls_flags omit_endlist`,
+  ],
+  ['MPEG-2 video', 'unsupported_codec', `-c:v mpeg2video ${AAC} ${HLS}`],
+  [
+    'AAC in LATM',
+    'unsupported_codec',
+    `${H264} ${AAC} ${HLS} -hls_segment_options mpegts_flags=latm`,
+  ],
+  ['Opus in MPEG-TS', 'unsupported_codec', `${H264} -c:a libopus ${HLS}`],
+];
+
+for (const [name, reason, options] of REFUSED_ENCODINGS) {
+  test(`refuses ${name} as ${reason}`, async ({ site }) => {
     site.encodeClip(`${options} index.m3u8`);
 
-    expect(await site.downloadStream('index.m3u8')).toMatchObject(UNSUPPORTED);
+    expectRefusal(await site.downloadStream('index.m3u8'), reason);
   });
 }
 
@@ -42,9 +60,7 @@ for (const [name, options] of Object.entries(ENCODINGS)) {
         bytes => bytes.subarray(0, Math.floor(bytes.length / 2 / 188) * 188),
       );
 
-      expect(await site.downloadStream('index.m3u8')).toMatchObject({
-        state: 'failed',
-      });
+      expectRefusal(await site.downloadStream('index.m3u8'), 'damaged_segment');
     });
   }
 }

@@ -38,7 +38,7 @@ function decodeVideo(filePath, frames) {
   const { stdout: lumas, stderr } = runTool(
     'ffmpeg',
     filePath,
-    '-map 0:v -vf scale=1:1,setpts=N/TB -vsync passthrough -pix_fmt gray -f rawvideo -',
+    '-map 0:v -vf scale=1:1 -vsync passthrough -enc_time_base 1/90000 -pix_fmt gray -f rawvideo -',
   );
   const whiteFrames = frames.filter((_, index) => lumas[index] > WHITE_LUMA);
   return {

@@ -13,7 +13,8 @@ function runDownloadCommand(url, outputDirectory) {
     execFile(
       'npm',
       [...commandArguments, '--output-directory', outputDirectory],
-      (_, stdout) => resolve(JSON.parse(stdout.trim().split('\n').at(-1))),
+      (_, stdout, stderr) =>
+        resolve({ ...JSON.parse(stdout), message: stderr.trim() }),
     );
   });
 }
@@ -34,7 +35,7 @@ function createSite(directory, origin, outputDirectory) {
     editBytes: (name, editContent) =>
       writeFile(name, editContent(fs.readFileSync(resolvePath(name)))),
     encodeClip: (options, source) => encodeClip(directory, options, source),
-    /** Runs dev:download on the named manifest, and returns its JSON outcome. */
+    /** Runs dev:download on the named manifest, and returns its JSON outcome with the failure message. */
     downloadStream: name =>
       runDownloadCommand(`${origin}/${name}`, outputDirectory),
   };

@@ -16,12 +16,14 @@ function findPresentation(
     return offered[0];
   }
   const { videoId, audioId } = streamSelection;
-  const ofSameKind = offered.filter(({ video }) => !video === !videoId);
+  const candidates = offered.filter(
+    candidate => candidate.height === height && !candidate.video === !videoId,
+  );
   // A server that generates the manifest per request can change its ids and bitrates.
   const presentation =
-    ofSameKind.find(
+    candidates.find(
       ({ video, audio }) => video?.id === videoId && audio?.id === audioId,
-    ) ?? ofSameKind.find(candidate => candidate.height === height);
+    ) ?? candidates.at(0);
   if (!presentation) {
     throw new UnsupportedStreamError(
       'invalid_manifest',

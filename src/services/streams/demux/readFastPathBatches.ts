@@ -15,16 +15,13 @@ import { readVideoFormat } from './readTrackFormat';
 /** mediabunny reads on until every stream of the program has started, which one may never do. */
 const MAX_PROBE_BYTES = 32_000_000;
 
-/** Has mediabunny read the picture size and colours from files, once packets hold a key frame. */
+/** Has mediabunny read the picture size and colours from files. packets must hold a key frame. */
 async function probeVideoFormat(
   files: SegmentFile[],
   packets: Packet[],
   context: MergeContext,
-): Promise<VideoFormat | undefined> {
+): Promise<VideoFormat> {
   const keyFrameIndex = packets.findIndex(({ isKey }) => isKey);
-  if (keyFrameIndex < 0) {
-    return undefined;
-  }
   const reader = createSegmentReader(files, context);
   const format = await queryMediaInput(
     { ...reader, sizeBytes: Math.min(reader.sizeBytes, MAX_PROBE_BYTES) },
@@ -57,7 +54,11 @@ export async function* readFastPathBatches(
   for await (const frames of readFrameBatches(files, program, context)) {
     const video = videoClock.toPackets(frames.video);
     const audio = audioClock.toPackets(frames.audio);
-    videoFormat ??= await probeVideoFormat(files, video, context);
+    if (!videoFormat && video.some(({ isKey }) => isKey)) {
+      // The key frame can end in the next segment.
+      const filesRead = files.slice(0, files.indexOf(frames.files[0]) + 2);
+      videoFormat = await probeVideoFormat(filesRead, video, context);
+    }
     const audioFormat = audio[0] && readAdtsFormat(audio[0].data);
     yield {
       ...frames,

@@ -8,28 +8,29 @@ import { readLibraryBatches } from './readLibraryBatches';
 type SegmentGroup = Pick<PacketBatch, 'files' | 'followsIntactSegment'>;
 
 /** Checks files for lost packets, which mediabunny does not, and groups each with those that depend on it. */
-async function listSegmentGroups(
+async function* readSegmentGroups(
   files: SegmentFile[],
   program: Program,
   context: MergeContext,
-): Promise<SegmentGroup[]> {
+): AsyncGenerator<SegmentGroup> {
   const demuxer = new TransportDemuxer(program);
-  const groups: SegmentGroup[] = [];
+  let group: SegmentGroup = { files: [], followsIntactSegment: false };
   for (const file of files) {
     await demuxer.checkSegment(file, context);
-    const hasTables = file.hasProgramTables || file.initialization;
-    const openGroup = groups.at(-1);
-    if (openGroup && !(hasTables && demuxer.startsAtRandomAccessPoint())) {
-      openGroup.files.push(file);
-    } else {
-      groups.push({
-        files: [file],
+    const isIndependent =
+      (file.hasProgramTables || file.initialization) &&
+      demuxer.startsAtRandomAccessPoint();
+    if (isIndependent && group.files.length > 0) {
+      yield group;
+      group = {
+        files: [],
         followsIntactSegment: demuxer.followsIntactSegment(),
-      });
+      };
     }
+    group.files.push(file);
   }
   demuxer.assertComplete();
-  return groups;
+  yield group;
 }
 
 /** Demuxes consecutive MPEG-TS segments whose codecs the fast path does not read. */
@@ -39,7 +40,7 @@ export async function* readLibraryTransportBatches(
   context: MergeContext,
 ): AsyncGenerator<PacketBatch> {
   const kinds = MEDIA_KINDS.filter(kind => program[kind]);
-  for (const group of await listSegmentGroups(files, program, context)) {
+  for await (const group of readSegmentGroups(files, program, context)) {
     for await (const batch of readLibraryBatches(group.files, kinds, context)) {
       yield { ...batch, ...group };
     }

@@ -53,16 +53,27 @@ function selectStreams(file: SegmentFile, kinds: MediaKind[]): Program {
   return program;
 }
 
+async function* readTransportBatches(
+  run: SegmentFile[],
+  kinds: MediaKind[],
+  context: MergeContext,
+): AsyncGenerator<PacketBatch> {
+  const program = selectStreams(run[0], kinds);
+  const isSilentPartOfAudio = !program.audio && !kinds.includes('video');
+  if (!isSilentPartOfAudio) {
+    yield* kinds.some(kind => program[kind]?.handling === 'library')
+      ? readLibraryTransportBatches(run, program, context)
+      : readFastPathBatches(run, program, context);
+  }
+}
+
 async function* readRunBatches(
   run: SegmentFile[],
   kinds: MediaKind[],
   context: MergeContext,
 ): AsyncGenerator<PacketBatch> {
   if (run[0].container === 'mpegTs') {
-    const program = selectStreams(run[0], kinds);
-    yield* kinds.some(kind => program[kind]?.handling === 'library')
-      ? readLibraryTransportBatches(run, program, context)
-      : readFastPathBatches(run, program, context);
+    yield* readTransportBatches(run, kinds, context);
   } else if (run[0].container === 'packedAudio') {
     yield* readPackedAudioBatches(run, kinds, context);
   } else {
@@ -78,9 +89,12 @@ export async function* readTrackBatches(
   kinds: MediaKind[],
   context: MergeContext,
 ): AsyncGenerator<PacketBatch> {
-  const canFormatChange = files.some(
-    ({ initialization }) => initialization !== files[0].initialization,
-  );
+  const canFormatChange = files
+    .slice(1)
+    .some(
+      ({ initialization }) =>
+        !initialization || initialization !== files[0].initialization,
+    );
   for (const run of splitIntoRuns(files)) {
     // MPEG-TS already carries its parameter sets in each key frame.
     const needsParameterSets = canFormatChange && run[0].container !== 'mpegTs';

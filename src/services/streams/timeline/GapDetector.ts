@@ -48,7 +48,10 @@ export class GapDetector {
   checkEnding(): void {
     const lastFile = this.files.at(-1);
     const shortfall = this.measureShortfall();
-    if (lastFile?.container === 'mpegTs' && Number.isFinite(shortfall)) {
+    const { video, audio } = this.segmentSpans;
+    // The structure of the other containers has already shown that their media is complete.
+    const needsCheck = lastFile?.container === 'mpegTs' || (!video && !audio);
+    if (lastFile && needsCheck && Number.isFinite(shortfall)) {
       this.assertTolerable(
         shortfall - this.overstatement,
         lastFile.endsAbruptly,
