@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { analyzeMedia } from './support/analyzeMedia';
 import { expectCompleteFile, expectInSync } from './support/expectCompleteFile';
 import { expectRefusal } from './support/expectRefusal';
-import { AAC, H264, H265, HLS, HLS_FMP4 } from './support/ffmpeg';
+import { AAC, H264, H265, HLS, HLS_FMP4, SHARED_CLOCK } from './support/ffmpeg';
 import { joinPlaylists, SEPARATE_AUDIO_MASTER } from './support/playlists';
 import { test } from './support/streamSite';
 
@@ -100,12 +100,8 @@ for (const [audioCodec, encoder] of Object.entries({
 test('keeps separate audio that is shorter than each part in sync', async ({
   site,
 }) => {
-  encodePart(site, 'picture', `-an ${H264} -avoid_negative_ts disabled ${HLS}`);
-  encodePart(
-    site,
-    'sound',
-    `-vn -t 1.8 ${AAC} -avoid_negative_ts disabled ${HLS}`,
-  );
+  encodePart(site, 'picture', `-an ${H264} ${SHARED_CLOCK} ${HLS}`);
+  encodePart(site, 'sound', `-vn -t 1.8 ${AAC} ${SHARED_CLOCK} ${HLS}`);
   joinPlaylists(site, 'video.m3u8', Array(10).fill('picture.m3u8'));
   joinPlaylists(site, 'audio.m3u8', Array(10).fill('sound.m3u8'));
   site.writeFile('master.m3u8', SEPARATE_AUDIO_MASTER);

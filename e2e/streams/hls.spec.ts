@@ -4,7 +4,7 @@ import { buildTimestampTag } from '@dev/testing/streams/buildTimestampTag';
 
 import { expectCompleteFile } from './support/expectCompleteFile';
 import { expectRefusal } from './support/expectRefusal';
-import { AAC, H264, H265, HLS, HLS_FMP4 } from './support/ffmpeg';
+import { AAC, H264, H265, HLS, HLS_FMP4, SHARED_CLOCK } from './support/ffmpeg';
 import { SEPARATE_AUDIO_MASTER } from './support/playlists';
 import { test } from './support/streamSite';
 
@@ -43,8 +43,8 @@ for (const [container, options] of Object.entries({
     site,
   }) => {
     site.encodeClip(
-      `-an ${H264} -avoid_negative_ts disabled ${options} -hls_fmp4_init_filename video.mp4 video.m3u8 ` +
-        `-vn ${AAC} -avoid_negative_ts disabled ${options} -hls_fmp4_init_filename audio.mp4 audio.m3u8`,
+      `-an ${H264} ${SHARED_CLOCK} ${options} -hls_fmp4_init_filename video.mp4 video.m3u8 ` +
+        `-vn ${AAC} ${SHARED_CLOCK} ${options} -hls_fmp4_init_filename audio.mp4 audio.m3u8`,
     );
     site.writeFile('master.m3u8', SEPARATE_AUDIO_MASTER);
 

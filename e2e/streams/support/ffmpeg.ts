@@ -11,6 +11,8 @@ export const AAC = '-c:a aac';
 export const HLS = '-f hls -hls_time 2 -hls_playlist_type vod';
 export const HLS_FMP4 = `${HLS} -hls_segment_type fmp4`;
 export const DASH = '-f dash -seg_duration 2';
+/** Keeps ffmpeg from shifting each output by its own encoder delay. */
+export const SHARED_CLOCK = '-output_ts_offset 1';
 
 /** True for 0.2 s from the middle of each second. */
 const IS_MARKER_TIME = 'between(mod(t,1),0.499,0.7)';
