@@ -26,7 +26,8 @@ function describeDeletion(mediaFiles: MediaFile[]): {
   const [{ kind, name }] = mediaFiles;
   return {
     title: kind === 'video' ? 'Delete this video?' : 'Delete this audio file?',
-    message: `“${name}” will be deleted from this phone. This cannot be undone.`,
+    // A right-to-left name at the start would set the direction of the whole sentence.
+    message: `The file “${name}” will be deleted from this phone. This cannot be undone.`,
   };
 }
 

@@ -64,7 +64,7 @@ const MediaOverlays: React.FC<MediaOverlaysProps> = ({
       {openOverlay === 'missing' && (
         <ActionDialog
           title="This file is missing"
-          message={`“${mediaFile.name}” is no longer on this phone, so it cannot be played or shared.`}
+          message={`The file “${mediaFile.name}” is no longer on this phone, so it cannot be played or shared.`}
           confirmLabel="Delete"
           onConfirm={onDelete}
           onCancel={onClose}

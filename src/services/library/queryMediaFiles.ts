@@ -3,34 +3,33 @@ import type { KindFilter, MediaFile, SortOrder } from '@/types/library';
 import { foldText } from './foldText';
 
 /** Numbers in names are padded to this length, so that "Part 2" sorts before "Part 10". */
-const NUMBER_KEY_LENGTH = 16;
-
-type KeyGetter<Key> = (mediaFile: MediaFile) => Key;
+const NUMBER_KEY_LENGTH = 10;
+const NUMBERS = /\d+/g;
 
 /** Records are immutable, so a key stays valid for as long as its record exists. */
-function cacheByRecord(buildKey: KeyGetter<string>): KeyGetter<string> {
-  const keysByRecord = new WeakMap<MediaFile, string>();
-  return mediaFile => {
-    let key = keysByRecord.get(mediaFile);
-    if (key === undefined) {
-      key = buildKey(mediaFile);
-      keysByRecord.set(mediaFile, key);
-    }
-    return key;
-  };
+const searchKeysByRecord = new WeakMap<MediaFile, string>();
+
+function getSearchKey(mediaFile: MediaFile): string {
+  let searchKey = searchKeysByRecord.get(mediaFile);
+  if (searchKey === undefined) {
+    searchKey = foldText(mediaFile.name);
+    searchKeysByRecord.set(mediaFile, searchKey);
+  }
+  return searchKey;
 }
 
-const getSearchKey = cacheByRecord(({ name }) => foldText(name));
+function padNumber(digits: string): string {
+  return digits.padStart(NUMBER_KEY_LENGTH, '0');
+}
 
 // Intl.Collator would call into the platform for each comparison on Hermes.
-const SORT_KEY_GETTERS: Record<SortOrder['key'], KeyGetter<string | number>> = {
+const SORT_KEY_GETTERS: Record<
+  SortOrder['key'],
+  (mediaFile: MediaFile) => string | number
+> = {
   date: file => file.createdAt,
   size: file => file.sizeBytes,
-  name: cacheByRecord(file =>
-    getSearchKey(file).replace(/\d+/g, digits =>
-      digits.padStart(NUMBER_KEY_LENGTH, '0'),
-    ),
-  ),
+  name: file => getSearchKey(file).replace(NUMBERS, padNumber),
 };
 
 /** Returns a sorted copy; files with equal keys keep their order. */
