@@ -59,6 +59,18 @@ describe.each(FILES)('a %s file is saved byte for byte', (_size, body) => {
     },
   );
 
+  test('when the server answers each range from offset 0', async () => {
+    const { hash } = await downloadFrom(({ headers }) => {
+      headers.range &&= headers.range.replace(
+        /(\d+)-(\d+)/,
+        (_, first, last) => `0-${last - first}`,
+      );
+      return { body, headers: { etag: '"1"' } };
+    });
+
+    expect(hash).toBe(hashBody(body));
+  });
+
   test('when every response has a new ETag', async () => {
     const { hash } = await downloadFrom(({ index }) => ({
       body,

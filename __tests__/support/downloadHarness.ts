@@ -45,6 +45,8 @@ afterEach(async () => {
   for (const cleanUp of cleanupFunctions.splice(0).reverse()) {
     await cleanUp();
   }
+  // redux-persist clears its interval on the next tick, before another test fakes clearInterval.
+  await setTimeout(2);
   waitForDelay.mockClear();
   jest.useRealTimers();
 });

@@ -1,32 +1,14 @@
 import path from 'node:path';
-import { parseArgs } from 'node:util';
 
 import { startRuntime } from '@/store/startRuntime';
 import type { MediaCandidate } from '@/types/candidate';
-import { parseHttpUrl } from '@/utils/url';
 
 import { createNodeAdapters } from '../adapters/node';
 import { downloadCandidate, type DownloadOutcome } from './downloadCandidate';
+import { parseUrlArguments } from './parseUrlArguments';
 
 const USAGE =
   'usage: npm run --silent dev:download -- <http(s) url> --output-directory <path>';
-
-function parseArguments(): { url: URL; outputDirectory: string } {
-  const { positionals, values } = parseArgs({
-    allowPositionals: true,
-    options: { 'output-directory': { type: 'string' } },
-  });
-  const url = parseHttpUrl(positionals[0] ?? '');
-  if (!url || positionals.length > 1 || !values['output-directory']) {
-    throw new Error(USAGE);
-  }
-  // npm runs scripts in the package root; INIT_CWD is the caller's directory.
-  const outputDirectory = path.resolve(
-    process.env.INIT_CWD ?? '',
-    values['output-directory'],
-  );
-  return { url, outputDirectory };
-}
 
 function buildUrlCandidate(url: URL): MediaCandidate {
   return {
@@ -42,7 +24,10 @@ function buildUrlCandidate(url: URL): MediaCandidate {
 }
 
 async function downloadUrl(): Promise<DownloadOutcome> {
-  const { url, outputDirectory } = parseArguments();
+  const { url, outputDirectory } = parseUrlArguments(USAGE);
+  if (!outputDirectory) {
+    throw new Error(USAGE);
+  }
   const runtime = await startRuntime(createNodeAdapters(outputDirectory));
   try {
     return await downloadCandidate(

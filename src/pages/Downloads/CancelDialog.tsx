@@ -28,7 +28,7 @@ const CancelDialog: React.FC<CancelDialogProps> = ({ taskId, onClose }) => {
     isCancellable && (
       <ActionDialog
         title="Cancel this download?"
-        message={`What has arrived of “${getTaskTitle(task)}” will be deleted.`}
+        message={`“${getTaskTitle(task)}” will stop, and the part already downloaded will be deleted.`}
         confirmLabel="Cancel download"
         onConfirm={() => dispatch(cancelDownload(taskId))}
         cancelLabel="Keep"

@@ -4,6 +4,7 @@ import {
   isTaskRetryable,
   isTaskUnfinished,
 } from '@/services/downloads/taskState';
+import { selectIsStorageReconciled } from '@/store/device/selectors';
 import { selectAllTasks } from '@/store/downloads/selectors';
 import type { DownloadTask } from '@/types/download';
 
@@ -16,8 +17,12 @@ const getFinishTime = ({ finishedAt = '' }: DownloadTask): number =>
 
 /** Unfinished tasks in queue order, then failed and cancelled ones, then completed ones, newest first. */
 export const selectListItems = createSelector(
-  [selectAllTasks],
-  (tasks): ListItem[] => {
+  [selectAllTasks, selectIsStorageReconciled],
+  (tasks, isStorageReconciled): ListItem[] => {
+    // Before reconciliation, a row may name a file whose move into the Locker was interrupted.
+    if (!isStorageReconciled) {
+      return tasks.filter(isTaskUnfinished);
+    }
     const incompleteTasks = [
       ...tasks.filter(isTaskUnfinished),
       ...tasks.filter(isTaskRetryable),

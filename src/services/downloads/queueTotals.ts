@@ -4,19 +4,22 @@ import { sumBy } from '@/utils/sumBy';
 export interface QueueTotals {
   /** Bytes per second. */
   speedBps: number;
-  /** From 0 to 1; absent when a size is unknown. */
+  /** From 0 to 1; absent when no size is known. */
   fraction?: number;
-  /** Absent when a size is unknown or nothing is arriving. */
+  /** Absent when no size is known or nothing is arriving. */
   remainingMs?: number;
 }
 
+/** A download of unknown size counts only towards speedBps. */
 export function sumProgress(progressList: DownloadProgress[]): QueueTotals {
   const speedBps = sumBy(progressList, progress => progress.speedBps);
   const bytesTotal = sumBy(progressList, progress => progress.bytesTotal ?? 0);
-  if (bytesTotal === 0 || progressList.some(progress => !progress.bytesTotal)) {
+  if (bytesTotal === 0) {
     return { speedBps };
   }
-  const bytesReceived = sumBy(progressList, progress => progress.bytesReceived);
+  const bytesReceived = sumBy(progressList, progress =>
+    progress.bytesTotal ? progress.bytesReceived : 0,
+  );
   return {
     speedBps,
     fraction: bytesReceived / bytesTotal,

@@ -1,10 +1,12 @@
 import { selectNetworkState } from '../device/selectors';
 import { observeStore } from '../observeStore';
 import type { RootState, StartController } from '../types';
-import { resumeTasks } from './taskThunks';
+import { pauseNetworkFailures, resumeTasks } from './taskThunks';
 
 /** Lets a connection that has just returned become usable. */
 const AUTO_RESUME_DELAY_MS = 5000;
+/** Android can report a lost internet connection this long after requests begin to fail. */
+const MAX_OFFLINE_REPORT_DELAY_MS = 120_000;
 
 const selectIsOnline = (state: RootState): boolean =>
   selectNetworkState(state).isOnline;
@@ -24,6 +26,10 @@ export const startAutoResumeController: StartController = store => {
     clearTimeout(timer);
     if (isOnline) {
       timer = setTimeout(resumeInterruptedTasks, AUTO_RESUME_DELAY_MS);
+    } else {
+      store.dispatch(
+        pauseNetworkFailures(Date.now() - MAX_OFFLINE_REPORT_DELAY_MS),
+      );
     }
   });
   return () => {

@@ -1,6 +1,7 @@
 import type { ProgressNotification } from '@/types/adapters/downloads';
 import { ignoreRejection } from '@/utils/ignoreRejection';
 
+import { selectLifecycleState } from '../device/selectors';
 import { observeStore } from '../observeStore';
 import type { RootState, StartController } from '../types';
 import { waitForState } from '../waitForState';
@@ -21,9 +22,8 @@ export const startBackgroundController: StartController = (
   ): ProgressNotification | undefined =>
     selectProgressNotification(state, platform);
 
-  function updateProgress(
-    notification: ProgressNotification | undefined,
-  ): void {
+  function updateProgress(): void {
+    const notification = selectNotification(store.getState());
     ignoreRejection(
       notification
         ? backgroundWork.showProgress(notification)
@@ -41,20 +41,13 @@ export const startBackgroundController: StartController = (
     await flushState();
   });
 
-  updateProgress(selectNotification(store.getState()));
+  updateProgress();
   updateDeferredWork(selectHasPendingTask(store.getState()));
-  const unsubscribeProgress = observeStore(
-    store,
-    selectNotification,
-    updateProgress,
-  );
-  const unsubscribePending = observeStore(
-    store,
-    selectHasPendingTask,
-    updateDeferredWork,
-  );
-  return () => {
-    unsubscribeProgress();
-    unsubscribePending();
-  };
+  const unsubscribeFunctions = [
+    observeStore(store, selectNotification, updateProgress),
+    // The service can start only in the foreground.
+    observeStore(store, selectLifecycleState, updateProgress),
+    observeStore(store, selectHasPendingTask, updateDeferredWork),
+  ];
+  return () => unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
 };

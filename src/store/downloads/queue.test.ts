@@ -62,6 +62,22 @@ describe('going offline', () => {
     expect(getTaskStates(queue)).toEqual(['running']);
   });
 
+  test('pauses a task that failed before the system reported the loss', async () => {
+    const queue = await startQueue();
+    jest
+      .spyOn(queue.adapters.httpClient, 'sendRequest')
+      .mockRejectedValue(new Error('Unable to resolve host'));
+    const id = enqueueVideo(queue);
+    await advanceTime(30_000);
+
+    await queue.setNetwork(OFFLINE);
+
+    expect(queue.getTask(id)).toMatchObject({
+      state: 'paused',
+      pauseReason: 'network',
+    });
+  });
+
   test('keeps the slot of a task ahead of those queued after it', async () => {
     const queue = await startQueue({ maxParallel: 1 });
     enqueueVideo(queue);

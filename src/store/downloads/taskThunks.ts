@@ -9,6 +9,13 @@ import type { AppThunk } from '../types';
 import { selectAllTasks } from './selectors';
 import { tasksRemoved, tasksUpdated } from './slice';
 
+const NO_FAILURE: Partial<DownloadTask> = {
+  errorCode: undefined,
+  errorReason: undefined,
+  shortfallBytes: undefined,
+  finishedAt: undefined,
+};
+
 type TaskPredicate = (task: DownloadTask) => boolean;
 
 // These thunks only change records; the controller starts, stops and cleans up to match them.
@@ -51,12 +58,17 @@ export const resumeAllDownloads = (): AppThunk => resumeTasks(() => true);
 
 export const retryDownload = (id: string): AppThunk =>
   updateTasks(task => task.id === id && isTaskRetryable(task), {
+    ...NO_FAILURE,
     state: 'queued',
-    errorCode: undefined,
-    errorReason: undefined,
-    shortfallBytes: undefined,
-    finishedAt: undefined,
   });
+
+/** Turns each network failure since sinceMs into a pause that ends by itself. */
+export const pauseNetworkFailures = (sinceMs: number): AppThunk =>
+  updateTasks(
+    ({ errorCode, finishedAt = '' }) =>
+      errorCode === 'network' && Date.parse(finishedAt) >= sinceMs,
+    { ...NO_FAILURE, state: 'paused', pauseReason: 'network' },
+  );
 
 /** A private task leaves no row. */
 export const cancelDownload =

@@ -29,8 +29,13 @@ async function compareSample(
   dataPath: string,
   sample: ByteRange,
 ): Promise<void> {
-  const { bytes, supportsRange } = await probeRange(session, file, sample);
-  if (!supportsRange && !file.validator) {
+  const { bytes, supportsRange, servedLength } = await probeRange(
+    session,
+    file,
+    sample,
+  );
+  // A 200 reply still confirms a validator. A 206 for another range discredits every range.
+  if (!supportsRange && (!file.validator || servedLength !== undefined)) {
     throw new RestartError('range_ignored');
   }
   const storedBytes = readByteRange(
