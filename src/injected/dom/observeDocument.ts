@@ -8,6 +8,7 @@ const PRESENTATION_ATTRIBUTE = /^(class|style|aria-|transform|d$)/;
 
 const OBSERVER_OPTIONS = { childList: true, subtree: true, attributes: true };
 
+const observedRoots = new WeakSet<Node>();
 const pendingScripts = new Set<Element>();
 const inspectElementSafely = suppressErrors(inspectElement);
 
@@ -83,8 +84,11 @@ const mutationObserver = new MutationObserver(
 );
 
 function observeRoot(root: Document | ShadowRoot): void {
-  mutationObserver.observe(root, OBSERVER_OPTIONS);
-  inspectElements(root.querySelectorAll('*'));
+  if (!observedRoots.has(root)) {
+    observedRoots.add(root);
+    mutationObserver.observe(root, OBSERVER_OPTIONS);
+    inspectElements(root.querySelectorAll('*'));
+  }
 }
 
 /** Inspects every present and future element of the document and of its shadow roots, closed ones included. */

@@ -17,7 +17,7 @@ const KEY_PATTERNS = {
   soundtrack: /^(music|sound)(_info)?$/,
   /** A URL here may be media although it has no extension. */
   media:
-    /(^|_)(videos?|audio|play(able|back|list)?|streams?|hls|dash|mp4|manifest|progressive|renditions?|variants?|sources|formats|[hs]d|download_addr|content_url)(_|$)/,
+    /(^|_)(videos?|audio|play(able|back|list)?|streams?|hls|dash|mp4|manifest|progressive|renditions?|variants?|sources|formats|[hs]d|download_addr|(content|media)_(url|src))(_|$)/,
   /** A URL here is not media unless its extension says so. */
   nonMedia:
     /(^|_)(page|embed|share|permalink|canonical|license|tracking|beacon|profile|avatar|sprites?|storyboards?)(_|$)/,

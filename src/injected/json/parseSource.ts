@@ -10,7 +10,7 @@ import type { VariantFormat } from '@/types/candidate';
 import type { ReportedSource } from '@/types/pageMessage';
 
 import { resolveUrl, unescapeHtml } from '../pageText';
-import type { JsonObject } from './jsonFields';
+import { type JsonObject, listFields } from './jsonFields';
 import { CONTENT_TYPE_KEYS, hasKeyRole } from './jsonKeys';
 
 const URL_START = /^(https?:\/|\.{0,2})\//i;
@@ -58,10 +58,14 @@ function decodeText(text: string): string {
 
 /** True when the keys suggest that an extensionless URL is media. A probe then decides. */
 function isMediaLocation({ key, parentKey, owner }: JsonLocation): boolean {
-  const namingKey = hasKeyRole(key, 'address') ? parentKey : key;
+  const isAddress = hasKeyRole(key, 'address');
+  const namingKey = isAddress ? parentKey : key;
+  const isSuggested =
+    hasKeyRole(namingKey, 'media') ||
+    getDeclaredFormat(owner) !== undefined ||
+    (isAddress && listFields(owner, 'bitrate').length > 0);
   return (
-    (getDeclaredFormat(owner) !== undefined ||
-      hasKeyRole(namingKey, 'media')) &&
+    isSuggested &&
     !hasKeyRole(namingKey, 'thumbnail') &&
     !hasKeyRole(namingKey, 'nonMedia')
   );

@@ -9,7 +9,7 @@ const MAX_SCRIPT_LENGTH = 4 * 1024 * 1024;
 const MAX_LITERAL_COUNT = 5000;
 
 const MEDIA_HINT =
-  /mp[34d]|m3u|m4[av]|webm|\.mov|\.mkv|mpeg|video|audio|play|stream|hls|dash|manifest|progressive|rendition|variant|sources/i;
+  /mp[34d]|m3u|m4[av]|webm|\.mov|\.mkv|mpeg|video|audio|play|stream|hls|dash|manifest|progressive|rendition|variant|sources|bitrate|media_?url/i;
 
 /** A quick test that lets most text skip parsing. */
 export function hasMediaHint(text: string): boolean {

@@ -121,6 +121,7 @@ test.each([
 });
 
 test.each([
+  ['a bitrate beside it', { link: '/s/1', bitrate: 800 }],
   ['its key', { streamUrl: '/s/1' }],
   ['the key of its object', { video_versions: [{ url: '/s/1' }] }],
   ['a content type beside it', { at: '/s/1', mimeType: 'video/mp4' }],

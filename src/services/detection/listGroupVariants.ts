@@ -6,7 +6,7 @@ import { sortByScores } from '@/utils/sortByScores';
 import { isAudioFormat, isManifestFormat } from './mediaFormat';
 import { getProbedMedia } from './probeResults';
 
-export interface SourceVariant {
+interface SourceVariant {
   source: DetectedSource;
   variant: Variant;
 }
