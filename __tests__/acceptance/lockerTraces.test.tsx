@@ -209,6 +209,14 @@ describe('a private download', () => {
     expect(findScreenTraces()).toEqual([]);
   });
 
+  test('keeps its source page out of the app switcher', async () => {
+    adapters.remoteFiles.holdTransfers();
+
+    await startDownload({ isPrivate: true });
+
+    expect(adapters.screenProtection.isEnabled).toBe(true);
+  });
+
   test('leaves no trace in any notification', async () => {
     const showProgress = jest.spyOn(adapters.backgroundWork, 'showProgress');
 

@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { downloadVariant, openVideoPage } from '../support/browser';
 import { buildLibrarySeed } from '../support/library';
 import { enterNewPin, enterPin, setUpPin } from '../support/locker';
 import {
@@ -121,4 +122,17 @@ test('removing the PIN', async ({ page }) => {
   await saveScreenshot(page, 'pin-current');
   await enterPin(page);
   await saveScreenshot(page, 'pin-remove');
+});
+
+test('removing the PIN during a private download', async ({ page }) => {
+  await openPreview(page);
+  await setUpPin(page);
+  await openTab(page, 'Browser');
+  await openVideoPage(page);
+  await downloadVariant(page, '720p', { isPrivate: true });
+  await setPhoneCondition(page, 'isOffline', true);
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Remove PIN');
+  await enterPin(page);
+  await saveScreenshot(page, 'pin-remove-refused');
 });

@@ -5,6 +5,7 @@ import { TEST_PIN } from '@dev/testing/seedPin';
 import { startStoreWithPin } from '@dev/testing/startLockerStore';
 
 import { enqueueDownload } from '../downloads/enqueueDownload';
+import { importStarted } from '../library/importSlice';
 import { selectLibraryFiles } from '../library/selectors';
 import { authorizeWithPin } from './accessThunks';
 import { removePin } from './removePin';
@@ -39,6 +40,12 @@ test('keeps the PIN when a file cannot be moved', async () => {
 
   expect(await store.dispatch(removePin())).toBe('files_remain');
   expect(selectHasPin(store.getState())).toBe(true);
+});
+
+test('keeps the PIN during an import into the Locker', async () => {
+  store.dispatch(importStarted('locker'));
+
+  expect(await store.dispatch(removePin())).toBe('files_remain');
 });
 
 test('has moved every file out when the deletion of the PIN fails', async () => {

@@ -3,16 +3,20 @@ import { deleteLockerConfig } from '@/services/locker/configStorage';
 import { selectIsStorageReconciled } from '../device/selectors';
 import { selectHasUnfinishedPrivateTask } from '../downloads/selectors';
 import { moveMediaFiles } from '../library/moveMediaFiles';
-import { selectLockedMediaRecords } from '../library/selectors';
+import {
+  selectImportState,
+  selectLockedMediaRecords,
+} from '../library/selectors';
 import type { AppThunk, RootState } from '../types';
 import { runAuthorizedOperation } from './runAuthorizedOperation';
 
 export type PinRemovalResult = 'removed' | 'private_download' | 'files_remain';
 
-/** Before reconciliation, a locked file may have no record yet. */
+/** Before reconciliation and during an import, a locked file may have no record yet. */
 function isLockerEmpty(state: RootState): boolean {
   return (
     selectIsStorageReconciled(state) &&
+    !selectImportState(state, 'locker').isImporting &&
     selectLockedMediaRecords(state).length === 0
   );
 }

@@ -12,7 +12,7 @@ interface LockerState {
   sessionId: number;
   /** Increments on user input, which restarts the idle timeout. */
   activityCount: number;
-  /** Outlasts access, until no private content can be on screen. */
+  /** True while private content can be on screen or in the app switcher. */
   isScreenProtected: boolean;
 }
 
@@ -43,7 +43,6 @@ const lockerSlice = createSlice({
     },
     lockerOpened(state) {
       state.isOpen = true;
-      state.isScreenProtected = true;
     },
     lockerClosed(state) {
       state.isOpen = false;
@@ -51,14 +50,13 @@ const lockerSlice = createSlice({
     },
     operationAuthorized(state, action: PayloadAction<PinOperation>) {
       state.authorizedOperation = action.payload;
-      state.isScreenProtected = true;
     },
     authorizationRevoked: revokeAuthorization,
     activityReported(state) {
       state.activityCount += 1;
     },
-    screenProtectionReleased(state) {
-      state.isScreenProtected = false;
+    screenProtectionChanged(state, action: PayloadAction<boolean>) {
+      state.isScreenProtected = action.payload;
     },
   },
 });
@@ -71,6 +69,6 @@ export const {
   operationAuthorized,
   authorizationRevoked,
   activityReported,
-  screenProtectionReleased,
+  screenProtectionChanged,
 } = lockerSlice.actions;
 export const lockerReducer = lockerSlice.reducer;
