@@ -1,7 +1,6 @@
 import { DEMO_ITEMS } from '@dev/site/catalog';
 import { buildMediaFile } from '@dev/testing/buildMediaFile';
-import fs from 'node:fs';
-import path from 'node:path';
+import { readDemoClip } from '@dev/testing/readDemoClip';
 
 import { libraryReducer, mediaFilesAdded } from '@/store/library/slice';
 
@@ -10,10 +9,6 @@ import { pressButton } from './preview';
 const HOUR_MS = 3_600_000;
 const VIDEO_ITEMS = DEMO_ITEMS.filter(item => item.delivery !== 'audio');
 const AUDIO_ITEM = DEMO_ITEMS.find(item => item.delivery === 'audio');
-
-export function getClipPath(fileName) {
-  return path.join(__dirname, '../../dev/site/public/clips', fileName);
-}
 
 /** An item that is delivered as a stream has no single file, and uses the sunrise clip. */
 function getClipName({ slug, delivery, heights }) {
@@ -30,7 +25,7 @@ function buildSeedEntry({ slug = undefined, ...overrides }, index) {
       : VIDEO_ITEMS[index % VIDEO_ITEMS.length];
   const item = DEMO_ITEMS.find(demo => demo.slug === slug) ?? defaultItem;
   const [height] = item.heights;
-  const clip = fs.readFileSync(getClipPath(getClipName(item)));
+  const clip = readDemoClip(getClipName(item));
   const mediaFile = buildMediaFile({
     name: item.title,
     kind: item === AUDIO_ITEM ? 'audio' : 'video',
@@ -42,9 +37,7 @@ function buildSeedEntry({ slug = undefined, ...overrides }, index) {
   });
   const files = { [mediaFile.path]: clip };
   if (mediaFile.thumbnailPath) {
-    files[mediaFile.thumbnailPath] = fs.readFileSync(
-      getClipPath(`${item.slug}.jpg`),
-    );
+    files[mediaFile.thumbnailPath] = readDemoClip(`${item.slug}.jpg`);
   }
   return { mediaFile, files };
 }

@@ -10,7 +10,7 @@ export async function verifyPickedVideo(
   { path, info, original }: PickedVideo,
 ): Promise<string> {
   const sizeBytes = fileSystem.getFileSize(path);
-  const expectedSizeBytes = original.sizeBytes ?? sizeBytes;
+  const expectedSizeBytes = original.sizeBytes || sizeBytes;
   if (sizeBytes !== expectedSizeBytes) {
     throw new Error(
       `"${path}": expected ${expectedSizeBytes} bytes, copied ${sizeBytes}`,
