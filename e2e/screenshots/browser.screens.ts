@@ -152,6 +152,7 @@ test('sheet without candidates', async ({ page }) => {
     hasPlayed: true,
     isAudible: true,
     isProtected: true,
+    isLive: false,
     visibleArea: 1,
   };
   await postPageEvents(page, [{ type: 'player', player }]);

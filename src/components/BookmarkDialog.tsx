@@ -4,7 +4,7 @@ import { validateBookmarkFields } from '@/services/bookmarks/bookmarkFields';
 import type { BookmarkFields } from '@/types/bookmark';
 
 import ActionDialog from './ActionDialog';
-import TextField from './TextField';
+import DialogTextField from './DialogTextField';
 
 const EMPTY_FIELDS: BookmarkFields = { title: '', url: '' };
 
@@ -36,7 +36,6 @@ const BookmarkDialog: React.FC<BookmarkDialogProps> = ({
     }
   }
 
-  // The inputs are uncontrolled: a value passed through a Portal arrives late and moves the caret.
   return (
     <ActionDialog
       title={title}
@@ -44,19 +43,19 @@ const BookmarkDialog: React.FC<BookmarkDialogProps> = ({
       onConfirm={handleSubmit}
       onCancel={onCancel}
     >
-      <TextField
+      <DialogTextField
         label="Title"
-        defaultValue={initialFields.title}
+        initialText={initialFields.title}
         onChangeText={text =>
           setInput(current => ({ ...current, title: text }))
         }
         errorMessage={isSubmitted ? errors.title : undefined}
         autoFocus={initialFields.title === ''}
       />
-      <TextField
+      <DialogTextField
         label="Address"
         placeholder="example.com"
-        defaultValue={initialFields.url}
+        initialText={initialFields.url}
         onChangeText={text => setInput(current => ({ ...current, url: text }))}
         errorMessage={isSubmitted ? errors.url : undefined}
         inputMode="url"

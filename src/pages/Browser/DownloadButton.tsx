@@ -45,7 +45,8 @@ const DownloadButton: React.FC<DownloadButtonProps> = ({
     state => selectCandidates(state).length,
   );
   const hasCandidates = candidateCount > 0;
-  const color = hasCandidates ? palette.primaryText : palette.secondaryText;
+  const isIdle = onPress !== undefined && !hasCandidates;
+  const color = isIdle ? palette.secondaryText : palette.primaryText;
 
   function handleLongPress(): void {
     playHaptic('longPress');

@@ -166,7 +166,7 @@ describe('Save to Locker, turned on without a PIN', () => {
   test('closes the page once the user changes tab after the download', async () => {
     await completePinSetup();
     await pressButton('Download 360p');
-    await openTab('Downloads');
+    await openTab('Library');
     await openTab('Browser');
     expect(adapters.webView.viewRef.current).toBeNull();
     expect(screen.getByLabelText('Download, nothing found')).toBeDisabled();

@@ -10,6 +10,7 @@ test.each([
   [{ format: 'mp4', width: 640, height: 360, bitrate: 1 }, '640 × 360 · MP4'],
   [{ format: 'm4a', bitrate: 127_900 }, '128 kbps · M4A'],
   [{ format: 'hls' }, 'HLS'],
+  [{ format: 'mp3', extension: 'ogg' }, 'OGG'],
 ])('describes the format of %j as %j', (variant, expectedText) => {
   expect(describeVariantFormat(variant)).toBe(expectedText);
 });

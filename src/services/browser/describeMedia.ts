@@ -20,10 +20,11 @@ export function describeVariantFormat({
   height,
   bitrate,
   format,
+  extension = format,
 }: Variant): string {
   const resolution = width && height ? `${width} × ${height}` : undefined;
   const dataRate = bitrate ? `${Math.round(bitrate / 1000)} kbps` : undefined;
-  return joinMetadata(resolution ?? dataRate, format.toUpperCase());
+  return joinMetadata(resolution ?? dataRate, extension.toUpperCase());
 }
 
 /** Returns "61 MB", "~61 MB" for an estimate, or undefined without a size. */
