@@ -67,6 +67,12 @@ test.each([
   },
 );
 
+test('decodes UTF-8 that is truncated inside its last character', () => {
+  const bytes = Buffer.from(`${buildCue('Привет')}Да`).subarray(0, -1);
+
+  expect(decodeSubtitleBytes(bytes)).toContain('Привет');
+});
+
 test('decodes UTF-8 that ends in NUL padding', () => {
   const text = buildCue('Hello') + '\0'.repeat(200);
 

@@ -5,8 +5,9 @@ import {
 } from '@exodus/bytes/encoding.js';
 import { detect } from 'chardet';
 
-const SAMPLE_BYTES = 16 * 1024;
+const SAMPLE_BYTES = 8 * 1024;
 const NOT_PRINTABLE_ASCII = /[^\t\r -~]/;
+const TRUNCATED_UTF8_CHARACTER = /(?:[\xc0-\xff]|[\xe0-\xff][\x80-\xbf])$/;
 
 /** With fewer multi-byte characters, chardet takes English in UTF-8 for Windows-1252. */
 const MIN_MULTI_BYTE_COUNT = 4;
@@ -17,7 +18,8 @@ function buildSample(bytes: Uint8Array): Uint8Array {
   const nonAsciiLines = byteString
     .split('\n')
     .filter(line => NOT_PRINTABLE_ASCII.test(line))
-    .join('\n');
+    .join('\n')
+    .replace(TRUNCATED_UTF8_CHARACTER, '');
   const sample = nonAsciiLines.repeat(MIN_MULTI_BYTE_COUNT) + byteString;
   return isomorphicEncode(sample.slice(0, SAMPLE_BYTES));
 }

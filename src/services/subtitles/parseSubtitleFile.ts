@@ -24,7 +24,7 @@ function splitCueBlocks(text: string): CueBlock[] {
   let lines: string[] = [];
   for (const rawLine of text.split(LINE_ENDING)) {
     const line = rawLine.trim();
-    const timing = parseTimingLine(line);
+    const timing = line && parseTimingLine(line);
     if (!timing) {
       lines.push(line);
       continue;
@@ -55,7 +55,8 @@ export function parseSubtitleFile(bytes: Uint8Array): SubtitleCue[] {
   const isWebVtt = text.trimStart().startsWith('WEBVTT');
   const cues = splitCueBlocks(text)
     .map(({ timing, lines }) => ({
-      ...timing,
+      startMs: timing.startMs,
+      endMs: timing.endMs,
       text: stripMarkup(extractTextLines(lines, isWebVtt).join('\n')),
     }))
     .filter(cue => cue.text !== '' && cue.endMs > cue.startMs)

@@ -13,28 +13,25 @@ const TIMESTAMP_GROUP_COUNT = 5;
 /** Cue settings and coordinates after the end time are ignored. */
 const TIMING_LINE = new RegExp(`^${TIMESTAMP}\\s*${ARROW}\\s*${TIMESTAMP}`);
 
-/** A negative time, which shifting a track earlier produces, becomes 0. */
-function convertToMs([
-  sign,
-  hours = '0',
-  minutes,
-  seconds,
-  fraction = '0',
-]: string[]): number {
-  const totalSeconds =
-    Number(hours) * 3600 +
-    Number(minutes) * 60 +
-    Number(`${seconds}.${fraction}`);
-  return sign ? 0 : Math.round(totalSeconds * 1000);
+/** Converts the timestamp whose groups start at index. A negative time, from shifting a track, becomes 0. */
+function convertToMs(match: RegExpExecArray, index: number): number {
+  const isNegative = match[index] !== undefined;
+  const hours = Number(match[index + 1] ?? 0);
+  const minutes = Number(match[index + 2]);
+  const seconds = Number(`${match[index + 3]}.${match[index + 4] ?? 0}`);
+  return isNegative
+    ? 0
+    : Math.round((hours * 3600 + minutes * 60 + seconds) * 1000);
 }
 
 /** Parses a trimmed "start --> end" line of SRT or WebVTT; returns undefined for any other line. */
 export function parseTimingLine(line: string): CueTiming | undefined {
-  const groups = TIMING_LINE.exec(line)?.slice(1);
-  return (
-    groups && {
-      startMs: convertToMs(groups),
-      endMs: convertToMs(groups.slice(TIMESTAMP_GROUP_COUNT)),
-    }
-  );
+  const match = TIMING_LINE.exec(line);
+  if (!match) {
+    return undefined;
+  }
+  return {
+    startMs: convertToMs(match, 1),
+    endMs: convertToMs(match, 1 + TIMESTAMP_GROUP_COUNT),
+  };
 }

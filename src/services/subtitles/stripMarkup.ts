@@ -20,6 +20,7 @@ const MARKUP_PATTERNS = {
 };
 
 const MARKUP = new RegExp(Object.values(MARKUP_PATTERNS).join('|'), 'gi');
+const MARKUP_START = /[<{\\&]/;
 const RUBY_ANNOTATION = /<r[pt]>[^<]*<\/r[pt]>/gi;
 const PLAIN_OPENING_TAG = /<([a-z][\w-]*)>/gi;
 const PLAIN_CLOSING_TAG = /<\/[\w-]+>/g;
@@ -34,8 +35,11 @@ function removePairedTags(text: string): string {
   );
 }
 
-/** Converts the text of a cue to plain text without tags, entities or blank lines. */
+/** Removes the tags of cueText, with the lines that they leave blank, and decodes its entities. */
 export function stripMarkup(cueText: string): string {
+  if (!MARKUP_START.test(cueText)) {
+    return cueText;
+  }
   const text = removePairedTags(cueText.replace(RUBY_ANNOTATION, ''))
     .replace(LINE_BREAK_MARKUP, '\n')
     .replace(MARKUP, '')
