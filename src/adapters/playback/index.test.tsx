@@ -209,14 +209,30 @@ test('iOS restores the brightness from before the first change', async () => {
   expect(Brightness.setBrightnessAsync.mock.calls).toEqual([[0.9], [0.3]]);
 });
 
+test('iOS restores the brightness while the app is inactive', async () => {
+  const { brightnessControl, appLifecycle } = startPlayback('ios');
+  brightnessControl.setLevel(0.9);
+
+  appLifecycle.setState('inactive');
+  appLifecycle.setState('active');
+  await flushPromises();
+
+  expect(Brightness.setBrightnessAsync.mock.calls.flat()).toEqual([
+    0.9, 0.3, 0.9,
+  ]);
+});
+
 test("Android restores the system's brightness", () => {
   startPlayback('android').brightnessControl.releaseControl();
 
   expect(Brightness.restoreSystemBrightnessAsync).toHaveBeenCalled();
 });
 
-test("iOS shows the system's volume indicator again after a release", () => {
-  startPlayback('ios').volumeControl.releaseControl();
+test("iOS shows the system's volume indicator again after a change", () => {
+  jest.useFakeTimers();
+  startPlayback('ios').volumeControl.setLevel(0.4);
+
+  jest.runOnlyPendingTimers();
 
   expect(VolumeManager.showNativeVolumeUI).toHaveBeenCalledWith({
     enabled: true,

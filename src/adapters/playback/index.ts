@@ -22,7 +22,7 @@ export function createNativePlaybackAdapters({
     mediaPlayer,
     VideoSurface: createNativeVideoSurface(mediaPlayer, appLifecycle),
     isPictureInPictureSupported,
-    brightnessControl: createNativeBrightnessControl(platform),
+    brightnessControl: createNativeBrightnessControl(platform, appLifecycle),
     volumeControl: createNativeVolumeControl(),
     screenOrientation: createNativeScreenOrientation(),
     screenReader: {

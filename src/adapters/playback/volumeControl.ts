@@ -3,13 +3,24 @@ import { VolumeManager } from 'react-native-volume-manager';
 
 import type { LevelControl } from '@/types/adapters/playback';
 
+const INDICATOR_RESTORE_DELAY_MS = 1000;
+
 /** Sets the media volume without the system's indicator. */
 export function createNativeVolumeControl(): LevelControl {
+  let restoreTimer: ReturnType<typeof setTimeout> | undefined;
+
+  // On iOS, setVolume also hides the indicator of the hardware buttons until this call.
+  function restoreIndicator(): void {
+    void VolumeManager.showNativeVolumeUI({ enabled: true });
+  }
+
   return {
     getLevel: async () => (await VolumeManager.getVolume()).volume,
-    setLevel: level => void VolumeManager.setVolume(level, { showUI: false }),
-    // On iOS, setVolume also hides the indicator of the hardware buttons until this call.
-    releaseControl: () =>
-      void VolumeManager.showNativeVolumeUI({ enabled: true }),
+    setLevel(level) {
+      void VolumeManager.setVolume(level, { showUI: false });
+      clearTimeout(restoreTimer);
+      restoreTimer = setTimeout(restoreIndicator, INDICATOR_RESTORE_DELAY_MS);
+    },
+    releaseControl: restoreIndicator,
   };
 }

@@ -46,7 +46,10 @@ export function useControlsVisibility(): ControlsVisibility {
       setIsVisible(true);
       setTouchCount(count => count + 1);
     },
-    hideControls: () => setIsVisible(false),
+    hideControls() {
+      setIsVisible(false);
+      setIsHeld(false);
+    },
     setIsHeld,
   };
 }

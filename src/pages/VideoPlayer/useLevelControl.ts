@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { useAdapters } from '@/hooks/useAdapters';
 import type { LevelControl } from '@/types/adapters/playback';
 import { clampNumber } from '@/utils/clampNumber';
 
@@ -19,9 +18,8 @@ export interface AdjustableLevel {
   adjustLevel: (delta: number) => Promise<void>;
 }
 
-/** Tracks the level of control, and releases it when the player closes or the app is left. */
+/** Tracks the level of control, and releases it when the player closes. */
 export function useLevelControl(control: LevelControl): AdjustableLevel {
-  const { appLifecycle } = useAdapters();
   // Android rounds the volume to steps, so a swipe accumulates here instead of reading it back.
   const levelRef = useRef(DEFAULT_LEVEL);
   const latestRead = useRef<Promise<void>>(undefined);
@@ -42,16 +40,8 @@ export function useLevelControl(control: LevelControl): AdjustableLevel {
 
   useEffect(() => {
     refreshLevel();
-    const unsubscribe = appLifecycle.subscribe(state => {
-      if (state !== 'active') {
-        control.releaseControl();
-      }
-    });
-    return () => {
-      unsubscribe();
-      control.releaseControl();
-    };
-  }, [appLifecycle, control, refreshLevel]);
+    return () => control.releaseControl();
+  }, [control, refreshLevel]);
 
   return {
     percent,
