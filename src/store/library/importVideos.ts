@@ -16,7 +16,7 @@ import {
   importStarted,
 } from './importSlice';
 
-export type ImportFailure = 'no_space' | 'unreadable';
+type ImportFailure = 'no_space' | 'unreadable';
 
 export interface ImportResult {
   importedCount: number;
