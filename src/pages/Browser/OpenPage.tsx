@@ -4,8 +4,6 @@ import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import BackButtonHandler from '@/components/BackButtonHandler';
-import { useAppSelector } from '@/hooks/redux';
-import { selectMustCoverPage } from '@/store/browser/privacySelectors';
 import type { WebViewHandle } from '@/types/adapters/browser';
 import type { PageRequest } from '@/types/browser';
 
@@ -27,7 +25,6 @@ interface OpenPageProps {
 const OpenPage: React.FC<OpenPageProps> = ({ request }) => {
   const isFocused = useIsFocused();
   const { top } = useSafeAreaInsets();
-  const mustCoverPage = useAppSelector(selectMustCoverPage);
   const webViewRef = useRef<WebViewHandle>(null);
   const { goBack, goForward, stopLoading } = usePageNavigation(webViewRef);
   const { openSheet, sheetProps } = useDetectedMediaSheet();
@@ -44,10 +41,7 @@ const OpenPage: React.FC<OpenPageProps> = ({ request }) => {
   }
 
   return (
-    <View
-      collapsable={false}
-      style={[styles.fill, mustCoverPage && styles.hidden]}
-    >
+    <View style={styles.fill}>
       {isFocused && <BackButtonHandler onPress={goBack} />}
       <View
         aria-hidden={isEditingAddress}
@@ -82,14 +76,13 @@ const OpenPage: React.FC<OpenPageProps> = ({ request }) => {
       {isEditingAddress && (
         <AddressEditor onClose={() => setIsEditingAddress(false)} />
       )}
-      {isFocused && !mustCoverPage && <DetectedMediaSheet {...sheetProps} />}
+      {isFocused && <DetectedMediaSheet {...sheetProps} />}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { opacity: 0 },
 });
 
 export default OpenPage;

@@ -30,11 +30,6 @@ export const selectHasVisitedPrivateSource = createSelector(
   },
 );
 
-/** True while the app switcher could show a private source. */
-export const selectMustCoverPage = (state: RootState): boolean =>
-  selectLifecycleState(state) !== 'active' &&
-  selectHasVisitedPrivateSource(state);
-
 /** True once a web view that has shown a private source is out of view. */
 export const selectMustClosePage = (state: RootState): boolean =>
   (!state.browser.isScreenFocused ||
