@@ -106,3 +106,17 @@ test('joins periods that have the same representations', async ({ site }) => {
     durationSeconds: 12,
   });
 });
+
+test('saves a manifest that a page embeds as text', async ({ site }) => {
+  site.encodeClip(`${H264} ${AAC} ${DASH} manifest.mpd`);
+  const manifest = site
+    .readText('manifest.mpd')
+    .replace('<Period', `<BaseURL>${site.origin}/</BaseURL><Period`);
+  site.deleteFile('manifest.mpd');
+  site.writeFile(
+    'page.html',
+    `<script type="application/json">${JSON.stringify({ video_dash_manifest: manifest })}</script>`,
+  );
+
+  expectCompleteFile(await site.downloadFromPage('page.html'));
+});

@@ -139,3 +139,16 @@ test('resolves segments against a redirected playlist without an extension', asy
 
   expectCompleteFile(await site.downloadStream('moved/playlist'));
 });
+
+test('saves a WebVTT rendition beside the video', async ({ site }) => {
+  const subtitles =
+    'WEBVTT\n\n00:00:00.500 --> 00:00:01.500\nFirst\n\n00:00:04.500 --> 00:00:05.500\nSecond\n';
+  site.writeFile('source.vtt', subtitles);
+  site.encodeClip(
+    `-i source.vtt -map 0 -map 1 -map 2 ${H264} -bf 0 ${AAC} -c:s copy -avoid_negative_ts disabled ${HLS} ` +
+      '-var_stream_map v:0,a:0,s:0,sgroup:text -master_pl_name master.m3u8 index.m3u8',
+  );
+
+  expectCompleteFile(await site.downloadStream('master.m3u8'));
+  expect(site.readSavedSubtitles()).toEqual([subtitles]);
+});

@@ -7,8 +7,9 @@ import { startFaultServer } from '@dev/site/faultServer';
 
 import { encodeClip } from './ffmpeg';
 
-function runDownloadCommand(url, outputDirectory) {
-  const commandArguments = ['run', '--silent', 'dev:download', '--', url];
+/** Returns the JSON outcome of an npm script, with its failure message. */
+function runCommand(script, url, outputDirectory) {
+  const commandArguments = ['run', '--silent', script, '--', url];
   return new Promise(resolve => {
     execFile(
       'npm',
@@ -26,6 +27,7 @@ function createSite(directory, origin, outputDirectory) {
     fs.writeFileSync(resolvePath(name), content);
 
   return {
+    origin,
     readText,
     writeFile,
     readBytes: name => fs.readFileSync(resolvePath(name)),
@@ -35,23 +37,30 @@ function createSite(directory, origin, outputDirectory) {
     editBytes: (name, editContent) =>
       writeFile(name, editContent(fs.readFileSync(resolvePath(name)))),
     encodeClip: (options, source) => encodeClip(directory, options, source),
-    /** Runs dev:download on the named manifest, and returns its JSON outcome with the failure message. */
     downloadStream: name =>
-      runDownloadCommand(`${origin}/${name}`, outputDirectory),
+      runCommand('dev:download', `${origin}/${name}`, outputDirectory),
+    downloadFromPage: name =>
+      runCommand('dev:detect', `${origin}/${name}`, outputDirectory),
+    readSavedSubtitles: () =>
+      fs
+        .readdirSync(outputDirectory, { recursive: true })
+        .filter(name => name.endsWith('.vtt'))
+        .map(name => fs.readFileSync(path.join(outputDirectory, name), 'utf8')),
   };
 }
 
-/** Serves every file as text/plain, and redirects /moved/playlist to /playlist. */
+/** Serves manifests and segments as text/plain, and redirects /moved/playlist to /playlist. */
 function serveDirectory(directory) {
   return startFaultServer(request => {
     if (request.path === '/moved/playlist') {
       return { status: 302, headers: { location: '/playlist' } };
     }
     const filePath = path.join(directory, request.path.split('?')[0]);
+    const contentType = filePath.endsWith('.html') ? 'text/html' : 'text/plain';
     return fs.existsSync(filePath)
       ? {
           body: fs.readFileSync(filePath),
-          headers: { 'content-type': 'text/plain' },
+          headers: { 'content-type': contentType },
         }
       : { status: 404 };
   });

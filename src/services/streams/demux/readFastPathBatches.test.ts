@@ -10,6 +10,7 @@ import { mergeFiles, readPackets } from '@dev/testing/streams/mergeFiles';
 import { loadDemoStream } from '@dev/testing/streams/remoteStream';
 
 import { splitNalUnits } from '../codecs/nalUnits';
+import { MAX_BATCH_BYTES } from '../packets';
 
 const START_CODE = /\0{2,3}\x01/;
 const ADTS_HEADER_LENGTH = 7;
@@ -164,6 +165,25 @@ it('spaces video frames that share a PES packet evenly', async () => {
 
   expect(video.map(({ timestamp }) => Math.round(timestamp * 24))).toEqual([
     ...Array(48).keys(),
+  ]);
+});
+
+it('reads a segment that is larger than a batch', async () => {
+  const fillerUnit = Buffer.concat([
+    Buffer.of(0, 0, 1, 12),
+    Buffer.alloc(MAX_BATCH_BYTES / 20, 0xff),
+  ]);
+  const pesPackets = listPesPackets().map(pes =>
+    pes.streamType === STREAM_TYPE.h264
+      ? { ...pes, data: Buffer.concat([pes.data, fillerUnit]) }
+      : pes,
+  );
+
+  const { video, audio } = await mergePesPackets(pesPackets);
+
+  expect([video.length, audio.length]).toEqual([
+    oracle.video.length,
+    oracle.audio.length,
   ]);
 });
 

@@ -2,6 +2,9 @@ import type { Packet } from '../packets';
 import type { Frame } from './FrameAssembler';
 import { unwrapTimestamp } from './timestamps';
 
+/** For a video frame that has no other in its segment to measure against. */
+const DEFAULT_INTERVAL_SECONDS = 1 / 30;
+
 /** Returns the decode time per frame from dts, that of frames[index], to the next frame with a time. */
 function measureInterval(
   frames: Frame[],
@@ -17,22 +20,40 @@ function measureInterval(
   }
 }
 
+/** Makes each packet last until the next is presented, and the last one as long as the shortest. */
+function assignDurations(packets: Packet[]): void {
+  const presented = [...packets].sort(
+    (first, second) => first.timestamp - second.timestamp,
+  );
+  let shortest = Infinity;
+  presented.forEach((packet, index) => {
+    const next = presented.at(index + 1);
+    packet.duration = next ? next.timestamp - packet.timestamp : shortest;
+    shortest = Math.min(shortest, packet.duration);
+  });
+}
+
 /** Gives each frame of one elementary stream a timestamp and a duration. */
 export class FrameClock {
   private nextTimestamp = 0;
-  private interval = 0;
+  private interval = DEFAULT_INTERVAL_SECONDS;
 
   /** frames are of one segment, so that no interval is measured across a timestamp jump. */
   toPackets(frames: Frame[]): Packet[] {
-    return frames.map((frame, index) => {
-      const { data, isKey, time } = frame;
+    const packets = frames.map(({ data, isKey, time, duration }, index) => {
       this.interval =
-        frame.duration ??
+        duration ??
         (time && measureInterval(frames, index, time.dts)) ??
         this.interval;
-      const timestamp = time?.pts ?? this.nextTimestamp;
+      const timestamp = time
+        ? unwrapTimestamp(time.pts, this.nextTimestamp)
+        : this.nextTimestamp;
       this.nextTimestamp = timestamp + this.interval;
       return { data, isKey, timestamp, duration: this.interval };
     });
+    if (frames.length > 1 && frames[0].duration === undefined) {
+      assignDurations(packets);
+    }
+    return packets;
   }
 }

@@ -11,6 +11,7 @@ const MAX_OVERLAP_SECONDS = 1;
  */
 export class AudioAligner {
   private endSeconds?: number;
+  private latestSourceTimestamp = -Infinity;
   private readonly silentFrame?: SilentFrame;
 
   constructor(format: AudioFormat) {
@@ -24,9 +25,7 @@ export class AudioAligner {
       const duration = this.silentFrame?.duration ?? packet.duration;
       const tolerance = Math.max(MAX_DRIFT_SECONDS, duration / 2);
       const drift = packet.timestamp - (this.endSeconds ?? packet.timestamp);
-      if (drift < -MAX_OVERLAP_SECONDS) {
-        throw new Error(`audio timestamps run back by ${-drift} s`);
-      }
+      this.assertInOrder(packet);
       if (drift < -tolerance) {
         continue;
       }
@@ -59,5 +58,16 @@ export class AudioAligner {
       timestamp: start + index * duration,
       duration,
     }));
+  }
+
+  private assertInOrder({ timestamp }: Packet): void {
+    const overlap = this.latestSourceTimestamp - timestamp;
+    if (overlap > MAX_OVERLAP_SECONDS) {
+      throw new Error(`audio timestamps run back by ${overlap} s`);
+    }
+    this.latestSourceTimestamp = Math.max(
+      this.latestSourceTimestamp,
+      timestamp,
+    );
   }
 }

@@ -36,6 +36,13 @@ describe('AudioAligner', () => {
     expect(alignFrames([0, 3], { codec: 'ac3', config: {} })).toBe('0 3');
   });
 
+  it('drops a frame that arrives after silence took its time', () => {
+    const aligner = new AudioAligner(STEREO_AAC);
+    aligner.fillSilence(10);
+
+    expect(aligner.alignPackets([{ timestamp: 2 }])).toEqual([]);
+  });
+
   it('throws instead of dropping over a second of sound', () => {
     expect(() => alignFrames([100, 0])).toThrow('run back');
   });
