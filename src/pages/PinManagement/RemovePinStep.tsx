@@ -49,7 +49,7 @@ const RemovePinStep: React.FC<RemovePinStepProps> = ({ onClose }) => {
         <StatusMessage
           icon="download-lock"
           title="Your PIN is still needed"
-          message="A private download is unfinished. Let it finish or cancel it, then remove your PIN."
+          message="A private download is unfinished. Let it finish or cancel it first."
         >
           <Button
             label="Open Downloads"
