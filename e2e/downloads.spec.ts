@@ -88,3 +88,16 @@ test('check 12: a download that does not fit fails with a message', async ({
     page.getByText(/^Not enough space\. Free [\d.]+ MB/),
   ).toBeVisible();
 });
+
+test('only the visible rows of 500 tasks are mounted', async ({ page }) => {
+  const downloads = buildDownloadsState(
+    Array.from({ length: 500 }, () => ({})),
+  );
+  await openPreview(page, { state: { downloads } });
+
+  await openTab(page, 'Downloads');
+
+  const rows = page.getByTestId('download-row');
+  await expect(rows.nth(5)).toBeVisible();
+  expect(await rows.count()).toBeLessThan(50);
+});

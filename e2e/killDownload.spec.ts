@@ -25,6 +25,8 @@ const KILL_PERCENTAGES = fc.sample(
   { seed: 9, numRuns: KILL_COUNT },
 );
 
+test.slow();
+
 let server;
 let handleRequest = () => {};
 

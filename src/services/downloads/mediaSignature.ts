@@ -1,7 +1,7 @@
 import type { FileSystem } from '@/types/adapters/fileSystem';
 
+import { readFileRange } from '../streams/segments/segmentFile';
 import { DownloadError } from './errors';
-import { readByteRange } from './readByteRange';
 
 const SIGNATURE_BYTE_COUNT = 512;
 
@@ -53,7 +53,8 @@ export function readSignature(
   fileSystem: FileSystem,
   path: string,
 ): Uint8Array {
-  return readByteRange(fileSystem, path, {
+  return readFileRange(fileSystem, {
+    path,
     offset: 0,
     length: SIGNATURE_BYTE_COUNT,
   });

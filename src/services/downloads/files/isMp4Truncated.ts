@@ -1,6 +1,6 @@
+import { readAscii, readUint } from '@/services/streams/segments/binary';
+import { readFileRange } from '@/services/streams/segments/segmentFile';
 import type { FileSystem } from '@/types/adapters/fileSystem';
-
-import { readByteRange } from '../readByteRange';
 
 const BOX_HEADER_BYTES = 8;
 const LARGE_BOX_HEADER_BYTES = 16;
@@ -11,16 +11,14 @@ export function isMp4Truncated(fileSystem: FileSystem, path: string): boolean {
   const sizeBytes = fileSystem.getFileSize(path) ?? 0;
   let offset = 0;
   while (offset + LARGE_BOX_HEADER_BYTES <= sizeBytes) {
-    const header = readByteRange(fileSystem, path, {
+    const header = readFileRange(fileSystem, {
+      path,
       offset,
       length: LARGE_BOX_HEADER_BYTES,
     });
-    const view = new DataView(header.buffer, header.byteOffset);
-    const boxType = String.fromCharCode(...header.subarray(4, 8));
-    const boxSize =
-      view.getUint32(0) === 1
-        ? view.getUint32(8) * 2 ** 32 + view.getUint32(12)
-        : view.getUint32(0);
+    const boxType = readAscii(header, 4, 4);
+    const shortSize = readUint(header, 0, 4);
+    const boxSize = shortSize === 1 ? readUint(header, 8, 8) : shortSize;
     const isBox =
       offset === 0 ? boxType === 'ftyp' : BOX_TYPE_PATTERN.test(boxType);
     if (!isBox || boxSize < BOX_HEADER_BYTES) {

@@ -1,7 +1,7 @@
+import { readFileRange } from '@/services/streams/segments/segmentFile';
 import type { ByteRange } from '@/types/http';
 
 import { RestartError } from '../errors';
-import { readByteRange } from '../readByteRange';
 import { type ProbedFile, probeRange } from '../requests/remoteFile';
 import { runRequest } from '../requests/runRequest';
 import { runWorkers } from '../runWorkers';
@@ -38,11 +38,10 @@ async function compareSample(
   if (!supportsRange && (!file.validator || servedLength !== undefined)) {
     throw new RestartError('range_ignored');
   }
-  const storedBytes = readByteRange(
-    session.adapters.fileSystem,
-    dataPath,
-    sample,
-  );
+  const storedBytes = readFileRange(session.adapters.fileSystem, {
+    ...sample,
+    path: dataPath,
+  });
   if (bytes.some((byte, index) => byte !== storedBytes[index])) {
     throw new RestartError('file_changed');
   }
