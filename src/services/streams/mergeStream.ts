@@ -4,7 +4,7 @@ import type { StreamPlan } from '@/types/stream';
 
 import { DamagedSegmentError } from './DamagedSegmentError';
 import { createMergeContext, type MergeContext } from './mergeContext';
-import { type MediaSource, remuxTracks } from './mux/remuxTracks';
+import { type TrackSource, remuxTracks } from './mux/remuxTracks';
 import { MEDIA_KINDS } from './packets';
 import { type DownloadedTrack, inspectTrack } from './segments/inspectTrack';
 import { formatWebVtt } from './subtitles/formatWebVtt';
@@ -33,12 +33,12 @@ export interface MergedStream {
   subtitles: MergedSubtitle[];
 }
 
-async function listMediaSources(
+async function listTrackSources(
   tracks: DownloadedTrack[],
   context: MergeContext,
-): Promise<MediaSource[]> {
+): Promise<TrackSource[]> {
   const hasAudioTrack = tracks.some(({ role }) => role === 'audio');
-  const sources: MediaSource[] = [];
+  const sources: TrackSource[] = [];
   for (const track of tracks) {
     if (track.role !== 'subtitles') {
       const kinds: MediaKind[] = hasAudioTrack ? [track.role] : MEDIA_KINDS;
@@ -91,7 +91,7 @@ export async function mergeStream({
 
   try {
     fileSystem.createDirectory(outputDirectory);
-    const sources = await listMediaSources(tracks, context);
+    const sources = await listTrackSources(tracks, context);
     const { formats, sections } = await remuxTracks({
       sources,
       path,

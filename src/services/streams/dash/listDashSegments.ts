@@ -8,10 +8,11 @@ import {
 
 import type { StreamSegment } from '@/types/stream';
 
+import { assertWithinLimit, MAX_TOTAL_URL_LENGTH } from '../limits';
 import { createByteRange } from '../manifest/createByteRange';
 import { resolveMemberUrl } from '../manifest/resolveMemberUrl';
 import { runParser } from '../manifest/runParser';
-import { buildTimeline } from './buildTimeline';
+import { buildTimeline, countSegments } from './buildTimeline';
 import type { Period } from './listPeriods';
 
 /** Packagers round a period's duration up to a whole second at most. */
@@ -31,17 +32,30 @@ function expandResources(
   addressing: SegmentAddressing,
   period: Period,
 ): MediaResource[] {
+  const segmentTimeline = buildTimeline(
+    addressing,
+    period.durationSeconds,
+    segmentInfo.segmentTimeline,
+  );
+  const template = addressing.media ?? '';
+  const idCount = template.split('$RepresentationID').length - 1;
+  const urlLength =
+    attributes.baseUrl.length +
+    template.length +
+    idCount * (attributes.id?.length ?? 0);
+  assertWithinLimit(
+    countSegments(segmentTimeline) * urlLength,
+    MAX_TOTAL_URL_LENGTH,
+    'URL characters',
+  );
+
   const explicitInfo = {
     // mpd-parser ignores or rejects a timeline beside a duration.
     [segmentInfo.template ? 'template' : 'list']: {
       ...addressing,
       duration: undefined,
     },
-    segmentTimeline: buildTimeline(
-      addressing,
-      period.durationSeconds,
-      segmentInfo.segmentTimeline,
-    ),
+    segmentTimeline,
   };
   return runParser(
     () => toPlaylists([{ attributes, segmentInfo: explicitInfo }])[0].segments,

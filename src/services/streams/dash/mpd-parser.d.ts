@@ -29,6 +29,7 @@ declare module 'mpd-parser' {
 
   /** The attributes of a SegmentTemplate, SegmentList or SegmentBase. Times are in timescale units. */
   export interface SegmentAddressing {
+    media?: string;
     timescale?: number;
     duration?: number;
     presentationTimeOffset?: number;

@@ -187,6 +187,14 @@ it.each([
     'invalid_manifest',
     buildMpd(VIDEO.replace('$Number$', () => '$Number%0100000000d$')),
   ],
+  [
+    'gigabytes of URLs',
+    'manifest_too_large',
+    buildMpd(
+      buildAdaptationSet({ id: 'a'.repeat(100_000) }),
+      'mediaPresentationDuration="P1D"',
+    ),
+  ],
   ['no duration', 'invalid_manifest', buildMpd(VIDEO, '')],
   ['no representation', 'invalid_manifest', buildMpd('')],
   [

@@ -2,6 +2,7 @@ import type { types } from 'hls-parser';
 
 import { parseHttpUrl } from '@/utils/url';
 
+import { assertWithinLimit, MAX_TOTAL_URL_LENGTH } from '../limits';
 import { resolveMemberUrl } from '../manifest/resolveMemberUrl';
 import { unescapeValue } from './parsePlaylist';
 
@@ -12,6 +13,8 @@ export interface PlaylistScope {
   baseUrl: string;
   /** The values of its EXT-X-DEFINE tags. */
   variables: Map<string, string>;
+  /** The characters that the base URL and the variables have added to its URIs so far. */
+  expandedLength: number;
 }
 
 export function createPlaylistScope(
@@ -28,16 +31,27 @@ export function createPlaylistScope(
       variables.set(QUERYPARAM, query?.get(QUERYPARAM) ?? '');
     }
   }
-  return { baseUrl, variables };
+  return { baseUrl, variables, expandedLength: 0 };
 }
 
-export function resolvePlaylistUri(
-  uri: string,
-  { baseUrl, variables }: PlaylistScope,
-): string {
+function countExpansion(scope: PlaylistScope, text: string): string {
+  scope.expandedLength += text.length;
+  assertWithinLimit(
+    scope.expandedLength,
+    MAX_TOTAL_URL_LENGTH,
+    'URL characters',
+  );
+  return text;
+}
+
+export function resolvePlaylistUri(uri: string, scope: PlaylistScope): string {
   const substituted = uri.replace(
     VARIABLE_REFERENCE,
-    (reference, name: string) => variables.get(name) ?? reference,
+    (reference, name: string) =>
+      countExpansion(scope, scope.variables.get(name) ?? reference),
   );
-  return resolveMemberUrl(unescapeValue(substituted), baseUrl);
+  return resolveMemberUrl(
+    unescapeValue(substituted),
+    countExpansion(scope, scope.baseUrl),
+  );
 }

@@ -161,6 +161,14 @@ it.each([
     'invalid_manifest',
     buildMasterPlaylist(buildVariantEntry({ uri: 'manifest' })),
   ],
+  [
+    'gigabytes of variables',
+    'manifest_too_large',
+    buildMediaPlaylist(
+      `#EXT-X-DEFINE:NAME="a",VALUE="${'a'.repeat(100_000)}"`,
+      '{$a}'.repeat(100_000),
+    ),
+  ],
   ['HTML content', 'invalid_manifest', '<html>Sign in</html>'],
   [
     'too many bytes',

@@ -1,5 +1,4 @@
 import type { MediaKind } from '@/types/library';
-import { sumBy } from '@/utils/sumBy';
 
 import { readTrackBatches } from '../demux/readTrackBatches';
 import type { MergeContext } from '../mergeContext';
@@ -9,16 +8,17 @@ import { interleaveTracks } from '../timeline/interleaveTracks';
 import type { Section } from '../timeline/startSection';
 import { UnsupportedStreamError } from '../UnsupportedStreamError';
 import { assertSameFormats } from './assertSameFormats';
+import { createProgressMeter } from './createProgressMeter';
 import { Mp4Writer } from './Mp4Writer';
 
 /** A track's media segments, and what to take from them. */
-export interface MediaSource {
+export interface TrackSource {
   files: SegmentFile[];
   kinds: MediaKind[];
 }
 
 interface RemuxJob {
-  sources: MediaSource[];
+  sources: TrackSource[];
   path: string;
   context: MergeContext;
   onProgress(fraction: number): void;
@@ -38,7 +38,7 @@ function getUsedFormats({ video, audio, formats }: PacketBatch): TrackFormats {
 
 /** Returns the formats of source's first packets. */
 async function readInitialFormats(
-  { files, kinds }: MediaSource,
+  { files, kinds }: TrackSource,
   context: MergeContext,
 ): Promise<TrackFormats> {
   for await (const batch of readTrackBatches(files, kinds, context)) {
@@ -60,15 +60,11 @@ async function writeTracks(
   formats: TrackFormats,
   { sources, context, onProgress }: RemuxJob,
 ): Promise<RemuxResult> {
-  const totalBytes = sumBy(
-    sources.flatMap(({ files }) => files),
-    file => file.length,
-  );
+  const measureProgress = createProgressMeter(sources[0].files);
   const tracks = sources.map(({ files, kinds }) =>
     readTrackBatches(files, kinds, context),
   );
   const sections: Section[] = [];
-  let writtenBytes = 0;
 
   await writer.startFile(formats);
   for await (const batch of interleaveTracks(tracks, section =>
@@ -80,11 +76,7 @@ async function writeTracks(
     }
     assertSameFormats(formats, usedFormats);
     await writer.writeBatch(batch);
-    writtenBytes += sumBy(
-      [...batch.video, ...batch.audio],
-      ({ data }) => data.length,
-    );
-    onProgress(Math.min(1, writtenBytes / totalBytes));
+    onProgress(measureProgress(batch));
   }
   await context.yieldIfDue();
   await writer.finalizeFile();
