@@ -18,6 +18,10 @@ const BLOCKED_PERMISSIONS = [
   'android.permission.WRITE_SETTINGS',
 ];
 
+/** Android's picker finds a font only among the APK's assets, not among those loaded at run time. */
+const PICKER_FONT_PATH =
+  './node_modules/@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf';
+
 const config: ExpoConfig = {
   name: 'Reelkeep',
   slug: 'reelkeep',
@@ -56,6 +60,7 @@ const config: ExpoConfig = {
     '@react-native-vector-icons/material-design-icons',
     'expo-background-task',
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    ['expo-font', { android: { fonts: [PICKER_FONT_PATH] } }],
     [
       'expo-image-picker',
       {

@@ -190,3 +190,12 @@ test('the iOS app delegate excludes the document directory from backups', () => 
     'isExcludedFromBackup',
   );
 });
+
+test("the Android assets hold the picker's font", () => {
+  const fontDirectory = path.join(
+    copyDirectory,
+    'android/app/src/main/assets/fonts',
+  );
+
+  expect(fs.readdirSync(fontDirectory)).toContain('Inter_400Regular.ttf');
+});
