@@ -227,6 +227,19 @@ describe('Storage used', () => {
     expect(screen.getByLabelText('Wi-Fi only')).toBeChecked();
   });
 
+  test('runs one measurement at a time', async () => {
+    const adapters = createTestAdapters();
+    adapters.fileSystem.measureUsedBytes = jest.fn(
+      () => new Promise(() => undefined),
+    );
+    await openSettings(adapters);
+    await openTab('Browser');
+
+    await openTab('Settings');
+
+    expect(adapters.fileSystem.measureUsedBytes).toHaveBeenCalledTimes(1);
+  });
+
   test('can be retried after a failed measurement', async () => {
     const adapters = createTestAdapters();
     jest
