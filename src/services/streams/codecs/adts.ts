@@ -3,10 +3,11 @@
 import type { AudioFormat, PacketBatch } from '../packets';
 import { UnsupportedStreamError } from '../UnsupportedStreamError';
 import { SAMPLE_RATES, SAMPLES_PER_FRAME } from './aac';
-import type { ScannedFrame, ScanResult } from './frameScanner';
+import type { FrameScanner, ScannedFrame, ScanResult } from './frameScanner';
 
 const HEADER_LENGTH = 7;
 const CRC_LENGTH = 2;
+const MAX_FRAME_LENGTH = 0x1fff;
 
 /** By channel configuration. With 0 the layout is in the first frame, and 2 is MP4's default. */
 const CHANNEL_COUNTS = [2, 1, 2, 3, 4, 5, 6, 8];
@@ -54,10 +55,9 @@ function findFirstFrame(bytes: Uint8Array): number {
   return offset;
 }
 
-/** Finds the complete ADTS frames in bytes, headers included. */
-export function scanAdtsFrames(bytes: Uint8Array): ScanResult {
+function scanFrames(bytes: Uint8Array, startOffset: number): ScanResult {
   const frames: ScannedFrame[] = [];
-  let offset = findFirstFrame(bytes);
+  let offset = startOffset;
   while (offset + HEADER_LENGTH <= bytes.length) {
     const length = readFrameLength(bytes, offset);
     const sampleRate = readSampleRate(bytes, offset);
@@ -73,6 +73,22 @@ export function scanAdtsFrames(bytes: Uint8Array): ScanResult {
     offset += length;
   }
   return { frames, consumedLength: offset };
+}
+
+/** Returns a scanner for one stream's ADTS frames, headers included. It throws on anything between them. */
+export function createAdtsScanner(): FrameScanner {
+  let hasFrames = false;
+  let skippedLength = 0;
+  return bytes => {
+    const startOffset = hasFrames ? 0 : findFirstFrame(bytes);
+    skippedLength += startOffset;
+    if (skippedLength > MAX_FRAME_LENGTH) {
+      throw new Error(`no ADTS frame in the first ${skippedLength} bytes`);
+    }
+    const result = scanFrames(bytes, startOffset);
+    hasFrames ||= result.frames.length > 0;
+    return result;
+  };
 }
 
 export function readAdtsFormat(frame: Uint8Array): AudioFormat {

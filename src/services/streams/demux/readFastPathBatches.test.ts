@@ -210,6 +210,18 @@ it('saves the video when the declared audio stream has no packets', async () => 
   expect(video).toHaveLength(48);
 });
 
+it('fails instead of saving silence when the audio stops being ADTS', async () => {
+  const pesPackets = listPesPackets().map(pes =>
+    pes.streamType === STREAM_TYPE.aac && pes.pts > 2
+      ? { ...pes, data: new Uint8Array(100) }
+      : pes,
+  );
+
+  await expect(mergePesPackets(pesPackets)).rejects.toMatchObject({
+    reason: 'damaged_segment',
+  });
+});
+
 it('refuses SAMPLE-AES that the playlist does not declare', async () => {
   const pes = {
     streamType: STREAM_TYPE.encryptedH264,

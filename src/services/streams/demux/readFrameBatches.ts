@@ -1,7 +1,7 @@
 import type { MediaKind } from '@/types/library';
 import { sumBy } from '@/utils/sumBy';
 
-import { scanAdtsFrames } from '../codecs/adts';
+import { createAdtsScanner } from '../codecs/adts';
 import { scanH264Frames } from '../codecs/h264';
 import type { MergeContext } from '../mergeContext';
 import { type Frame, FrameAssembler } from '../mpegTs/FrameAssembler';
@@ -31,7 +31,7 @@ export async function* readFrameBatches(
 ): AsyncGenerator<FrameBatch> {
   const demuxer = new TransportDemuxer(program);
   const videoAssembler = new FrameAssembler(scanH264Frames);
-  const audioAssembler = new FrameAssembler(scanAdtsFrames);
+  const audioAssembler = new FrameAssembler(createAdtsScanner());
   let batch = createBatch(files[0]);
 
   for (const file of files) {
