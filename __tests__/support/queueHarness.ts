@@ -4,8 +4,13 @@ import { selectTaskById } from '@/store/downloads/selectors';
 import { settingsChanged } from '@/store/settings/slice';
 import { startRuntime } from '@/store/startRuntime';
 
+const stopFunctions = [];
+
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(async () => {
+  await Promise.all(stopFunctions.splice(0).map(stopRuntime => stopRuntime()));
+  jest.useRealTimers();
+});
 
 /** Lets everything happen that is due within durationMs. */
 export function advanceTime(durationMs = 10) {
@@ -21,6 +26,7 @@ export async function startQueue({
   adapters.remoteFiles.holdTransfers();
   const { store, startupCompletion, stopRuntime } =
     await startRuntime(adapters);
+  stopFunctions.push(stopRuntime);
   await startupCompletion;
   store.dispatch(settingsChanged(settings));
   await advanceTime();

@@ -5,7 +5,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { palette, spacingScale, typography } from '@/styles/tokens';
 
+import { useTextWidth } from './useTextWidth';
+
 const BAR_HEIGHT = 4;
+/** Below this width, changing digits would wrap and unwrap the labels, and the row would jump. */
+const STACKED_TEXT_WIDTH = 350;
 
 export interface ProgressMeterProps {
   /** From 0 to 1; absent when the total is unknown. */
@@ -22,6 +26,7 @@ const ProgressMeter: React.FC<ProgressMeterProps> = ({
   status,
 }) => {
   const isAnimated = !useReducedMotion() && isActive;
+  const isStacked = useTextWidth() < STACKED_TEXT_WIDTH && isActive;
   return (
     <>
       <View
@@ -44,7 +49,7 @@ const ProgressMeter: React.FC<ProgressMeterProps> = ({
           useNativeDriver
         />
       </View>
-      <View style={styles.labels}>
+      <View style={!isStacked && styles.labels}>
         <Text style={styles.label}>{amount}</Text>
         <Text style={styles.label}>{status}</Text>
       </View>

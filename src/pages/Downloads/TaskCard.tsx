@@ -1,5 +1,5 @@
 import React from 'react';
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import Thumbnail from '@/components/Thumbnail';
 import { getTaskTitle } from '@/services/downloads/text/progressText';
@@ -12,10 +12,12 @@ import {
 } from '@/styles/tokens';
 import type { DownloadTask } from '@/types/download';
 
+import { useTextWidth } from './useTextWidth';
+
 const THUMBNAIL_SIZE = { width: 80, height: 56 };
 const COMPACT_THUMBNAIL_SIZE = { width: 48, height: 48 };
-/** Below this width in pt, at the normal font size, the text needs the thumbnail's room. */
-const COMPACT_WINDOW_WIDTH = 360;
+/** Below this width, the text needs the thumbnail's room. */
+const COMPACT_TEXT_WIDTH = 380;
 const CARD_PADDING = 10;
 
 interface TaskCardProps {
@@ -40,8 +42,7 @@ const TaskCard: React.FC<TaskCardProps> = ({
   footer,
   children,
 }) => {
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < COMPACT_WINDOW_WIDTH;
+  const isCompact = useTextWidth() < COMPACT_TEXT_WIDTH;
   return (
     <View testID="download-row" style={styles.card}>
       <View style={styles.row}>

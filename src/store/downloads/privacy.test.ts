@@ -49,6 +49,15 @@ describe('a private task', () => {
     expect(getTaskStates(queue)).toEqual([]);
   });
 
+  test('removes the row of a cancelled attempt from its page', async () => {
+    const queue = await startQueue();
+    await queue.dispatchAction(cancelDownload(enqueueVideo(queue)));
+
+    enqueueVideo(queue, PRIVATE_VIDEO);
+
+    expect(getTaskStates(queue)).toEqual(['running']);
+  });
+
   test('leaves no row when it is cancelled', async () => {
     const queue = await startQueue();
 

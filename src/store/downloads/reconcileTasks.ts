@@ -5,7 +5,7 @@ import {
   selectMediaRecordById,
 } from '../library/selectors';
 import type { AppThunk } from '../types';
-import { selectAllTasks } from './selectors';
+import { selectAllTasks, selectPrivateTaskPageUrls } from './selectors';
 import { completeTask } from './taskOutcomes';
 import { removeTasks } from './taskThunks';
 
@@ -19,19 +19,20 @@ export const completeSavedTasks = (): AppThunk => (dispatch, getState) => {
   }
 };
 
-/** Removes the rows of deleted and locked files, and of attempts that preceded a locked file. */
+/** Removes the rows of deleted and locked files, and earlier attempts from the page of a locked file or private task. */
 export const removeHiddenTasks = (): AppThunk => (dispatch, getState) => {
   const state = getState();
-  const lockedPageUrls = new Set(
-    selectLockedMediaRecords(state).map(file => file.sourcePageUrl),
-  );
+  const privatePageUrls = new Set([
+    ...selectLockedMediaRecords(state).map(file => file.sourcePageUrl),
+    ...selectPrivateTaskPageUrls(state),
+  ]);
   dispatch(
     removeTasks(task =>
       task.state === 'completed'
         ? selectMediaRecordById(state, task.id)?.locked !== false
         : isTaskRetryable(task) &&
           !task.isPrivate &&
-          lockedPageUrls.has(task.pageUrl),
+          privatePageUrls.has(task.pageUrl),
     ),
   );
 };

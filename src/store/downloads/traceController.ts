@@ -8,7 +8,7 @@ import { observeStore } from '../observeStore';
 import type { RootState, StartController } from '../types';
 import { removeHiddenTasks } from './reconcileTasks';
 import { dismissStaleNotifications } from './resultNotifications';
-import { selectFailedTasks } from './selectors';
+import { selectFailedTasks, selectPrivateTaskPageUrls } from './selectors';
 
 /** Removes the rows and notifications of locked and deleted files: at launch, then as files change. */
 export const startTraceController: StartController = store => {
@@ -30,6 +30,7 @@ export const startTraceController: StartController = store => {
   removeTraces();
   const unsubscribeFunctions = [
     observeCount(selectLockedMediaRecords, removeTraces),
+    observeCount(selectPrivateTaskPageUrls, removeTraces),
     observeCount(selectLibraryFiles, dismissNotifications),
     observeCount(selectFailedTasks, dismissNotifications),
   ];

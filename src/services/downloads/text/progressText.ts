@@ -16,8 +16,9 @@ export function getTaskTitle(
   return task.isPrivate ? 'Private download' : task.fileName;
 }
 
+/** Formats speedBps with two significant digits: "6.1 MB/s". */
 export function formatSpeed(speedBps: number): string {
-  return `${formatBytes(speedBps)}/s`;
+  return `${formatBytes(Number(speedBps.toPrecision(2)))}/s`;
 }
 
 /** Formats the byte counts as "264 / 412 MB", with "~" before an estimated total. */
