@@ -1,8 +1,6 @@
 import React, { useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, Text, View } from 'react-native';
 
-import PlaybackFailureMessage from '@/components/PlaybackFailureMessage';
-import { usePlaybackFailure } from '@/hooks/usePlaybackFailure';
 import { cornerRadii, spacingScale, typography } from '@/styles/tokens';
 import type { MediaFile } from '@/types/library';
 import { getDisplayHost } from '@/utils/url';
@@ -15,9 +13,8 @@ interface NowPlayingProps {
   mediaFile: MediaFile;
 }
 
-/** The name of the current file below the largest square artwork that fits, or below its failure. */
+/** The name of the current file below the largest square artwork that fits. */
 const NowPlaying: React.FC<NowPlayingProps> = ({ mediaFile }) => {
-  const failureProps = usePlaybackFailure(mediaFile);
   const [artworkSize, setArtworkSize] = useState(0);
   const sourceHost = getDisplayHost(mediaFile.sourcePageUrl ?? '');
 
@@ -27,17 +24,13 @@ const NowPlaying: React.FC<NowPlayingProps> = ({ mediaFile }) => {
 
   return (
     <>
-      {failureProps ? (
-        <PlaybackFailureMessage {...failureProps} />
-      ) : (
-        <View onLayout={handleLayout} style={styles.artworkArea}>
-          <AudioArtwork
-            mediaFile={mediaFile}
-            iconSize={ARTWORK_ICON_SIZE}
-            style={[styles.artwork, { width: artworkSize }]}
-          />
-        </View>
-      )}
+      <View onLayout={handleLayout} style={styles.artworkArea}>
+        <AudioArtwork
+          mediaFile={mediaFile}
+          iconSize={ARTWORK_ICON_SIZE}
+          style={[styles.artwork, { width: artworkSize }]}
+        />
+      </View>
       <View style={styles.caption}>
         <Text numberOfLines={2} style={styles.name}>
           {mediaFile.name}

@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Page from '@/components/Page';
+import { usePlaybackFailure } from '@/hooks/usePlaybackFailure';
 import { usePlayerMediaFile } from '@/hooks/usePlayerMediaFile';
 import { spacingScale } from '@/styles/tokens';
 
 import ArtworkBackdrop from './ArtworkBackdrop';
+import AudioFailure from './AudioFailure';
 import AudioHeader from './AudioHeader';
 import AudioSeekBar from './AudioSeekBar';
 import AudioTransport from './AudioTransport';
@@ -17,11 +19,18 @@ import QueueList from './QueueList';
 const AudioPlayerPage: React.FC = () => {
   const { bottom } = useSafeAreaInsets();
   const mediaFile = usePlayerMediaFile('audio');
+  const failureProps = usePlaybackFailure();
   const [isQueueOpen, setIsQueueOpen] = useState(false);
 
   if (!mediaFile) {
     return <Page />;
   }
+
+  const currentFileView = failureProps ? (
+    <AudioFailure {...failureProps} />
+  ) : (
+    <NowPlaying mediaFile={mediaFile} />
+  );
 
   return (
     <Page>
@@ -31,12 +40,15 @@ const AudioPlayerPage: React.FC = () => {
         onQueuePress={() => setIsQueueOpen(!isQueueOpen)}
       />
       <View style={styles.body}>
-        {isQueueOpen ? <QueueList /> : <NowPlaying mediaFile={mediaFile} />}
+        {isQueueOpen ? <QueueList /> : currentFileView}
       </View>
-      <View style={[styles.controls, { marginBottom: bottom }]}>
-        <AudioSeekBar />
-        <AudioTransport />
-      </View>
+      {!failureProps && (
+        <View style={styles.controls}>
+          <AudioSeekBar />
+          <AudioTransport />
+        </View>
+      )}
+      <View style={{ height: bottom }} />
     </Page>
   );
 };

@@ -17,17 +17,15 @@ const SCRIM_LOCATIONS = [0, 0.3, 0.55, 0.95] as const;
 
 interface ControlsLayerProps {
   header: React.ReactNode;
-  center: React.ReactNode;
   /** The bars at the bottom. */
   children: React.ReactNode;
   /** Called at the start of each touch on a control. */
   onTouch: () => void;
 }
 
-/** Arranges the controls on a scrim, inside the safe area. */
+/** Arranges the top and bottom bars on a scrim, inside the safe area. */
 const ControlsLayer: React.FC<ControlsLayerProps> = ({
   header,
-  center,
   children,
   onTouch,
 }) => {
@@ -56,7 +54,6 @@ const ControlsLayer: React.FC<ControlsLayerProps> = ({
       >
         {header}
       </View>
-      <View style={styles.center}>{center}</View>
       <View
         style={[
           styles.bar,
@@ -74,12 +71,6 @@ const styles = StyleSheet.create({
   // On Android, a touch on a view without a background also reaches the gestures beneath it.
   bar: { backgroundColor: palette.invisibleFill },
   scrim: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  center: {
-    ...StyleSheet.absoluteFill,
-    alignItems: 'center',
-    justifyContent: 'center',
-    pointerEvents: 'box-none',
-  },
 });
 
 export default ControlsLayer;

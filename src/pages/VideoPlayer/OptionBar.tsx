@@ -56,6 +56,7 @@ const OptionBar: React.FC<OptionBarProps> = ({
         icon={track ? 'subtitles' : 'subtitles-outline'}
         text={track?.label ?? 'Subtitles'}
         label={`Subtitles: ${track?.label ?? 'Off'}`}
+        isShrinkable
         onPress={() => showSheet('subtitles')}
       />
       {!mediaFile.locked && (

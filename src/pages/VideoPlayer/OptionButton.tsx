@@ -21,6 +21,8 @@ interface OptionButtonProps {
   label?: string;
   /** Makes the button a switch, which is red while on. */
   isOn?: boolean;
+  /** Truncates text when the bar is full. */
+  isShrinkable?: boolean;
   onPress: () => void;
 }
 
@@ -30,6 +32,7 @@ const OptionButton: React.FC<OptionButtonProps> = ({
   text,
   label = text,
   isOn,
+  isShrinkable,
   onPress,
 }) => {
   const { isLandscape } = usePlayerLayout();
@@ -41,7 +44,11 @@ const OptionButton: React.FC<OptionButtonProps> = ({
       aria-label={label}
       aria-checked={isOn}
       onPress={() => onPress()}
-      style={[styles.button, isLandscape ? styles.inline : styles.stacked]}
+      style={[
+        styles.button,
+        isLandscape ? styles.inline : styles.stacked,
+        isShrinkable && styles.shrinkable,
+      ]}
     >
       <Icon name={icon} size={iconSizes.md} color={color} />
       <Text
@@ -61,12 +68,12 @@ const OptionButton: React.FC<OptionButtonProps> = ({
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: controlSizes.touchTarget,
     maxWidth: '32%',
     alignItems: 'center',
     justifyContent: 'center',
   },
+  shrinkable: { flexShrink: 1 },
   inline: { flexDirection: 'row', gap: spacingScale.sm },
   stacked: { gap: spacingScale.xs },
   inlineText: { ...typography.cardTitle, flexShrink: 1 },

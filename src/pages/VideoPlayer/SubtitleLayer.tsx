@@ -44,9 +44,9 @@ const SubtitleLayer: React.FC<SubtitleLayerProps> = ({
     width && height && !fillsScreen
       ? (layout.width * height) / width
       : layout.height;
-  const barsHeight = isAboveControls
+  const bottomClearance = isAboveControls
     ? layout.optionBarHeight + controlSizes.touchTarget
-    : spacingScale.sm;
+    : spacingScale.lg;
 
   return (
     <View
@@ -55,7 +55,7 @@ const SubtitleLayer: React.FC<SubtitleLayerProps> = ({
         styles.layer,
         {
           paddingHorizontal: layout.sideInset - spacingScale.sm,
-          paddingBottom: layout.bottomInset + barsHeight + spacingScale.sm,
+          paddingBottom: layout.bottomInset + bottomClearance,
         },
       ]}
     >

@@ -37,7 +37,12 @@ const VideoPlayerContent: React.FC<VideoPlayerContentProps> = ({
   const [fillsScreen, setFillsScreen] = useState(false);
   const [areControlsLocked, setAreControlsLocked] = useState(false);
   const controls = useControlsVisibility();
-  const failureProps = usePlaybackFailure(mediaFile);
+  const failureProps = usePlaybackFailure();
+
+  function handleLockPress(): void {
+    setAreControlsLocked(!areControlsLocked);
+    controls.showControls();
+  }
 
   if (failureProps) {
     return (
@@ -69,7 +74,6 @@ const VideoPlayerContent: React.FC<VideoPlayerContentProps> = ({
           <ControlsLayer
             onTouch={controls.showControls}
             header={<TitleBar mediaFile={mediaFile} surfaceRef={surfaceRef} />}
-            center={<TransportButtons />}
           >
             <VideoSeekBar onDraggingChange={controls.setIsHeld} />
             <OptionBar
@@ -85,14 +89,11 @@ const VideoPlayerContent: React.FC<VideoPlayerContentProps> = ({
           fillsScreen={fillsScreen}
           isAboveControls={showsAllControls}
         />
+        {showsAllControls && (
+          <TransportButtons onSkip={controls.showControls} />
+        )}
         {controls.isVisible && (
-          <LockButton
-            isLocked={areControlsLocked}
-            onPress={() => {
-              setAreControlsLocked(!areControlsLocked);
-              controls.showControls();
-            }}
-          />
+          <LockButton isLocked={areControlsLocked} onPress={handleLockPress} />
         )}
         {areControlsLocked && (
           <BackButtonHandler onPress={controls.showControls} />
