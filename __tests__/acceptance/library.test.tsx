@@ -10,8 +10,13 @@ import {
   runFileAction,
   selectFiles,
 } from '../support/library';
-import { completePinSetup, enterPin } from '../support/locker';
-import { createTestAdapters, openTab, pressButton } from '../support/renderApp';
+import { completePinSetup, enterPin, openLocker } from '../support/locker';
+import {
+  createTestAdapters,
+  openTab,
+  pressButton,
+  setLifecycleState,
+} from '../support/renderApp';
 
 const SECRET_NAME = 'Surprise party plan';
 const FILES = [
@@ -29,16 +34,6 @@ async function renderLibraryWithPin(files) {
   const adapters = createTestAdapters();
   await seedPin(adapters);
   return renderLibrary(files, adapters);
-}
-
-async function unlockLocker() {
-  await openTab('Locker');
-  await enterPin();
-  await screen.findByLabelText('Lock');
-}
-
-async function setLifecycleState({ appLifecycle }, state) {
-  await act(async () => appLifecycle.setState(state));
 }
 
 describe('Library', () => {
@@ -211,7 +206,7 @@ describe('open Locker', () => {
     const { adapters } = await renderLibraryWithPin([]);
     adapters.gallery.videos = [GALLERY_VIDEO];
     const closePicker = adapters.systemScreen.holdOpen();
-    await unlockLocker();
+    await openLocker();
     await pressButton('Import from this phone');
     await setLifecycleState(adapters, 'background');
     await setLifecycleState(adapters, 'active');
@@ -242,7 +237,7 @@ describe('open Locker', () => {
     const { adapters } = await renderLibraryWithPin([
       { name: SECRET_NAME, locked: true },
     ]);
-    await unlockLocker();
+    await openLocker();
     await runFileAction(SECRET_NAME, 'Rename');
     const nameInput = screen.getByDisplayValue(SECRET_NAME);
 
@@ -253,7 +248,7 @@ describe('open Locker', () => {
 
   test('Move out returns a file to the Library', async () => {
     await renderLibraryWithPin([{ name: SECRET_NAME, locked: true }]);
-    await unlockLocker();
+    await openLocker();
 
     await runFileAction(SECRET_NAME, 'Move out');
     await openTab('Library');
