@@ -209,6 +209,20 @@ describe('a private download', () => {
     expect(findScreenTraces()).toEqual([]);
   });
 
+  test('removes the row of a cancelled public attempt', async () => {
+    adapters.remoteFiles.holdTransfers();
+    await startDownload();
+    await openTab(/^Downloads/);
+    await pressButton(`Cancel ${TITLE}`);
+    await pressButton('Cancel download');
+    await openTab('Browser');
+
+    await downloadVariant('360p', { isPrivate: true });
+    await openTab(/^Downloads/);
+
+    expect(findScreenTraces()).toEqual([]);
+  });
+
   test('keeps its source page out of the app switcher', async () => {
     adapters.remoteFiles.holdTransfers();
 
