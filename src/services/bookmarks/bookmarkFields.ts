@@ -5,7 +5,7 @@ import { getDisplayHost } from '@/utils/url';
 /** In Unicode code points. */
 const MAX_TITLE_LENGTH = 100;
 
-export type BookmarkErrors = Partial<BookmarkFields>;
+type BookmarkErrors = Partial<BookmarkFields>;
 
 interface BookmarkValidation {
   /** The normalised fields; absent when there is an error. */
