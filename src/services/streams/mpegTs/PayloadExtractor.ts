@@ -6,6 +6,7 @@ import {
   COUNTER_MASK,
   DISCONTINUITY_FLAG,
   getPayloadOffset,
+  HEADER_LENGTH,
   PACKET_LENGTH,
   PAYLOAD_FLAG,
   RANDOM_ACCESS_FLAG,
@@ -15,6 +16,8 @@ import {
   SYNC_BYTE,
   UNIT_START_FLAG,
 } from './transportPacket';
+
+const MAX_PAYLOAD_LENGTH = PACKET_LENGTH - HEADER_LENGTH;
 
 /** How a packet's continuity counter relates to that of the packet before it. */
 export type CounterStatus = 'initial' | 'consecutive' | 'restarted' | 'broken';
@@ -53,42 +56,82 @@ export class PayloadExtractor {
 
   /** Overwrites packets, because copyWithin is 6 times faster on Hermes than a copy between arrays. */
   extractPayload(packets: Uint8Array): Payload {
-    const { pid } = this;
     const unitStartOffsets: number[] = [];
     const otherPackets: Uint8Array[] = [];
     let length = 0;
-    for (
-      let offset = 0, end = packets.length;
-      offset < end;
-      offset += PACKET_LENGTH
-    ) {
-      if (packets[offset] !== SYNC_BYTE) {
-        throw new Error(`expected a sync byte, found ${packets[offset]}`);
-      }
-      const packetPid = readPid(packets, offset);
-      if (packetPid !== pid || !(packets[offset + 3] & PAYLOAD_FLAG)) {
-        this.canRestart ||= packetPid === ASSOCIATION_TABLE_PID;
-        otherPackets.push(packets.slice(offset, offset + PACKET_LENGTH));
+    for (let offset = 0; offset < packets.length; offset += PACKET_LENGTH) {
+      const end = offset + PACKET_LENGTH;
+      if (!this.acceptPacket(packets, offset)) {
+        otherPackets.push(packets.slice(offset, end));
         continue;
       }
-      const control = packets[offset + 3] & (SCRAMBLING_MASK | COUNTER_MASK);
-      if (control !== this.expectedCounter || this.canRestart) {
-        this.checkPacket(packets.subarray(offset, offset + PACKET_LENGTH));
-      }
-      this.expectedCounter = (control + 1) & COUNTER_MASK;
-
       if (packets[offset + 1] & UNIT_START_FLAG) {
         unitStartOffsets.push(length);
       }
       const payloadOffset = getPayloadOffset(packets, offset);
-      packets.copyWithin(length, payloadOffset, offset + PACKET_LENGTH);
-      length += offset + PACKET_LENGTH - payloadOffset;
+      packets.copyWithin(length, payloadOffset, end);
+      length += end - payloadOffset;
+
+      const plainCount = this.copyPlainPackets(packets, end, length);
+      offset += plainCount * PACKET_LENGTH;
+      length += plainCount * MAX_PAYLOAD_LENGTH;
     }
     return {
       bytes: packets.subarray(0, length),
       unitStartOffsets,
       otherPackets: concatBytes(otherPackets),
     };
+  }
+
+  /**
+   * Copies the payloads of the packets from offset that only continue a PES packet, and returns
+   * their count. Nine in ten packets do, so this loop sets the speed of the demuxer.
+   */
+  private copyPlainPackets(
+    packets: Uint8Array,
+    offset: number,
+    targetOffset: number,
+  ): number {
+    const pidHigh = this.pid >> 8;
+    const pidLow = this.pid & 0xff;
+    let counter = this.expectedCounter!;
+    let source = offset;
+    let target = targetOffset;
+    while (
+      packets[source] === SYNC_BYTE &&
+      packets[source + 1] === pidHigh &&
+      packets[source + 2] === pidLow &&
+      packets[source + 3] === (PAYLOAD_FLAG | counter)
+    ) {
+      packets.copyWithin(
+        target,
+        source + HEADER_LENGTH,
+        source + PACKET_LENGTH,
+      );
+      source += PACKET_LENGTH;
+      target += MAX_PAYLOAD_LENGTH;
+      counter = (counter + 1) & COUNTER_MASK;
+    }
+    this.expectedCounter = counter;
+    return (source - offset) / PACKET_LENGTH;
+  }
+
+  /** Returns whether the packet at offset has a payload of this PID, and then counts it. */
+  private acceptPacket(packets: Uint8Array, offset: number): boolean {
+    if (packets[offset] !== SYNC_BYTE) {
+      throw new Error(`expected a sync byte, found ${packets[offset]}`);
+    }
+    const pid = readPid(packets, offset);
+    if (pid !== this.pid || !(packets[offset + 3] & PAYLOAD_FLAG)) {
+      this.canRestart ||= pid === ASSOCIATION_TABLE_PID;
+      return false;
+    }
+    const control = packets[offset + 3] & (SCRAMBLING_MASK | COUNTER_MASK);
+    if (control !== this.expectedCounter || this.canRestart) {
+      this.checkPacket(packets.subarray(offset, offset + PACKET_LENGTH));
+    }
+    this.expectedCounter = (control + 1) & COUNTER_MASK;
+    return true;
   }
 
   /** Records a segment's first packet; throws when a later one follows a loss. */

@@ -1,6 +1,7 @@
 // The transport packet of ITU-T H.222.0, 2.4.3.2.
 
 export const PACKET_LENGTH = 188;
+export const HEADER_LENGTH = 4;
 export const SYNC_BYTE = 0x47;
 export const ASSOCIATION_TABLE_PID = 0;
 
@@ -15,7 +16,6 @@ const ADAPTATION_FIELD_FLAG = 0x20;
 export const DISCONTINUITY_FLAG = 0x80;
 export const RANDOM_ACCESS_FLAG = 0x40;
 
-const HEADER_LENGTH = 4;
 const NULL_PID = 0x1fff;
 const STUFFING_BYTE = 0xff;
 const CONFIRMING_PACKET_COUNT = 5;
