@@ -7,7 +7,7 @@ import {
   LARGE_FILE,
   startApp,
   startServer,
-  useFakeIntervals,
+  installFakeIntervals,
 } from '../support/downloadHarness';
 
 const isWholeFileRequest = ({ headers }) => headers.range === undefined;
@@ -65,7 +65,7 @@ test('a large file is one transfer on iOS', async () => {
 });
 
 test('idle connections take over the range of a stalled one before it times out', async () => {
-  useFakeIntervals();
+  installFakeIntervals();
 
   const { hash } = await downloadFrom(({ index }) => ({
     body: LARGE_FILE,

@@ -6,7 +6,7 @@ import { raceWithAbort } from '@/utils/abort';
 import {
   startApp,
   startServer,
-  useFakeIntervals,
+  installFakeIntervals,
   waitUntil,
 } from '../support/downloadHarness';
 import { getDurationSeconds, getHlsReply } from '../support/hlsReplies';
@@ -29,7 +29,7 @@ function holdNextMerge() {
 }
 
 async function startHeldMerge() {
-  useFakeIntervals();
+  installFakeIntervals();
   mergeStream.mockClear();
   const server = await startServer(getHlsReply);
   const app = await startApp();

@@ -9,7 +9,7 @@ import {
   SMALL_FILE,
   startApp,
   startServer,
-  useFakeIntervals,
+  installFakeIntervals,
   waitUntil,
 } from '../support/downloadHarness';
 
@@ -93,7 +93,7 @@ test('fails as network on a redirect loop', async () => {
 });
 
 test('retries a transfer after 20 s without bytes', async () => {
-  useFakeIntervals();
+  installFakeIntervals();
   const stall = { kind: 'stall', afterBytes: 200_000 };
   const server = await startServer(({ index }) => ({
     body: SMALL_FILE,

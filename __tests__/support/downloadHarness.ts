@@ -59,7 +59,7 @@ export function getRetryDelays() {
 }
 
 /** Fakes the intervals that count a stall and sample progress, and nothing else. */
-export function useFakeIntervals() {
+export function installFakeIntervals() {
   jest.useFakeTimers({
     doNotFake: [
       'Date',
