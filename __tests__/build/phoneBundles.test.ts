@@ -42,6 +42,12 @@ describe.each(['android', 'ios'])('the %s bundle', platform => {
     expect(listBundledSources(platform)).toContain('/src/adapters/index.ts');
   });
 
+  test('contains the Hermes variant of the text decoders', () => {
+    expect(listBundledSources(platform)).toContain(
+      '/node_modules/@exodus/bytes/fallback/platform.native.js',
+    );
+  });
+
   test('contains nothing from dev/', () => {
     expect(
       listBundledSources(platform).filter(source => source.startsWith('/dev/')),

@@ -1,8 +1,4 @@
-import type {
-  DirectoryEntry,
-  FileHandle,
-  FileSystem,
-} from '@/types/adapters/fileSystem';
+import type { FileHandle, FileSystem } from '@/types/adapters/fileSystem';
 
 const TOTAL_BYTES = 64_000_000_000;
 const INITIAL_FREE_BYTES = 25_000_000_000;
@@ -95,13 +91,10 @@ export function createMemoryFileSystem(
     return [...files.keys()].filter(path => isWithin(path, directory)).sort();
   }
 
-  function listDirectory(directory: string): DirectoryEntry[] {
+  function listNames(directory: string): string[] {
     return [...directories, ...files.keys()]
       .filter(path => getParentPath(path) === directory)
-      .map(path => ({
-        name: path.slice(path.lastIndexOf('/') + 1),
-        isDirectory: directories.has(path),
-      }));
+      .map(path => path.slice(path.lastIndexOf('/') + 1));
   }
 
   function openFile(path: string, mode: 'read' | 'write'): FileHandle {
@@ -118,17 +111,11 @@ export function createMemoryFileSystem(
   return {
     getUri: path => `file:///documents/${path}`,
     getFileSize: path => files.get(path)?.size,
-    getDirectorySize: path =>
-      listFilePaths(path).reduce(
-        (total, filePath) => total + getFile(filePath).size,
-        0,
-      ),
     measureUsedBytes: async () =>
       [...files.values()].reduce((total, { size }) => total + size, 0),
     getDiskSpace: () => ({ freeBytes, totalBytes: TOTAL_BYTES }),
-    listDirectory,
-    listNames: directory => listDirectory(directory).map(entry => entry.name),
-    listNamesAsync: async path => listDirectory(path).map(entry => entry.name),
+    listNames,
+    listNamesAsync: async path => listNames(path),
     createDirectory(path) {
       for (
         let directory = path;

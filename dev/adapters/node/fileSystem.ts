@@ -3,11 +3,7 @@ import nodePath from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
 
-import type {
-  DirectoryEntry,
-  FileHandle,
-  FileSystem,
-} from '@/types/adapters/fileSystem';
+import type { FileHandle, FileSystem } from '@/types/adapters/fileSystem';
 
 function openFileHandle(
   absolutePath: string,
@@ -53,40 +49,30 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
     return stats?.isFile() ? stats.size : undefined;
   }
 
-  function listDirectory(path: string): DirectoryEntry[] {
-    const entries = fs.existsSync(resolvePath(path))
-      ? fs.readdirSync(resolvePath(path), { withFileTypes: true })
+  function listNames(path: string): string[] {
+    return fs.existsSync(resolvePath(path))
+      ? fs.readdirSync(resolvePath(path))
       : [];
-    return entries.map(entry => ({
-      name: entry.name,
-      isDirectory: entry.isDirectory(),
-    }));
   }
 
-  function getDirectorySize(path: string): number {
-    return listDirectory(path).reduce((total, { name, isDirectory }) => {
-      const entryPath = nodePath.join(path, name);
-      return (
-        total +
-        (isDirectory
-          ? getDirectorySize(entryPath)
-          : (getFileSize(entryPath) ?? 0))
-      );
-    }, 0);
+  async function measureUsedBytes(): Promise<number> {
+    const paths = fs.readdirSync(rootDirectory, {
+      recursive: true,
+      encoding: 'utf8',
+    });
+    return paths.reduce((total, path) => total + (getFileSize(path) ?? 0), 0);
   }
 
   return {
     getUri: path => pathToFileURL(resolvePath(path)).href,
     getFileSize,
-    getDirectorySize,
-    measureUsedBytes: async () => getDirectorySize(''),
+    measureUsedBytes,
     getDiskSpace() {
       const { bavail, blocks, bsize } = fs.statfsSync(rootDirectory);
       return { freeBytes: bavail * bsize, totalBytes: blocks * bsize };
     },
-    listDirectory,
-    listNames: path => listDirectory(path).map(entry => entry.name),
-    listNamesAsync: async path => listDirectory(path).map(entry => entry.name),
+    listNames,
+    listNamesAsync: async path => listNames(path),
     createDirectory: path =>
       fs.mkdirSync(resolvePath(path), { recursive: true }),
     readBytes: async path =>

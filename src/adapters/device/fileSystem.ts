@@ -50,10 +50,6 @@ export function createNativeFileSystem(): FileSystem {
       const file = resolveFile(path);
       return file.exists ? file.size : undefined;
     },
-    getDirectorySize(path) {
-      const directory = resolveDirectory(path);
-      return directory.exists ? (directory.size ?? 0) : 0;
-    },
     measureUsedBytes: async () =>
       (await measureDirectory(Paths.document)) +
       (await measureDirectory(Paths.cache)),
@@ -61,14 +57,6 @@ export function createNativeFileSystem(): FileSystem {
       freeBytes: Paths.availableDiskSpace,
       totalBytes: Paths.totalDiskSpace,
     }),
-    listDirectory(path) {
-      const directory = resolveDirectory(path);
-      const entries = directory.exists ? directory.list() : [];
-      return entries.map(entry => ({
-        name: entry.name,
-        isDirectory: entry instanceof Directory,
-      }));
-    },
     // info() is one native call; list() creates a native object and parses URLs for each child.
     listNames: path => resolveDirectory(path).info().files ?? [],
     async listNamesAsync(path) {

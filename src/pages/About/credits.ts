@@ -70,7 +70,6 @@ export const LIBRARY_CREDITS: Credit[] = [
   buildCredit('Safe Area Context', 'AppAndFlow/react-native-safe-area-context'),
   buildCredit('Screens', 'software-mansion/react-native-screens'),
   buildCredit('Slider', 'callstack/react-native-slider'),
-  buildCredit('srt-vtt-parser', 'plussub/srt-vtt-parser'),
   buildCredit('SVG', 'react-native-community/react-native-svg'),
   buildCredit('tldts', 'remusao/tldts'),
   buildCredit('Vector Icons', 'oblador/react-native-vector-icons'),

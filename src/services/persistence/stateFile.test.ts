@@ -59,7 +59,7 @@ test('keeps a copy of the slot files when none parses', async () => {
 
   await openStateFile(fileSystem);
 
-  const [{ name }] = fileSystem.listDirectory('state');
+  const [name] = fileSystem.listNames('state');
   expect(name).toMatch(/^slot-1\.json\.unreadable-/);
 });
 

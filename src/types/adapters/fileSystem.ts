@@ -1,8 +1,3 @@
-export interface DirectoryEntry {
-  name: string;
-  isDirectory: boolean;
-}
-
 export interface DiskSpace {
   freeBytes: number;
   totalBytes: number;
@@ -25,14 +20,10 @@ export interface FileSystem {
   getUri(path: string): string;
   /** Returns the size in bytes, or undefined when no file is at path. */
   getFileSize(path: string): number | undefined;
-  /** Returns the total bytes of all files below path; 0 when it is absent. */
-  getDirectorySize(path: string): number;
   /** Resolves to the bytes of all the app's files, its cache included, without blocking JavaScript. */
   measureUsedBytes(): Promise<number>;
   getDiskSpace(): DiskSpace;
-  /** Returns the direct children of path; none when it is absent. */
-  listDirectory(path: string): DirectoryEntry[];
-  /** Returns only the names from listDirectory, at a cost that suits thousands of files. */
+  /** Returns the names of the direct children of path; none when it is absent. */
   listNames(path: string): string[];
   /** Resolves to the same names without blocking JavaScript. */
   listNamesAsync(path: string): Promise<string[]>;
