@@ -9,7 +9,7 @@ import { selectResponseRange } from './selectResponseRange';
 import { type HttpServer, startHttpServer } from './startHttpServer';
 import { type RateLimiter, type ResponseBody, writeBody } from './writeBody';
 
-export interface LoggedRequest {
+interface LoggedRequest {
   /** Counts the requests to the server from 0. */
   index: number;
   path: string;
@@ -38,7 +38,7 @@ export interface Reply {
   rateLimiter?: RateLimiter;
 }
 
-export interface FaultServer extends HttpServer {
+interface FaultServer extends HttpServer {
   requests: LoggedRequest[];
 }
 

@@ -15,7 +15,7 @@ interface MemoryCookieStore extends CookieStore {
   setCookieHeader(url: string, cookieHeader: string): void;
 }
 
-export interface MemoryDownloadAdapters extends DownloadAdapters {
+interface MemoryDownloadAdapters extends DownloadAdapters {
   cookieStore: MemoryCookieStore;
   notifications: MemoryNotifications;
   backgroundWork: MemoryBackgroundWork;

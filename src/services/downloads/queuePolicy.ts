@@ -4,7 +4,7 @@ import type { DownloadTask } from '@/types/download';
 /** What keeps every task from transferring. */
 export type QueueBlocker = 'offline' | 'wifi' | 'suspension';
 
-export interface TransferConditions {
+interface TransferConditions {
   network: NetworkState;
   wifiOnly: boolean;
   /** True when transfers would continue in a suspended app, which cannot enforce wifiOnly. */
@@ -18,7 +18,7 @@ interface QueueConditions {
   mergingTaskIds: string[];
 }
 
-export type TaskTransition = Pick<DownloadTask, 'id' | 'state' | 'pauseReason'>;
+type TaskTransition = Pick<DownloadTask, 'id' | 'state' | 'pauseReason'>;
 
 export function getQueueBlocker({
   network,

@@ -1,7 +1,7 @@
 import type { DownloadProgress } from '@/types/download';
 import { sumBy } from '@/utils/sumBy';
 
-export interface QueueTotals {
+interface QueueTotals {
   /** Bytes per second. */
   speedBps: number;
   /** From 0 to 1; absent when no size is known. */

@@ -16,7 +16,7 @@ interface DownloadsState extends EntityState<DownloadTask, string> {
   notificationPermission: NotificationPermission;
 }
 
-export type TaskUpdate = Pick<DownloadTask, 'id'> & Partial<DownloadTask>;
+type TaskUpdate = Pick<DownloadTask, 'id'> & Partial<DownloadTask>;
 
 export const taskAdapter = createEntityAdapter<DownloadTask>();
 

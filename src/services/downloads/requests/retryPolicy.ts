@@ -1,6 +1,6 @@
 const RETRY_DELAYS_MS = [1000, 2000, 4000];
 
-export interface RetryState {
+interface RetryState {
   retryCount: number;
   /** The task's highest byte count at its last failure. */
   highestByteCount: number;
