@@ -11,7 +11,7 @@ export const STREAM_TYPE = {
   encryptedH264: 0xdb,
 };
 
-export interface PesPacket {
+interface PesPacket {
   streamType: number;
   data: Uint8Array;
   /** In seconds. */

@@ -15,7 +15,7 @@ import {
 } from '../../adapters/memory/fileSystem';
 import { findStreamFile, planFiles, type StreamFiles } from './remoteStream';
 
-export type TrackPackets = Record<MediaKind, EncodedPacket[]>;
+type TrackPackets = Record<MediaKind, EncodedPacket[]>;
 
 /** Demuxes a whole file with mediabunny. */
 export async function readPackets(bytes: Uint8Array): Promise<TrackPackets> {

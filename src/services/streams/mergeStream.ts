@@ -27,7 +27,7 @@ interface MergedSubtitle {
   format: SubtitleFormat;
 }
 
-export interface MergedStream {
+interface MergedStream {
   path: string;
   extension: 'mp4' | 'm4a';
   subtitles: MergedSubtitle[];

@@ -10,7 +10,7 @@ const COUNT_EPSILON = 1e-6;
 const MAX_TIMELINE_GAP_SECONDS = 0.5;
 
 /** A SegmentTimeline with every start time and repeat count stated. */
-export type Timeline = Required<TimelineEntry>[];
+type Timeline = Required<TimelineEntry>[];
 
 export function countSegments(timeline: Timeline): number {
   return sumBy(timeline, ({ r }) => r + 1);

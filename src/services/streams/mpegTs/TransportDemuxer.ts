@@ -12,7 +12,7 @@ import { PACKET_LENGTH } from './transportPacket';
 /** About 380 kB, which Hermes demuxes within one time slice. */
 const CHUNK_LENGTH = 2048 * PACKET_LENGTH;
 
-export type DemuxedChunk = Record<MediaKind, PesFragment[]>;
+type DemuxedChunk = Record<MediaKind, PesFragment[]>;
 
 interface StreamReader {
   kind: MediaKind;

@@ -8,7 +8,7 @@ const MP4_LEADING_BOX = /^(ftyp|styp|moof|moov|sidx|emsg|prft|free|skip|uuid)$/;
 const EBML_HEADER_ID = 0x1a45dfa3;
 const WEBM_CLUSTER_ID = 0x1f43b675;
 
-export interface ContainerStart {
+interface ContainerStart {
   container: Container;
   offset: number;
 }

@@ -13,7 +13,7 @@ import type { SegmentFile } from './segmentFile';
 /** The second length is read only when the media starts late, as after a whole image. */
 const HEAD_LENGTHS = [8192, 1_048_576];
 
-export interface DownloadedSegment extends StreamSegment {
+interface DownloadedSegment extends StreamSegment {
   path: string;
   sizeBytes: number;
 }
