@@ -3,10 +3,7 @@ import { useEffect, useState } from 'react';
 
 import type { AdSlotProps } from '@/components/AdSlot';
 import { requestBanner } from '@/services/ads/requestBanner';
-import {
-  selectLifecycleState,
-  selectNetworkState,
-} from '@/store/device/selectors';
+import { selectIsOnline, selectLifecycleState } from '@/store/device/selectors';
 import { selectIsLockerOpen } from '@/store/locker/selectors';
 import { selectIsPlayerOpen } from '@/store/playback/selectors';
 import type { RootState } from '@/store/types';
@@ -16,7 +13,7 @@ import { useAppSelector } from './redux';
 import { useAdapters } from './useAdapters';
 
 const selectAreAdsAllowed = (state: RootState): boolean =>
-  selectNetworkState(state).isOnline &&
+  selectIsOnline(state) &&
   selectLifecycleState(state) !== 'background' &&
   !selectIsLockerOpen(state) &&
   !selectIsPlayerOpen(state);

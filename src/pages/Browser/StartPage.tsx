@@ -6,8 +6,8 @@ import Button from '@/components/Button';
 import Logo from '@/components/Logo';
 import NoticeCard from '@/components/NoticeCard';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
-import { selectIsOnline } from '@/store/browser/selectors';
 import { openAddress } from '@/store/browser/thunks';
+import { selectIsOnline } from '@/store/device/selectors';
 import { palette, spacingScale, typography } from '@/styles/tokens';
 
 import AddressInput from './AddressInput';

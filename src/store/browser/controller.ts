@@ -2,6 +2,7 @@ import { getUrlFormat } from '@/services/detection/mediaFormat';
 
 import { detectionCleared, pageUrlChanged } from '../detection/slice';
 import { reportMediaLink } from '../detection/thunks';
+import { selectIsOnline } from '../device/selectors';
 import { observeStore } from '../observeStore';
 import type { StartController } from '../types';
 import { selectMustClosePage } from './privacySelectors';
@@ -11,7 +12,6 @@ import {
   selectHasLoadFailed,
   selectIsAdBlockEnabled,
   selectIsDesktopSite,
-  selectIsOnline,
 } from './selectors';
 import { pageClosed } from './slice';
 import { reloadPage } from './thunks';

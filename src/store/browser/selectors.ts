@@ -3,7 +3,7 @@ import { lruMemoize } from '@reduxjs/toolkit';
 import { isUrlBlocked } from '@/services/adBlock/blocklist';
 import type { PageProblem, PageRequest } from '@/types/browser';
 
-import { selectNetworkState } from '../device/selectors';
+import { selectIsOnline } from '../device/selectors';
 import { selectSettings } from '../settings/selectors';
 import type { RootState } from '../types';
 
@@ -49,9 +49,6 @@ export const selectIsDesktopSite = (state: RootState): boolean =>
 
 export const selectIsAdBlockEnabled = (state: RootState): boolean =>
   selectSettings(state).adBlock;
-
-export const selectIsOnline = (state: RootState): boolean =>
-  selectNetworkState(state).isOnline;
 
 export function selectPageProblem(state: RootState): PageProblem | undefined {
   if (!selectIsOnline(state)) {

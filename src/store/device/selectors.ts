@@ -5,6 +5,9 @@ import type { RootState } from '../types';
 export const selectNetworkState = (state: RootState): NetworkState =>
   state.device.network;
 
+export const selectIsOnline = (state: RootState): boolean =>
+  state.device.network.isOnline;
+
 export const selectLifecycleState = (state: RootState): LifecycleState =>
   state.device.lifecycle;
 

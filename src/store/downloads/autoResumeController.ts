@@ -1,4 +1,4 @@
-import { selectNetworkState } from '../device/selectors';
+import { selectIsOnline } from '../device/selectors';
 import { observeStore } from '../observeStore';
 import type { RootState, StartController } from '../types';
 import { pauseNetworkFailures, resumeTasks } from './taskThunks';
@@ -7,9 +7,6 @@ import { pauseNetworkFailures, resumeTasks } from './taskThunks';
 const AUTO_RESUME_DELAY_MS = 5000;
 /** Android can report a lost internet connection this long after requests begin to fail. */
 const MAX_OFFLINE_REPORT_DELAY_MS = 120_000;
-
-const selectIsOnline = (state: RootState): boolean =>
-  selectNetworkState(state).isOnline;
 
 /** Resumes the tasks that the network paused: at launch, and 5 s after the connection returns. */
 export const startAutoResumeController: StartController = store => {
