@@ -10,7 +10,7 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
-import FailurePage from '@/components/FailurePage';
+import FailurePage from '@/components/status/FailurePage';
 import { AdaptersContext } from '@/hooks/useAdapters';
 import AppNavigation from '@/router';
 import { type Runtime, startRuntime } from '@/store/startRuntime';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import type { AdSlotProps } from '@/components/AdSlot';
+import type { AdSlotProps } from '@/components/layout/AdSlot';
 import { requestBanner } from '@/services/ads/requestBanner';
 import { selectIsOnline, selectLifecycleState } from '@/store/device/selectors';
 import { selectIsLockerOpen } from '@/store/locker/selectors';

@@ -1,6 +1,6 @@
 import React, { useState } from 'react';
 
-import BookmarkDialog from '@/components/BookmarkDialog';
+import BookmarkDialog from '@/components/bookmarks/BookmarkDialog';
 import { selectBookmarks } from '@/store/bookmarks/selectors';
 import {
   bookmarkAdded,

@@ -1,4 +1,4 @@
-import type { NewPinStepsProps } from '@/components/Pin/NewPinSteps';
+import type { NewPinStepsProps } from '@/components/locker/NewPinSteps';
 import { changePin } from '@/store/locker/pinThunks';
 
 import { usePinOperation } from './usePinOperation';

@@ -1,4 +1,4 @@
-import type { IconName } from '@/components/Icon';
+import type { IconName } from '@/components/graphics/Icon';
 import { selectPlaybackStatus } from '@/store/playback/selectors';
 import { togglePlayback } from '@/store/playback/transportThunks';
 import type { PlaybackStatus } from '@/types/playback';

@@ -1,4 +1,4 @@
-import type { PlaybackFailureMessageProps } from '@/components/PlaybackFailureMessage';
+import type { PlaybackFailureMessageProps } from '@/components/player/PlaybackFailureMessage';
 import { deleteMediaFiles } from '@/store/library/deleteMediaFiles';
 import {
   selectCurrentMediaFile,

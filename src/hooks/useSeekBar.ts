@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { SeekSliderProps } from '@/components/SeekSlider';
+import type { SeekSliderProps } from '@/components/player/SeekSlider';
 import { selectDurationMs, selectPositionMs } from '@/store/playback/selectors';
 import { seekToPosition } from '@/store/playback/transportThunks';
 

@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-import type { ToastContent } from '@/components/Toast';
+import type { ToastContent } from '@/components/overlays/Toast';
 
 type ShowToast = (content: ToastContent) => void;
 

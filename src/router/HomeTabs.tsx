@@ -9,7 +9,7 @@ import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Icon, { type IconName } from '@/components/Icon';
+import Icon, { type IconName } from '@/components/graphics/Icon';
 import { useAppSelector } from '@/hooks/redux';
 import MiniPlayer from '@/pages/AudioPlayer/MiniPlayer';
 import BrowserPage from '@/pages/Browser';

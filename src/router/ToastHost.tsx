@@ -2,7 +2,7 @@ import React, { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Toast, { type ToastContent } from '@/components/Toast';
+import Toast, { type ToastContent } from '@/components/overlays/Toast';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { controlSizes } from '@/styles/tokens';
 

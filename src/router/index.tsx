@@ -5,7 +5,7 @@ import {
 import React, { useCallback, useState } from 'react';
 import { PaperProvider } from 'react-native-paper';
 
-import type { ToastContent } from '@/components/Toast';
+import type { ToastContent } from '@/components/overlays/Toast';
 import { ToastContext } from '@/hooks/useToast';
 import LockerGuard from '@/pages/Locker/LockerGuard';
 import { navigationTheme, paperTheme } from '@/styles/themes';

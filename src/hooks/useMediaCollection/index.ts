@@ -1,7 +1,7 @@
 import { Keyboard } from 'react-native';
 
-import type { MediaCollectionModel } from '@/components/MediaCollection';
-import type { QueryControls } from '@/components/MediaCollection/QueryBar';
+import type { MediaCollectionModel } from '@/components/media/MediaCollection';
+import type { QueryControls } from '@/components/media/QueryBar';
 import { selectIsStorageReconciled } from '@/store/device/selectors';
 import {
   selectLibraryFiles,

@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 
-import type { MediaAction } from '@/components/MediaCollection/MediaActionSheet';
+import type { MediaAction } from '@/components/media/MediaActionSheet';
 import type {
   MediaOverlaysProps,
   OverlayName,
-} from '@/components/MediaCollection/MediaOverlays';
+} from '@/components/media/MediaOverlays';
 import { checkMediaFilePresence } from '@/store/library/checkMediaFilePresence';
 import { renameMediaFile } from '@/store/library/renameMediaFile';
 import { activityReported } from '@/store/locker/slice';

@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 
-import type { QueryControls } from '@/components/MediaCollection/QueryBar';
+import type { QueryControls } from '@/components/media/QueryBar';
 import {
   filterMediaFiles,
   sortMediaFiles,

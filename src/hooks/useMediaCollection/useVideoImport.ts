@@ -1,7 +1,7 @@
 import { useStore } from 'react-redux';
 
-import type { DeleteOriginalsDialogProps } from '@/components/MediaCollection/DeleteOriginalsDialog';
-import type { ToastContent } from '@/components/Toast';
+import type { DeleteOriginalsDialogProps } from '@/components/media/DeleteOriginalsDialog';
+import type { ToastContent } from '@/components/overlays/Toast';
 import {
   deletionOfferAnswered,
   type ImportDestination,

@@ -1,8 +1,8 @@
 import React from 'react';
 
-import CardSection from '@/components/CardSection';
-import Icon from '@/components/Icon';
-import ListRow from '@/components/ListRow';
+import Icon from '@/components/graphics/Icon';
+import CardSection from '@/components/rows/CardSection';
+import ListRow from '@/components/rows/ListRow';
 import { iconSizes, palette } from '@/styles/tokens';
 
 import type { Credit } from './credits';

@@ -1,8 +1,8 @@
 import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import CardSection from '@/components/CardSection';
-import Icon, { type IconName } from '@/components/Icon';
+import Icon, { type IconName } from '@/components/graphics/Icon';
+import CardSection from '@/components/rows/CardSection';
 import { iconSizes, palette, spacingScale, typography } from '@/styles/tokens';
 
 interface Disclosure {

@@ -3,9 +3,9 @@ import React from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Logo from '@/components/Logo';
-import Page from '@/components/Page';
-import StackHeader from '@/components/StackHeader';
+import Logo from '@/components/graphics/Logo';
+import Page from '@/components/layout/Page';
+import StackHeader from '@/components/layout/StackHeader';
 import { useAppDispatch } from '@/hooks/redux';
 import { openAddress } from '@/store/browser/thunks';
 import { spacingScale, typography } from '@/styles/tokens';

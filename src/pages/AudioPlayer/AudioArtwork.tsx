@@ -1,7 +1,7 @@
 import React from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import Thumbnail from '@/components/Thumbnail';
+import Thumbnail from '@/components/graphics/Thumbnail';
 import { useThumbnailUri } from '@/hooks/useThumbnailUri';
 import { iconSizes } from '@/styles/tokens';
 import type { MediaFile } from '@/types/library';

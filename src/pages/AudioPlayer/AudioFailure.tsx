@@ -1,10 +1,10 @@
 import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import Button from '@/components/Button';
+import Button from '@/components/controls/Button';
 import PlaybackFailureMessage, {
   type PlaybackFailureMessageProps,
-} from '@/components/PlaybackFailureMessage';
+} from '@/components/player/PlaybackFailureMessage';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import { selectNextQueueId } from '@/store/playback/selectors';
 import { playNextItem } from '@/store/playback/sessionThunks';

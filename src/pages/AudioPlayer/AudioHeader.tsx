@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import IconButton from '@/components/IconButton';
+import IconButton from '@/components/controls/IconButton';
 import { useAppSelector } from '@/hooks/redux';
 import { selectQueueIds, selectQueueIndex } from '@/store/playback/selectors';
 import { iconSizes, palette, spacingScale, typography } from '@/styles/tokens';

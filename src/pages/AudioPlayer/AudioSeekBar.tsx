@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import SeekSlider from '@/components/SeekSlider';
+import SeekSlider from '@/components/player/SeekSlider';
 import { useSeekBar } from '@/hooks/useSeekBar';
 import { spacingScale, typography } from '@/styles/tokens';
 import { formatDuration } from '@/utils/format';

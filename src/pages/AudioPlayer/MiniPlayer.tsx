@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import IconButton from '@/components/IconButton';
-import Touchable from '@/components/Touchable';
+import IconButton from '@/components/controls/IconButton';
+import Touchable from '@/components/controls/Touchable';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import { usePlayButton } from '@/hooks/usePlayButton';
 import { selectCurrentMediaFile } from '@/store/playback/selectors';

@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { CONTENT_BY_FAILURE } from '@/components/PlaybackFailureMessage';
+import { CONTENT_BY_FAILURE } from '@/components/player/PlaybackFailureMessage';
 import { useAppSelector } from '@/hooks/redux';
 import {
   selectDurationMs,

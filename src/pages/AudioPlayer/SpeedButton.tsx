@@ -1,8 +1,8 @@
 import React, { useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import SpeedSheet from '@/components/SpeedSheet';
-import Touchable from '@/components/Touchable';
+import Touchable from '@/components/controls/Touchable';
+import SpeedSheet from '@/components/player/SpeedSheet';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import { selectPlaybackSpeed } from '@/store/playback/selectors';
 import { changeSpeed } from '@/store/playback/transportThunks';

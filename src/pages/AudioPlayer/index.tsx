@@ -2,7 +2,7 @@ import React, { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Page from '@/components/Page';
+import Page from '@/components/layout/Page';
 import { usePlaybackFailure } from '@/hooks/usePlaybackFailure';
 import { usePlayerMediaFile } from '@/hooks/usePlayerMediaFile';
 import { spacingScale } from '@/styles/tokens';

@@ -1,8 +1,8 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import ListRow from '@/components/ListRow';
-import Sheet from '@/components/Sheet';
+import Sheet from '@/components/overlays/Sheet';
+import ListRow from '@/components/rows/ListRow';
 import { palette, spacingScale } from '@/styles/tokens';
 import type { Bookmark } from '@/types/bookmark';
 

@@ -2,9 +2,9 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
-import Icon from '@/components/Icon';
-import IconButton from '@/components/IconButton';
-import Touchable from '@/components/Touchable';
+import IconButton from '@/components/controls/IconButton';
+import Touchable from '@/components/controls/Touchable';
+import Icon from '@/components/graphics/Icon';
 import {
   controlSizes,
   cornerRadii,

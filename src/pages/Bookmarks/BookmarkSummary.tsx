@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import BookmarkTile from '@/components/BookmarkTile';
+import BookmarkTile from '@/components/bookmarks/BookmarkTile';
 import { spacingScale, typography } from '@/styles/tokens';
 import type { Bookmark } from '@/types/bookmark';
 import { getDisplayHost } from '@/utils/url';

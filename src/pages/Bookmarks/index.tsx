@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import React, { useState } from 'react';
 
-import Button from '@/components/Button';
-import IconButton from '@/components/IconButton';
-import Page from '@/components/Page';
-import StackHeader from '@/components/StackHeader';
-import StatusMessage from '@/components/StatusMessage';
+import Button from '@/components/controls/Button';
+import IconButton from '@/components/controls/IconButton';
+import Page from '@/components/layout/Page';
+import StackHeader from '@/components/layout/StackHeader';
+import StatusMessage from '@/components/status/StatusMessage';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import { useBookmarkActions } from '@/hooks/useBookmarkActions';
 import { selectBookmarks } from '@/store/bookmarks/selectors';

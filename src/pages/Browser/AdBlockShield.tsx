@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import Icon from '@/components/Icon';
+import Icon from '@/components/graphics/Icon';
 import { useAppSelector } from '@/hooks/redux';
 import { selectIsAdBlockEnabled } from '@/store/browser/selectors';
 import { selectBlockedRequestCount } from '@/store/detection/selectors';

@@ -1,8 +1,8 @@
 import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import Icon from '@/components/Icon';
-import Touchable from '@/components/Touchable';
+import Touchable from '@/components/controls/Touchable';
+import Icon from '@/components/graphics/Icon';
 import { useBookmarkActions } from '@/hooks/useBookmarkActions';
 import {
   cornerRadii,

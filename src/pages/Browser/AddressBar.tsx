@@ -1,9 +1,9 @@
 import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import Icon from '@/components/Icon';
-import IconButton from '@/components/IconButton';
-import Touchable from '@/components/Touchable';
+import IconButton from '@/components/controls/IconButton';
+import Touchable from '@/components/controls/Touchable';
+import Icon from '@/components/graphics/Icon';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import {
   selectCommittedUrl,

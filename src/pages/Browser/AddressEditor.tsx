@@ -1,8 +1,8 @@
 import React from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import BackButtonHandler from '@/components/BackButtonHandler';
-import Button from '@/components/Button';
+import BackButtonHandler from '@/components/controls/BackButtonHandler';
+import Button from '@/components/controls/Button';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import { selectPageUrl } from '@/store/browser/selectors';
 import { openAddress } from '@/store/browser/thunks';

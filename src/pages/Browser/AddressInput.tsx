@@ -1,8 +1,8 @@
 import React, { useState } from 'react';
 import { Platform } from 'react-native';
 
-import IconButton from '@/components/IconButton';
-import SearchPill from '@/components/SearchPill';
+import IconButton from '@/components/controls/IconButton';
+import SearchPill from '@/components/controls/SearchPill';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useToast } from '@/hooks/useToast';
 import { findWebAddress } from '@/services/browser/findWebAddress';

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import BookmarkTile from '@/components/BookmarkTile';
-import Button from '@/components/Button';
-import SectionHeader from '@/components/SectionHeader';
-import Touchable from '@/components/Touchable';
+import BookmarkTile from '@/components/bookmarks/BookmarkTile';
+import Button from '@/components/controls/Button';
+import Touchable from '@/components/controls/Touchable';
+import SectionHeader from '@/components/layout/SectionHeader';
 import { useAppSelector } from '@/hooks/redux';
 import { selectBookmarks } from '@/store/bookmarks/selectors';
 import {

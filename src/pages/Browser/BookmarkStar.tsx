@@ -1,6 +1,6 @@
 import React from 'react';
 
-import IconButton from '@/components/IconButton';
+import IconButton from '@/components/controls/IconButton';
 import { useAppSelector } from '@/hooks/redux';
 import { useBookmarkActions } from '@/hooks/useBookmarkActions';
 import { suggestBookmarkFields } from '@/services/bookmarks/bookmarkFields';

@@ -7,8 +7,8 @@ import {
   View,
 } from 'react-native';
 
-import Icon from '@/components/Icon';
-import Touchable from '@/components/Touchable';
+import Touchable from '@/components/controls/Touchable';
+import Icon from '@/components/graphics/Icon';
 import { useAppSelector } from '@/hooks/redux';
 import { selectCandidates } from '@/store/detection/selectors';
 import {

@@ -1,8 +1,8 @@
 import React from 'react';
 
-import CardGroup from '@/components/CardGroup';
-import type { IconName } from '@/components/Icon';
-import ListRowContent from '@/components/ListRowContent';
+import type { IconName } from '@/components/graphics/Icon';
+import CardGroup from '@/components/rows/CardGroup';
+import ListRowContent from '@/components/rows/ListRowContent';
 import { palette } from '@/styles/tokens';
 
 const GUIDE_STEPS: { icon: IconName; label: string }[] = [

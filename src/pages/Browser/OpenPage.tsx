@@ -3,7 +3,7 @@ import React, { useRef, useState } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import BackButtonHandler from '@/components/BackButtonHandler';
+import BackButtonHandler from '@/components/controls/BackButtonHandler';
 import type { WebViewHandle } from '@/types/adapters/browser';
 import type { PageRequest } from '@/types/browser';
 

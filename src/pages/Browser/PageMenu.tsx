@@ -3,9 +3,9 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Divider, Menu } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import IconButton from '@/components/IconButton';
-import ListRow from '@/components/ListRow';
-import SwitchRow from '@/components/SwitchRow';
+import IconButton from '@/components/controls/IconButton';
+import ListRow from '@/components/rows/ListRow';
+import SwitchRow from '@/components/rows/SwitchRow';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useToast } from '@/hooks/useToast';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Button from '@/components/Button';
-import type { IconName } from '@/components/Icon';
-import StatusMessage from '@/components/StatusMessage';
+import Button from '@/components/controls/Button';
+import type { IconName } from '@/components/graphics/Icon';
+import StatusMessage from '@/components/status/StatusMessage';
 import { useAppDispatch } from '@/hooks/redux';
 import { reloadPage } from '@/store/browser/thunks';
 import { palette } from '@/styles/tokens';

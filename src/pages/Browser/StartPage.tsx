@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 
-import Button from '@/components/Button';
-import Logo from '@/components/Logo';
-import NoticeCard from '@/components/NoticeCard';
+import Button from '@/components/controls/Button';
+import Logo from '@/components/graphics/Logo';
+import NoticeCard from '@/components/status/NoticeCard';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import { openAddress } from '@/store/browser/thunks';
 import { selectIsOnline } from '@/store/device/selectors';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import IconButton from '@/components/IconButton';
+import IconButton from '@/components/controls/IconButton';
 import { useAppSelector } from '@/hooks/redux';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { selectCanGoForward } from '@/store/browser/selectors';

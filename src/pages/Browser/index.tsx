@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import React, { useEffect, useLayoutEffect } from 'react';
 
-import Page from '@/components/Page';
+import Page from '@/components/layout/Page';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import {
   selectBrowserSessionId,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { ToastContent } from '@/components/Toast';
+import type { ToastContent } from '@/components/overlays/Toast';
 import { useAppDispatch } from '@/hooks/redux';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useToast } from '@/hooks/useToast';

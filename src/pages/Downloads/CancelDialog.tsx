@@ -1,6 +1,6 @@
 import React, { useEffect } from 'react';
 
-import ActionDialog from '@/components/ActionDialog';
+import ActionDialog from '@/components/overlays/ActionDialog';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import { isTaskUnfinished } from '@/services/downloads/taskState';
 import { getTaskTitle } from '@/services/downloads/text/progressText';

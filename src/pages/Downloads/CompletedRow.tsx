@@ -1,8 +1,8 @@
 import React, { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Icon from '@/components/Icon';
-import Touchable from '@/components/Touchable';
+import Touchable from '@/components/controls/Touchable';
+import Icon from '@/components/graphics/Icon';
 import { useAppSelector } from '@/hooks/redux';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useOpenMediaFile } from '@/hooks/useOpenMediaFile';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import Button from '@/components/Button';
+import Button from '@/components/controls/Button';
 import { useAppDispatch } from '@/hooks/redux';
 import { getFailureMessage } from '@/services/downloads/text/getFailureMessage';
 import { openAddress } from '@/store/browser/thunks';

@@ -1,8 +1,8 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Button from '@/components/Button';
-import PageHeader from '@/components/PageHeader';
+import Button from '@/components/controls/Button';
+import PageHeader from '@/components/layout/PageHeader';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import {
   selectActiveTaskCount,

@@ -1,8 +1,8 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Button from '@/components/Button';
-import NoticeCard from '@/components/NoticeCard';
+import Button from '@/components/controls/Button';
+import NoticeCard from '@/components/status/NoticeCard';
 import { useAppSelector } from '@/hooks/redux';
 import { useAdapters } from '@/hooks/useAdapters';
 import {

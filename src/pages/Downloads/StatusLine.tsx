@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import Icon, { type IconName } from '@/components/Icon';
+import Icon, { type IconName } from '@/components/graphics/Icon';
 import { iconSizes, palette, spacingScale, typography } from '@/styles/tokens';
 
 interface StatusLineProps {

@@ -1,7 +1,7 @@
 import React from 'react';
 
-import type { IconName } from '@/components/Icon';
-import IconButton from '@/components/IconButton';
+import IconButton from '@/components/controls/IconButton';
+import type { IconName } from '@/components/graphics/Icon';
 import { getTaskTitle } from '@/services/downloads/text/progressText';
 import { iconSizes, palette } from '@/styles/tokens';
 import type { DownloadTask } from '@/types/download';

@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import Thumbnail from '@/components/Thumbnail';
+import Thumbnail from '@/components/graphics/Thumbnail';
 import { getTaskTitle } from '@/services/downloads/text/progressText';
 import {
   cornerRadii,

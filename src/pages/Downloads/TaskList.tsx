@@ -2,9 +2,9 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import React, { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import AdSlot from '@/components/AdSlot';
-import Button from '@/components/Button';
-import SectionHeader from '@/components/SectionHeader';
+import Button from '@/components/controls/Button';
+import AdSlot from '@/components/layout/AdSlot';
+import SectionHeader from '@/components/layout/SectionHeader';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import { useAdBanner } from '@/hooks/useAdBanner';
 import { isTaskUnfinished } from '@/services/downloads/taskState';
@@ -14,12 +14,12 @@ import { spacingScale } from '@/styles/tokens';
 import CancelDialog from './CancelDialog';
 import CompletedRow from './CompletedRow';
 import QueueNotices from './QueueNotices';
+import RetryableRow from './RetryableRow';
 import {
   COMPLETED_HEADER,
   type ListItem,
   selectListItems,
 } from './selectListItems';
-import RetryableRow from './RetryableRow';
 import UnfinishedRow from './UnfinishedRow';
 
 /** Anchoring would keep a task that is added above the visible rows out of view. */

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 
-import Button from '@/components/Button';
-import Page from '@/components/Page';
-import StatusMessage from '@/components/StatusMessage';
+import Button from '@/components/controls/Button';
+import Page from '@/components/layout/Page';
+import StatusMessage from '@/components/status/StatusMessage';
 import { useAppSelector } from '@/hooks/redux';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { selectAllTasks } from '@/store/downloads/selectors';

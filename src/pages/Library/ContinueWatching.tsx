@@ -1,8 +1,8 @@
 import React from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { MediaItemCallbacks } from '@/components/MediaCollection/MediaItem';
-import SectionHeader from '@/components/SectionHeader';
+import SectionHeader from '@/components/layout/SectionHeader';
+import type { MediaItemCallbacks } from '@/components/media/MediaItem';
 import { useAppSelector } from '@/hooks/redux';
 import { selectContinueWatchingFiles } from '@/store/library/selectors';
 import { spacingScale } from '@/styles/tokens';

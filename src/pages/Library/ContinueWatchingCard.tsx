@@ -2,11 +2,11 @@ import { LinearGradient } from 'expo-linear-gradient';
 import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import Icon from '@/components/Icon';
-import type { MediaItemCallbacks } from '@/components/MediaCollection/MediaItem';
-import WatchProgressBar from '@/components/MediaCollection/WatchProgressBar';
-import Thumbnail from '@/components/Thumbnail';
-import Touchable from '@/components/Touchable';
+import Touchable from '@/components/controls/Touchable';
+import Icon from '@/components/graphics/Icon';
+import Thumbnail from '@/components/graphics/Thumbnail';
+import type { MediaItemCallbacks } from '@/components/media/MediaItem';
+import WatchProgressBar from '@/components/media/WatchProgressBar';
 import {
   cornerRadii,
   iconSizes,

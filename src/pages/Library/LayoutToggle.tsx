@@ -1,6 +1,6 @@
 import React from 'react';
 
-import IconButton from '@/components/IconButton';
+import IconButton from '@/components/controls/IconButton';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import { selectViewOptions } from '@/store/library/selectors';
 import { viewOptionsChanged } from '@/store/library/slice';

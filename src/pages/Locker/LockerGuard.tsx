@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Logo from '@/components/Logo';
+import Logo from '@/components/graphics/Logo';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import {
   selectHasAccess,

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 
-import Button from '@/components/Button';
-import StatusMessage from '@/components/StatusMessage';
+import Button from '@/components/controls/Button';
+import StatusMessage from '@/components/status/StatusMessage';
 
 interface LockerIntroProps {
   bottomInset: number;

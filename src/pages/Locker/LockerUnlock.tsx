@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { View } from 'react-native';
 
-import Page from '@/components/Page';
-import PinPrompt from '@/components/Pin/PinPrompt';
+import Page from '@/components/layout/Page';
+import PinPrompt from '@/components/locker/PinPrompt';
 import { useCredentialInput } from '@/hooks/useCredentialInput';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { unlockLocker } from '@/store/locker/accessThunks';

@@ -1,8 +1,8 @@
 import React from 'react';
 
-import Page from '@/components/Page';
-import PageHeader from '@/components/PageHeader';
-import LockerUnavailable from '@/components/Pin/LockerUnavailable';
+import Page from '@/components/layout/Page';
+import PageHeader from '@/components/layout/PageHeader';
+import LockerUnavailable from '@/components/locker/LockerUnavailable';
 import { useAppSelector } from '@/hooks/redux';
 import { useLockerConfig } from '@/hooks/useLockerConfig';
 import { useTabBarInset } from '@/hooks/useTabBarInset';

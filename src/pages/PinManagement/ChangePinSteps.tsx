@@ -1,6 +1,6 @@
 import React from 'react';
 
-import NewPinSteps from '@/components/Pin/NewPinSteps';
+import NewPinSteps from '@/components/locker/NewPinSteps';
 import { usePinChange } from '@/hooks/usePinChange';
 
 interface ChangePinStepsProps {

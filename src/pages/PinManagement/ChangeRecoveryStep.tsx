@@ -1,6 +1,6 @@
 import React from 'react';
 
-import RecoveryStep from '@/components/Pin/RecoveryStep';
+import RecoveryStep from '@/components/locker/RecoveryStep';
 import { useAppDispatch } from '@/hooks/redux';
 import { usePinOperation } from '@/hooks/usePinOperation';
 import { useToast } from '@/hooks/useToast';

@@ -1,7 +1,7 @@
 import React from 'react';
 
-import PinPrompt from '@/components/Pin/PinPrompt';
-import PinStepPage from '@/components/Pin/PinStepPage';
+import PinPrompt from '@/components/locker/PinPrompt';
+import PinStepPage from '@/components/locker/PinStepPage';
 import { useCredentialInput } from '@/hooks/useCredentialInput';
 import { authorizeWithPin } from '@/store/locker/accessThunks';
 import type { PinOperation } from '@/types/locker';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 
-import Button from '@/components/Button';
-import PinStepPage from '@/components/Pin/PinStepPage';
-import StatusMessage from '@/components/StatusMessage';
+import Button from '@/components/controls/Button';
+import PinStepPage from '@/components/locker/PinStepPage';
+import StatusMessage from '@/components/status/StatusMessage';
 import { useAppSelector } from '@/hooks/redux';
 import { usePinOperation } from '@/hooks/usePinOperation';
 import { useToast } from '@/hooks/useToast';

@@ -1,6 +1,6 @@
 import React from 'react';
 
-import LockerStatusPage from '@/components/Pin/LockerStatusPage';
+import LockerStatusPage from '@/components/locker/LockerStatusPage';
 import { useAppSelector } from '@/hooks/redux';
 import { useLockerConfig } from '@/hooks/useLockerConfig';
 import { usePinSession } from '@/hooks/usePinSession';

@@ -1,12 +1,12 @@
 import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import Button from '@/components/Button';
-import LockoutHeading from '@/components/Pin/LockoutHeading';
-import PinStepForm from '@/components/Pin/PinStepForm';
-import PinStepPage from '@/components/Pin/PinStepPage';
-import PromptHeading from '@/components/Pin/PromptHeading';
-import RecoveryAnswerField from '@/components/Pin/RecoveryAnswerField';
+import Button from '@/components/controls/Button';
+import LockoutHeading from '@/components/locker/LockoutHeading';
+import PinStepForm from '@/components/locker/PinStepForm';
+import PinStepPage from '@/components/locker/PinStepPage';
+import PromptHeading from '@/components/locker/PromptHeading';
+import RecoveryAnswerField from '@/components/locker/RecoveryAnswerField';
 import { useCredentialInput } from '@/hooks/useCredentialInput';
 import { authorizePinReset } from '@/store/locker/accessThunks';
 import {

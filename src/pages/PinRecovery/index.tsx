@@ -1,10 +1,10 @@
 import React from 'react';
 
-import Button from '@/components/Button';
-import LockerStatusPage from '@/components/Pin/LockerStatusPage';
-import NewPinSteps from '@/components/Pin/NewPinSteps';
-import PinStepPage from '@/components/Pin/PinStepPage';
-import StatusMessage from '@/components/StatusMessage';
+import Button from '@/components/controls/Button';
+import LockerStatusPage from '@/components/locker/LockerStatusPage';
+import NewPinSteps from '@/components/locker/NewPinSteps';
+import PinStepPage from '@/components/locker/PinStepPage';
+import StatusMessage from '@/components/status/StatusMessage';
 import { useAppSelector } from '@/hooks/redux';
 import { useLockerConfig } from '@/hooks/useLockerConfig';
 import { usePinChange } from '@/hooks/usePinChange';

@@ -1,8 +1,8 @@
 import React, { useEffect, useState } from 'react';
 
-import ActionDialog from '@/components/ActionDialog';
-import NewPinSteps from '@/components/Pin/NewPinSteps';
-import RecoveryStep from '@/components/Pin/RecoveryStep';
+import NewPinSteps from '@/components/locker/NewPinSteps';
+import RecoveryStep from '@/components/locker/RecoveryStep';
+import ActionDialog from '@/components/overlays/ActionDialog';
 import { useAppDispatch } from '@/hooks/redux';
 import { usePinOperation } from '@/hooks/usePinOperation';
 import { createPin } from '@/store/locker/pinThunks';

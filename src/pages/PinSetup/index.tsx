@@ -1,6 +1,6 @@
 import React, { useEffect, useEffectEvent, useState } from 'react';
 
-import LockerStatusPage from '@/components/Pin/LockerStatusPage';
+import LockerStatusPage from '@/components/locker/LockerStatusPage';
 import { useFileOperations } from '@/hooks/useFileOperations';
 import { useLockerConfig } from '@/hooks/useLockerConfig';
 import { usePinSession } from '@/hooks/usePinSession';

@@ -1,6 +1,6 @@
 import React, { useState } from 'react';
 
-import ActionDialog from '@/components/ActionDialog';
+import ActionDialog from '@/components/overlays/ActionDialog';
 import { useAppDispatch } from '@/hooks/redux';
 import { useToast } from '@/hooks/useToast';
 import { clearBrowsingData } from '@/store/browser/thunks';

@@ -1,7 +1,7 @@
 import React from 'react';
 
-import CardSection from '@/components/CardSection';
-import SwitchRow from '@/components/SwitchRow';
+import CardSection from '@/components/rows/CardSection';
+import SwitchRow from '@/components/rows/SwitchRow';
 import { useAdapters } from '@/hooks/useAdapters';
 import type { DefaultQuality } from '@/types/settings';
 

@@ -1,6 +1,6 @@
 import React from 'react';
 
-import ListRow from '@/components/ListRow';
+import ListRow from '@/components/rows/ListRow';
 
 import RowChevron from './RowChevron';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 
-import CardSection from '@/components/CardSection';
+import CardSection from '@/components/rows/CardSection';
 import { useAppSelector } from '@/hooks/redux';
 import {
   selectHasRecoveryQuestion,

@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Icon from '@/components/Icon';
+import Icon from '@/components/graphics/Icon';
 import { iconSizes, palette, spacingScale } from '@/styles/tokens';
 
 interface RowChevronProps {

@@ -1,8 +1,8 @@
 import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import Button from '@/components/Button';
-import CardGroup from '@/components/CardGroup';
+import Button from '@/components/controls/Button';
+import CardGroup from '@/components/rows/CardGroup';
 import { spacingScale, typography } from '@/styles/tokens';
 import { formatBytes } from '@/utils/format';
 

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import SubtitleText from '@/components/SubtitleText';
+import SubtitleText from '@/components/player/SubtitleText';
 import { spacingScale } from '@/styles/tokens';
 
 const SAMPLE_HEIGHT = 112;

@@ -1,8 +1,8 @@
 import React from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import Page from '@/components/Page';
-import PageHeader from '@/components/PageHeader';
+import Page from '@/components/layout/Page';
+import PageHeader from '@/components/layout/PageHeader';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { spacingScale } from '@/styles/tokens';
 

@@ -2,7 +2,7 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import AdjustableView from '@/components/AdjustableView';
+import AdjustableView from '@/components/controls/AdjustableView';
 import { SKIP_INTERVAL_MS } from '@/constants/playback';
 import { useAppDispatch } from '@/hooks/redux';
 import { seekByOffset } from '@/store/playback/transportThunks';

@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import Icon, { type IconName } from '@/components/Icon';
+import Icon, { type IconName } from '@/components/graphics/Icon';
 import {
   COMPACT_FONT_SCALE_LIMIT,
   cornerRadii,

@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet } from 'react-native';
 
-import IconButton from '@/components/IconButton';
+import IconButton from '@/components/controls/IconButton';
 import {
   controlSizes,
   iconSizes,

@@ -1,7 +1,7 @@
 import React, { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import SpeedSheet from '@/components/SpeedSheet';
+import SpeedSheet from '@/components/player/SpeedSheet';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import {
   selectCurrentSubtitleTrack,

@@ -1,8 +1,8 @@
 import React from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import Icon, { type IconName } from '@/components/Icon';
-import Touchable from '@/components/Touchable';
+import Touchable from '@/components/controls/Touchable';
+import Icon, { type IconName } from '@/components/graphics/Icon';
 import {
   COMPACT_FONT_SCALE_LIMIT,
   controlSizes,

@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import SubtitleText from '@/components/SubtitleText';
+import SubtitleText from '@/components/player/SubtitleText';
 import { useAppSelector } from '@/hooks/redux';
 import { getCueTextAt } from '@/services/subtitles/getCueTextAt';
 import {

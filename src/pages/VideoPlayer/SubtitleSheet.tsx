@@ -1,11 +1,11 @@
 import React, { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import ActionDialog from '@/components/ActionDialog';
-import ChoiceRow from '@/components/ChoiceRow';
-import IconButton from '@/components/IconButton';
-import ListRow from '@/components/ListRow';
-import Sheet from '@/components/Sheet';
+import IconButton from '@/components/controls/IconButton';
+import ActionDialog from '@/components/overlays/ActionDialog';
+import Sheet from '@/components/overlays/Sheet';
+import ChoiceRow from '@/components/rows/ChoiceRow';
+import ListRow from '@/components/rows/ListRow';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import { useAttachSubtitle } from '@/hooks/useAttachSubtitle';
 import { selectSubtitleTracks } from '@/store/library/selectors';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import IconButton from '@/components/IconButton';
+import IconButton from '@/components/controls/IconButton';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useToast } from '@/hooks/useToast';
 import {

@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import IconButton from '@/components/IconButton';
+import IconButton from '@/components/controls/IconButton';
 import { SKIP_INTERVAL_MS } from '@/constants/playback';
 import { useAppDispatch } from '@/hooks/redux';
 import { usePlayButton } from '@/hooks/usePlayButton';

@@ -4,10 +4,10 @@ import React, { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
 
-import BackButtonHandler from '@/components/BackButtonHandler';
-import Page from '@/components/Page';
-import PlaybackFailureMessage from '@/components/PlaybackFailureMessage';
-import StackHeader from '@/components/StackHeader';
+import BackButtonHandler from '@/components/controls/BackButtonHandler';
+import Page from '@/components/layout/Page';
+import StackHeader from '@/components/layout/StackHeader';
+import PlaybackFailureMessage from '@/components/player/PlaybackFailureMessage';
 import { useAdapters } from '@/hooks/useAdapters';
 import { usePlaybackFailure } from '@/hooks/usePlaybackFailure';
 import type { VideoSurfaceHandle } from '@/types/adapters/playback';

@@ -1,8 +1,8 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import CardGroup from '@/components/CardGroup';
-import Touchable from '@/components/Touchable';
+import Touchable from '@/components/controls/Touchable';
+import CardGroup from '@/components/rows/CardGroup';
 import {
   describeCandidateSource,
   describeVariantSize,

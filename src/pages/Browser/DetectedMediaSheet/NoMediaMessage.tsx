@@ -1,8 +1,8 @@
 import React from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import Button from '@/components/Button';
-import StatusMessage from '@/components/StatusMessage';
+import Button from '@/components/controls/Button';
+import StatusMessage from '@/components/status/StatusMessage';
 import { useAppSelector } from '@/hooks/redux';
 import {
   selectEmptyReason,

@@ -1,7 +1,7 @@
 import React from 'react';
 import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
 
-import Touchable from '@/components/Touchable';
+import Touchable from '@/components/controls/Touchable';
 import { useAppSelector } from '@/hooks/redux';
 import {
   describeVariantFormat,

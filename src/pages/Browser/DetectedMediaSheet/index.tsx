@@ -1,8 +1,8 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Sheet from '@/components/Sheet';
-import SwitchRow from '@/components/SwitchRow';
+import Sheet from '@/components/overlays/Sheet';
+import SwitchRow from '@/components/rows/SwitchRow';
 import { useAppSelector } from '@/hooks/redux';
 import { selectCandidates } from '@/store/detection/selectors';
 import { spacingScale } from '@/styles/tokens';

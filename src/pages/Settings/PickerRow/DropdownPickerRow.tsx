@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import React, { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import ListRowContent from '@/components/ListRowContent';
+import ListRowContent from '@/components/rows/ListRowContent';
 import { palette, typography } from '@/styles/tokens';
 
 import RowChevron from '../RowChevron';

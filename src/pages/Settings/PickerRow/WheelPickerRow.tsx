@@ -3,7 +3,7 @@ import React, { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import ListRow from '@/components/ListRow';
+import ListRow from '@/components/rows/ListRow';
 import {
   fontFamilies,
   motionDurationsMs,

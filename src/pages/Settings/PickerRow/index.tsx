@@ -1,6 +1,6 @@
 import React from 'react';
 
-import type { IconName } from '@/components/Icon';
+import type { IconName } from '@/components/graphics/Icon';
 import { useAdapters } from '@/hooks/useAdapters';
 
 import DropdownPickerRow from './DropdownPickerRow';

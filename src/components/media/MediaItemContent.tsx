@@ -1,0 +1,68 @@
+import React from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import Thumbnail from '@/components/graphics/Thumbnail';
+import { iconSizes, opacities, palette, typography } from '@/styles/tokens';
+import type { MediaFile, MediaLayout } from '@/types/library';
+import { formatResolution } from '@/utils/format';
+
+import { describeMediaFile } from './describeMediaFile';
+import { itemStylesByLayout } from './itemStyles';
+import WatchProgressBar from './WatchProgressBar';
+
+interface MediaItemContentProps {
+  mediaFile: MediaFile;
+  layout: MediaLayout;
+  thumbnailUri?: string;
+}
+
+/** The artwork and text of an item. */
+const MediaItemContent: React.FC<MediaItemContentProps> = ({
+  mediaFile,
+  layout,
+  thumbnailUri,
+}) => {
+  const { id, name, kind, durationMs, isMissing } = mediaFile;
+  const itemStyles = itemStylesByLayout[layout];
+  const isRow = layout === 'list';
+
+  return (
+    <>
+      <View style={[itemStyles.artwork, isMissing && styles.missingArtwork]}>
+        <Thumbnail
+          uri={thumbnailUri}
+          kind={kind}
+          tintKey={id}
+          iconSize={isRow ? iconSizes.sm : iconSizes.xl}
+          qualityLabel={
+            kind === 'audio' ? 'Audio' : formatResolution(mediaFile)
+          }
+          durationMs={durationMs}
+          style={styles.thumbnail}
+        />
+        <WatchProgressBar mediaFile={mediaFile} />
+      </View>
+      <View style={itemStyles.text}>
+        <Text numberOfLines={isRow ? 2 : 1} style={styles.name}>
+          {name}
+        </Text>
+        <Text
+          numberOfLines={1}
+          style={[styles.details, isMissing && styles.missingDetails]}
+        >
+          {describeMediaFile(mediaFile)}
+        </Text>
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  thumbnail: { flex: 1, borderRadius: 0 },
+  missingArtwork: { opacity: opacities.disabled },
+  name: { ...typography.cardTitle, textAlign: 'left' },
+  details: { ...typography.metadata, ...typography.tabular },
+  missingDetails: { color: palette.warning },
+});
+
+export default React.memo(MediaItemContent);
