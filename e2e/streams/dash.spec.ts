@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { expectCompleteFile } from './support/expectCompleteFile';
-import { AAC, DASH, H264, H265 } from './support/ffmpeg';
+import { AAC, DASH, H264, H265_CLOSED_GOP } from './support/ffmpeg';
 import { test } from './support/streamSite';
 
 const VP9 =
@@ -21,7 +21,7 @@ const ENCODINGS = [
   ['a SegmentList', `${H264} ${AAC} -use_template 0`],
   ['a SegmentList of byte ranges', `${H264} ${AAC} -single_file 1`],
   ['a fragment for each frame', `${H264} ${AAC} -frag_type every_frame`],
-  ['H.265', `${H265} ${AAC}`, { videoCodec: 'hevc' }],
+  ['H.265', `${H265_CLOSED_GOP} ${AAC}`, { videoCodec: 'hevc' }],
   ['5.1 sound at 44.1 kHz', `${H264} ${AAC} -ac 6 -ar 44100`],
   ['sound only', `-vn ${AAC}`, { videoCodec: null }],
   ['video only', `${H264} -an`, { audioCodec: null }],

@@ -4,7 +4,14 @@ import { buildTimestampTag } from '@dev/testing/streams/buildTimestampTag';
 
 import { expectCompleteFile } from './support/expectCompleteFile';
 import { expectRefusal } from './support/expectRefusal';
-import { AAC, H264, H265, HLS, HLS_FMP4, SHARED_CLOCK } from './support/ffmpeg';
+import {
+  AAC,
+  H264,
+  H265_CLOSED_GOP,
+  HLS,
+  HLS_FMP4,
+  SHARED_CLOCK,
+} from './support/ffmpeg';
 import { SEPARATE_AUDIO_MASTER } from './support/playlists';
 import { test } from './support/streamSite';
 
@@ -16,7 +23,7 @@ const PACKED_ENCODINGS = {
 
 const FMP4_ENCODINGS = [
   ['H.264 and AAC', `${H264} ${AAC}`],
-  ['H.265', `${H265} -tag:v hvc1 ${AAC}`, { videoCodec: 'hevc' }],
+  ['H.265', `${H265_CLOSED_GOP} -tag:v hvc1 ${AAC}`, { videoCodec: 'hevc' }],
   ['AC-3', `${H264} -c:a ac3`, { audioCodec: 'ac3' }],
   ['E-AC-3', `${H264} -c:a eac3 -ac 6`, { audioCodec: 'eac3' }],
   ['AAC without video', `-vn ${AAC}`, { videoCodec: null }],

@@ -7,6 +7,8 @@ export const H264 =
   '-c:v libx264 -preset veryfast -pix_fmt yuv420p -g 60 -bf 3 -sc_threshold 0';
 export const H265 =
   '-c:v libx265 -preset ultrafast -pix_fmt yuv420p -x265-params keyint=60:scenecut=0:log-level=error';
+/** ffmpeg gives the key frame of an open group a wrong timestamp in fragmented MP4. */
+export const H265_CLOSED_GOP = `${H265}:open-gop=0`;
 export const AAC = '-c:a aac';
 export const HLS = '-f hls -hls_time 2 -hls_playlist_type vod';
 export const HLS_FMP4 = `${HLS} -hls_segment_type fmp4`;
