@@ -7,11 +7,8 @@ const FIRST_LOAD_TIMEOUT_MS = 100_000;
  * Opens the preview. files maps storage paths to their content, and state maps the names
  * of persisted slices to their values; both are stored before the app starts.
  */
-export async function openPreview(
-  page,
-  { files = {}, state = undefined } = {},
-) {
-  await storeFiles(page, { ...files, ...(state && buildStateFile(state)) });
+export async function openPreview(page, { files = {}, state = {} } = {}) {
+  await storeFiles(page, { ...files, ...buildStateFiles(state) });
   await page.goto('/');
   await expect(page.getByRole('tab', { name: 'Library' })).toBeVisible({
     timeout: FIRST_LOAD_TIMEOUT_MS,
@@ -34,19 +31,13 @@ export function setPhoneCondition(page, condition, value) {
   );
 }
 
-function buildStateFile(state) {
-  const slices = Object.entries({
-    ...state,
-    _persist: { version: 1, rehydrated: true },
-  });
-  const content = JSON.stringify(
-    Object.fromEntries(
-      slices.map(([name, value]) => [name, JSON.stringify(value)]),
-    ),
+function buildStateFiles(state) {
+  return Object.fromEntries(
+    Object.entries(state).map(([sliceName, content]) => [
+      `state/${sliceName}-1.json`,
+      JSON.stringify({ version: 1, sequenceNumber: 1, content }),
+    ]),
   );
-  return {
-    'state/slot-1.json': JSON.stringify({ sequenceNumber: 1, content }),
-  };
 }
 
 async function storeFiles(page, files) {

@@ -1,15 +1,11 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
-import {
-  createMigrate,
-  type MigrationManifest,
-  type Persistor,
-  persistReducer,
-  persistStore,
-} from 'redux-persist';
+import { type Persistor, persistReducer, persistStore } from 'redux-persist';
 
-import { openStateFile } from '@/services/persistence/stateFile';
-import { createStateStorage } from '@/services/persistence/stateStorage';
+import {
+  openStateStorage,
+  type SlicesByName,
+} from '@/services/persistence/stateStorage';
 import type { ServiceAdapters } from '@/types/adapters';
 import { createKeyedMutex } from '@/utils/keyedMutex';
 
@@ -19,13 +15,11 @@ import { observeStore } from './observeStore';
 import { rootReducer } from './rootReducer';
 import type { RootState, RootStore, StoreContext } from './types';
 
-/** A change to the shape of a persisted slice needs the next version and a tested migration. */
-const STATE_VERSION = 1;
-const MIGRATIONS: MigrationManifest = {};
 const PERSISTED_SLICES: (keyof RootState)[] = [
   'bookmarks',
   'downloads',
   'library',
+  'playbackCheckpoint',
   'settings',
 ];
 
@@ -35,7 +29,14 @@ interface OpenStore {
   closeStore(): Promise<void>;
 }
 
-/** Android stops timers in the background, which would postpone redux-persist's own write. */
+function getDefaultSlices(): SlicesByName {
+  const initialState = rootReducer(undefined, { type: 'store/initialized' });
+  return Object.fromEntries(
+    PERSISTED_SLICES.map(name => [name, { ...initialState[name] }]),
+  );
+}
+
+/** Android stops timers in the background, which would postpone a scheduled write. */
 function flushWhileInBackground(
   store: RootStore,
   { flushState }: StoreContext,
@@ -54,8 +55,9 @@ function flushWhileInBackground(
 
 /** Creates the store and resolves once it holds the persisted state. */
 export async function openStore(adapters: ServiceAdapters): Promise<OpenStore> {
-  const storage = createStateStorage(
-    await openStateFile(adapters.fileSystem),
+  const storage = await openStateStorage(
+    adapters.fileSystem,
+    getDefaultSlices(),
     isWritten => {
       store.dispatch(stateWriteFinished({ isWritten }));
     },
@@ -67,7 +69,7 @@ export async function openStore(adapters: ServiceAdapters): Promise<OpenStore> {
     lockerConfigMutex: new Mutex(),
     async flushState() {
       await persistor.flush();
-      return storage.writePendingContent();
+      return storage.writeChangedSlices();
     },
   };
 
@@ -75,10 +77,11 @@ export async function openStore(adapters: ServiceAdapters): Promise<OpenStore> {
     reducer: persistReducer(
       {
         key: 'root',
-        version: STATE_VERSION,
-        migrate: createMigrate(MIGRATIONS),
         whitelist: PERSISTED_SLICES,
         storage,
+        serialize: false,
+        // @ts-expect-error redux-persist 6 reads this option, but its types omit it.
+        deserialize: false,
         // After a timeout, redux-persist would overwrite the stored state with the defaults.
         timeout: 0,
       },
@@ -106,7 +109,7 @@ export async function openStore(adapters: ServiceAdapters): Promise<OpenStore> {
     async closeStore() {
       await context.flushState();
       persistor.pause();
-      storage.cancelRetry();
+      storage.cancelScheduledWrite();
     },
   };
 }

@@ -9,6 +9,7 @@ import { downloadsReducer } from './downloads/slice';
 import { mediaImportReducer } from './library/importSlice';
 import { libraryReducer } from './library/slice';
 import { lockerReducer } from './locker/slice';
+import { playbackCheckpointReducer } from './playback/checkpointSlice';
 import { playbackReducer } from './playback/slice';
 import { settingsReducer } from './settings/slice';
 
@@ -23,5 +24,6 @@ export const rootReducer = combineReducers({
   locker: lockerReducer,
   mediaImport: mediaImportReducer,
   playback: playbackReducer,
+  playbackCheckpoint: playbackCheckpointReducer,
   settings: settingsReducer,
 });

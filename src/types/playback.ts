@@ -16,3 +16,8 @@ export interface PlaybackSession {
   /** Whether the session's files are in the Locker. A queue never mixes both kinds. */
   locked: boolean;
 }
+
+export interface PlaybackPosition {
+  mediaFileId: string;
+  positionMs: number;
+}

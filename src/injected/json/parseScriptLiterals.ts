@@ -1,4 +1,4 @@
-import { parseJson } from '@/services/detection/parseJson';
+import { parseJson } from '@/utils/parseJson';
 
 import type { JsonObject } from './jsonFields';
 

@@ -1,4 +1,4 @@
-import { parseJson } from '@/services/detection/parseJson';
+import { parseJson } from '@/utils/parseJson';
 import type { MediaReport } from '@/types/pageMessage';
 
 import { parseScriptLiterals } from './parseScriptLiterals';

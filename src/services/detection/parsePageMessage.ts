@@ -10,9 +10,8 @@ import {
   MAX_URL_LENGTH,
 } from '@/constants/pageScript';
 import type { PageMessage } from '@/types/pageMessage';
+import { parseJson } from '@/utils/parseJson';
 import { parseHttpUrl } from '@/utils/url';
-
-import { parseJson } from './parseJson';
 
 /** An invalid value is dropped, so that a bad poster URL does not discard its video. */
 function makeLenient<Value>(

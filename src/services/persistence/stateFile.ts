@@ -1,84 +1,97 @@
+import { z } from 'zod';
+
 import { STATE_DIRECTORY } from '@/constants/directories';
 import type { FileSystem } from '@/types/adapters/fileSystem';
 import { createId } from '@/utils/createId';
+import { parseJson } from '@/utils/parseJson';
 
-interface Snapshot {
-  sequenceNumber: number;
-  content: string;
-}
+/**
+ * A new top-level field of a slice gets its default, and a new optional field of a record needs
+ * nothing. Any other change to a persisted shape needs the next version and a migration.
+ */
+const STATE_VERSION = 1;
+
+const snapshotSchema = z.object({
+  version: z.int(),
+  sequenceNumber: z.int(),
+  content: z.record(z.string(), z.unknown()),
+});
+
+type Snapshot = z.infer<typeof snapshotSchema>;
+
+export type SliceState = Snapshot['content'];
 
 export interface StateFile {
-  /** The newest complete content at the time of opening; undefined when there is none. */
-  initialContent: string | undefined;
+  /** Returns the newest complete content; undefined when there is none. */
+  getContent(): SliceState | undefined;
   /** Throws when the write fails; the previous content then stays readable. */
-  writeContent(content: string): void;
+  writeContent(content: SliceState): void;
 }
 
-function getSlotPath(sequenceNumber: number): string {
-  return `${STATE_DIRECTORY}/slot-${sequenceNumber % 2}.json`;
-}
-
-function parseSnapshot(bytes: Uint8Array): Snapshot | undefined {
-  try {
-    const { sequenceNumber, content } = JSON.parse(
-      new TextDecoder().decode(bytes),
-    );
-    return Number.isInteger(sequenceNumber) && typeof content === 'string'
-      ? { sequenceNumber, content }
-      : undefined;
-  } catch {
-    return undefined;
-  }
-}
-
-async function readSlot(
+/** Resolves to undefined for an absent or damaged file. */
+async function readSnapshot(
   fileSystem: FileSystem,
   path: string,
 ): Promise<Snapshot | undefined> {
-  return fileSystem.getFileSize(path)
-    ? parseSnapshot(await fileSystem.readBytes(path))
-    : undefined;
+  if (!fileSystem.getFileSize(path)) {
+    return undefined;
+  }
+  // On iOS, readText rejects a file that ends inside a character. TextDecoder accepts it, but is slow on Hermes.
+  const text = await fileSystem
+    .readText(path)
+    .catch(async () =>
+      new TextDecoder().decode(await fileSystem.readBytes(path)),
+    );
+  const snapshot = snapshotSchema.safeParse(parseJson(text)).data;
+  if (snapshot && snapshot.version > STATE_VERSION) {
+    throw new Error(
+      `"${path}": expected version ${STATE_VERSION} or lower, found ${snapshot.version}`,
+    );
+  }
+  return snapshot;
 }
 
 /**
- * Opens the persisted state. Writes alternate between two slot files, so an interrupted
- * write damages only the older one. When neither parses, both are renamed and kept.
- * Rejects on an I/O error, so that state which is only unavailable is never overwritten.
+ * Opens the stored state of one slice. Writes alternate between two slot files, so an interrupted
+ * write damages only the older one. When neither is valid, both are renamed and kept.
+ * Rejects on an I/O error or a newer version, so that such state is never overwritten.
  */
 export async function openStateFile(
   fileSystem: FileSystem,
+  sliceName: string,
+  isContentValid: (content: SliceState) => boolean,
 ): Promise<StateFile> {
   fileSystem.createDirectory(STATE_DIRECTORY);
-  const slotPaths = [getSlotPath(0), getSlotPath(1)];
-  const snapshots = await Promise.all(
-    slotPaths.map(path => readSlot(fileSystem, path)),
+  const slotPaths = [0, 1].map(
+    slotIndex => `${STATE_DIRECTORY}/${sliceName}-${slotIndex}.json`,
   );
-  const newestSnapshot = snapshots
+  const snapshots = await Promise.all(
+    slotPaths.map(path => readSnapshot(fileSystem, path)),
+  );
+  let newestSnapshot = snapshots
     .filter(snapshot => snapshot !== undefined)
+    .filter(snapshot => isContentValid(snapshot.content))
     .sort((first, second) => first.sequenceNumber - second.sequenceNumber)
     .at(-1);
 
   if (!newestSnapshot) {
-    for (const path of slotPaths.filter(slotPath =>
-      fileSystem.getFileSize(slotPath),
-    )) {
-      fileSystem.moveFile(path, `${path}.unreadable-${createId()}`);
-    }
+    slotPaths
+      .filter(path => fileSystem.getFileSize(path))
+      .forEach(path =>
+        fileSystem.moveFile(path, `${path}.unreadable-${createId()}`),
+      );
   }
 
-  let sequenceNumber = newestSnapshot?.sequenceNumber ?? 0;
   return {
-    initialContent: newestSnapshot?.content,
+    getContent: () => newestSnapshot?.content,
     writeContent(content) {
-      const snapshot: Snapshot = {
-        sequenceNumber: sequenceNumber + 1,
-        content,
-      };
+      const sequenceNumber = (newestSnapshot?.sequenceNumber ?? 0) + 1;
+      const snapshot = { version: STATE_VERSION, sequenceNumber, content };
       fileSystem.writeFile(
-        getSlotPath(snapshot.sequenceNumber),
+        slotPaths[sequenceNumber % 2],
         JSON.stringify(snapshot),
       );
-      sequenceNumber = snapshot.sequenceNumber;
+      newestSnapshot = snapshot;
     },
   };
 }

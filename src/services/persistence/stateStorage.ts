@@ -1,54 +1,84 @@
-import type { StateFile } from './stateFile';
+import type { FileSystem } from '@/types/adapters/fileSystem';
 
+import { areFieldsEqual, areFieldTypesEqual } from './compareSlices';
+import { openStateFile, type SliceState, type StateFile } from './stateFile';
+
+/** Changes within this time share one write. */
+const WRITE_DELAY_MS = 500;
 const WRITE_RETRY_DELAY_MS = 5000;
 
-/** A redux-persist storage engine for a single key. */
-export interface StateStorage {
-  getItem(): Promise<string | undefined>;
-  /** Never rejects: content that cannot be written stays pending and is retried. */
-  setItem(key: string, content: string): Promise<void>;
+export type SlicesByName = Record<string, SliceState>;
+
+/** A redux-persist storage engine for a single key, with serialization turned off. */
+interface StateStorage {
+  getItem(): Promise<SlicesByName>;
+  /** Schedules a write. A slice that cannot be written stays pending and is retried. */
+  setItem(key: string, slices: SlicesByName): Promise<void>;
   removeItem(): Promise<void>;
-  /** Writes pending content now. Returns false when the write fails. */
-  writePendingContent(): boolean;
-  cancelRetry(): void;
+  /** Writes the changed slices now. Returns false when a write fails. */
+  writeChangedSlices(): boolean;
+  cancelScheduledWrite(): void;
 }
 
-/** Creates the storage engine; onWriteResult receives the outcome of each write. */
-export function createStateStorage(
-  stateFile: StateFile,
-  onWriteResult: (isWritten: boolean) => void,
-): StateStorage {
-  let latestContent = stateFile.initialContent;
-  let writtenContent = stateFile.initialContent;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-
-  function writePendingContent(): boolean {
-    clearTimeout(retryTimer);
-    try {
-      if (latestContent !== writtenContent) {
-        stateFile.writeContent(latestContent ?? '');
-        writtenContent = latestContent;
-      }
-    } catch {
-      retryTimer = setTimeout(writePendingContent, WRITE_RETRY_DELAY_MS);
+function tryWriteSlice(stateFile: StateFile, slice: SliceState): boolean {
+  try {
+    if (!areFieldsEqual(slice, stateFile.getContent() ?? {})) {
+      stateFile.writeContent(slice);
     }
-    const isWritten = latestContent === writtenContent;
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/**
+ * Opens one state file for each of defaultSlices, so that a change or damage affects one slice only.
+ * onWriteResult receives the outcome of each write.
+ */
+export async function openStateStorage(
+  fileSystem: FileSystem,
+  defaultSlices: SlicesByName,
+  onWriteResult: (isWritten: boolean) => void,
+): Promise<StateStorage> {
+  const stateFilesByName = new Map<string, StateFile>();
+  let latestSlices: SlicesByName = {};
+  let writeTimer: ReturnType<typeof setTimeout> | undefined;
+
+  for (const [name, defaultSlice] of Object.entries(defaultSlices)) {
+    const stateFile = await openStateFile(fileSystem, name, content =>
+      areFieldTypesEqual(content, defaultSlice),
+    );
+    stateFilesByName.set(name, stateFile);
+    latestSlices[name] = { ...defaultSlice, ...stateFile.getContent() };
+  }
+
+  function cancelScheduledWrite(): void {
+    clearTimeout(writeTimer);
+    writeTimer = undefined;
+  }
+
+  function writeChangedSlices(): boolean {
+    cancelScheduledWrite();
+    const isWritten = [...stateFilesByName]
+      .map(([name, stateFile]) => tryWriteSlice(stateFile, latestSlices[name]))
+      .every(Boolean);
+    if (!isWritten) {
+      writeTimer = setTimeout(writeChangedSlices, WRITE_RETRY_DELAY_MS);
+    }
     onWriteResult(isWritten);
     return isWritten;
   }
 
-  async function replaceContent(content: string | undefined): Promise<void> {
-    latestContent = content;
-    // redux-persist flushes from within its reducer, where onWriteResult must not dispatch.
-    await Promise.resolve();
-    writePendingContent();
+  async function scheduleWrite(slices: SlicesByName): Promise<void> {
+    latestSlices = slices;
+    writeTimer ??= setTimeout(writeChangedSlices, WRITE_DELAY_MS);
   }
 
   return {
-    getItem: async () => latestContent,
-    setItem: (_key, content) => replaceContent(content),
-    removeItem: () => replaceContent(undefined),
-    writePendingContent,
-    cancelRetry: () => clearTimeout(retryTimer),
+    getItem: async () => latestSlices,
+    setItem: (_key, slices) => scheduleWrite(slices),
+    removeItem: () => scheduleWrite(defaultSlices),
+    writeChangedSlices,
+    cancelScheduledWrite,
   };
 }

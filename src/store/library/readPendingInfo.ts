@@ -6,7 +6,7 @@ import type { AppThunk } from '../types';
 import { selectMediaRecordById, selectMediaRecords } from './selectors';
 import { type MediaFileUpdate, mediaFilesUpdated } from './slice';
 
-/** Files per action, since each action leads to a write of the whole state. */
+/** Files per action, since each action copies the table of records. */
 const BATCH_SIZE = 25;
 
 const readFileInfo =

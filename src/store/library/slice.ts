@@ -8,6 +8,7 @@ import type {
   SubtitleTrack,
   ViewOptions,
 } from '@/types/library';
+import type { PlaybackPosition } from '@/types/playback';
 
 interface LibraryState {
   filesById: Record<string, MediaFile>;
@@ -18,11 +19,6 @@ interface LibraryState {
 
 export type MediaFileUpdate = Pick<MediaFile, 'id'> &
   Partial<Omit<MediaFile, 'locked' | 'path'>>;
-
-interface PlaybackPosition {
-  mediaFileId: string;
-  positionMs: number;
-}
 
 const initialState: LibraryState = {
   filesById: {},

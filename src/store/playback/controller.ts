@@ -5,7 +5,7 @@ import type { StartController } from '../types';
 import { receivePlayerEvent } from './receivePlayerEvent';
 import { selectIsBackgroundPlayAllowed } from './selectors';
 import { dropUnavailableFiles, endSession } from './sessionThunks';
-import { savePosition } from './transportThunks';
+import { commitCheckpoint, savePosition } from './transportThunks';
 
 /** Connects the player to the store outside React, so that a queue advances with the screen off. */
 export const startPlaybackController: StartController = (
@@ -15,6 +15,7 @@ export const startPlaybackController: StartController = (
   const handleVisibilityChange = (): void =>
     store.dispatch(dropUnavailableFiles());
 
+  store.dispatch(commitCheckpoint());
   const unsubscribeFunctions = [
     mediaPlayer.subscribe(event => store.dispatch(receivePlayerEvent(event))),
     observeStore(store, state => state.library, handleVisibilityChange),

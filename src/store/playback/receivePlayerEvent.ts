@@ -4,7 +4,9 @@ import type { MediaFile } from '@/types/library';
 
 import { selectLifecycleState } from '../device/selectors';
 import type { AppThunk } from '../types';
+import { checkpointSaved } from './checkpointSlice';
 import {
+  selectCheckpoint,
   selectCurrentMediaFile,
   selectIsPlaying,
   selectNextQueueId,
@@ -16,21 +18,28 @@ import {
 } from './selectors';
 import { playQueueItem } from './sessionThunks';
 import { durationLoaded, positionChanged, statusChanged } from './slice';
-import { resumePlayback, savePosition } from './transportThunks';
+import {
+  commitCheckpoint,
+  resumePlayback,
+  savePosition,
+} from './transportThunks';
 
-const SAVE_INTERVAL_MS = 10_000;
+const CHECKPOINT_INTERVAL_MS = 10_000;
 
-/** Saves by distance played instead of by a timer, which Android stops in the background. */
+/** Saves a checkpoint by distance played instead of by a timer, which Android stops in the background. */
 const updatePosition =
-  ({ lastPositionMs }: MediaFile, positionMs: number): AppThunk =>
+  ({ id, lastPositionMs }: MediaFile, positionMs: number): AppThunk =>
   (dispatch, getState) => {
     if (selectPlaybackStatus(getState()) === 'ended') {
       return;
     }
     dispatch(positionChanged(positionMs));
-    const saveDistanceMs = SAVE_INTERVAL_MS * selectPlaybackSpeed(getState());
-    if (Math.abs(positionMs - lastPositionMs) >= saveDistanceMs) {
-      dispatch(savePosition());
+    const savedPositionMs =
+      selectCheckpoint(getState())?.positionMs ?? lastPositionMs;
+    const saveDistanceMs =
+      CHECKPOINT_INTERVAL_MS * selectPlaybackSpeed(getState());
+    if (Math.abs(positionMs - savedPositionMs) >= saveDistanceMs) {
+      dispatch(checkpointSaved({ mediaFileId: id, positionMs }));
     }
   };
 
@@ -67,6 +76,7 @@ const reportFailure =
   (dispatch, getState, { adapters }) => {
     const isMissing = adapters.fileSystem.getFileSize(path) === undefined;
     dispatch(statusChanged(isMissing ? 'missing' : 'unplayable'));
+    dispatch(commitCheckpoint());
     const session = selectPlaybackSession(getState());
     const nextId = session && getAdjacentQueueId(session, 1, 'off');
     if (nextId !== undefined && selectLifecycleState(getState()) !== 'active') {

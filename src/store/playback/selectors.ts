@@ -4,6 +4,7 @@ import { getAdjacentQueueId } from '@/services/playback/getAdjacentQueueId';
 import type { MediaFile, SubtitleTrack } from '@/types/library';
 import type {
   PlaybackFailure,
+  PlaybackPosition,
   PlaybackSession,
   PlaybackStatus,
   RepeatMode,
@@ -25,6 +26,10 @@ export const selectPlaybackStatus = (state: RootState): PlaybackStatus =>
 
 export const selectPositionMs = (state: RootState): number =>
   state.playback.positionMs;
+
+export const selectCheckpoint = (
+  state: RootState,
+): PlaybackPosition | undefined => state.playbackCheckpoint.position;
 
 export const selectDurationMs = (state: RootState): number =>
   state.playback.durationMs;

@@ -3,6 +3,7 @@ import { clampNumber } from '@/utils/clampNumber';
 import { playbackPositionSaved } from '../library/slice';
 import type { AppThunk } from '../types';
 import {
+  selectCheckpoint,
   selectCurrentMediaFileId,
   selectDurationMs,
   selectIsPlaying,
@@ -22,6 +23,14 @@ export const savePosition = (): AppThunk => (dispatch, getState) => {
   const hasEnded = selectPlaybackStatus(state) === 'ended';
   const positionMs = hasEnded ? 0 : selectPositionMs(state);
   dispatch(playbackPositionSaved({ mediaFileId, positionMs }));
+};
+
+/** Stores the checkpoint that a kill or a player error left as its file's lastPositionMs. */
+export const commitCheckpoint = (): AppThunk => (dispatch, getState) => {
+  const checkpoint = selectCheckpoint(getState());
+  if (checkpoint) {
+    dispatch(playbackPositionSaved(checkpoint));
+  }
 };
 
 export const seekToPosition =

@@ -2,7 +2,11 @@ import { startPlaybackStore } from '@dev/testing/startPlaybackStore';
 
 import { selectMediaRecordById } from '../library/selectors';
 import { settingsChanged } from '../settings/slice';
-import { selectPlaybackSpeed, selectPlaybackStatus } from './selectors';
+import {
+  selectCheckpoint,
+  selectPlaybackSpeed,
+  selectPlaybackStatus,
+} from './selectors';
 import { endSession, retryPlayback, startSession } from './sessionThunks';
 import { repeatModeCycled } from './slice';
 import { changeSpeed, seekByOffset, togglePlayback } from './transportThunks';
@@ -62,18 +66,20 @@ describe('the position', () => {
     expect(getFilm().lastPositionMs).toBe(START_MS + 2000);
   });
 
-  test('is not saved before 10 s have passed', () => {
+  test('has no checkpoint before 10 s have passed', () => {
     mediaPlayer.advanceTime(9900);
 
-    expect(getFilm().lastPositionMs).toBe(START_MS);
+    expect(selectCheckpoint(store.getState())).toBeUndefined();
   });
 
-  test.each([0.5, 1, 2])('is saved after 10 s at speed %d', speed => {
+  test.each([0.5, 1, 2])('has a checkpoint after 10 s at speed %d', speed => {
     store.dispatch(changeSpeed(speed));
 
     mediaPlayer.advanceTime(10_000);
 
-    expect(getFilm().lastPositionMs).toBe(START_MS + 10_000 * speed);
+    expect(selectCheckpoint(store.getState()).positionMs).toBe(
+      START_MS + 10_000 * speed,
+    );
   });
 
   test.each([
@@ -164,14 +170,15 @@ describe('after a player error', () => {
     expect(getStatus()).toBe('missing');
   });
 
-  test('a retry plays from the saved position', () => {
+  test('a retry plays from the last checkpoint', () => {
+    mediaPlayer.advanceTime(10_000);
     mediaPlayer.failSource();
 
     store.dispatch(retryPlayback());
 
     expect(mediaPlayer.getState()).toMatchObject({
       isPlaying: true,
-      positionMs: START_MS,
+      positionMs: START_MS + 10_000,
     });
   });
 });
