@@ -1,5 +1,7 @@
 import type { PageEvent, PageMessage } from '@/types/pageMessage';
 
+export const PAGE_URL = 'https://videos.example/watch';
+
 /** Returns the text that the page script posts for events; by default, from a top frame. */
 export function buildPageMessage(
   events: PageEvent[],
@@ -8,7 +10,7 @@ export function buildPageMessage(
   const message: PageMessage = {
     documentId: 'document-1',
     isTopFrame: true,
-    frameUrl: 'https://videos.example/watch',
+    frameUrl: PAGE_URL,
     events,
     ...overrides,
   };

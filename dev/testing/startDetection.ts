@@ -13,7 +13,7 @@ import type { PageEvent, PageMessage } from '@/types/pageMessage';
 
 import { createMemoryAdapters, type MemoryAdapters } from '../adapters/memory';
 import { CLIPS_DIRECTORY } from '../site/demoSite';
-import { buildPageMessage } from './buildPageMessage';
+import { buildPageMessage, PAGE_URL } from './buildPageMessage';
 
 /** Serves the demo clips under their relative paths. */
 export const CDN = 'https://cdn.example';
@@ -51,12 +51,16 @@ const SERVED_FILES = {
   ),
 };
 
-interface Detection extends Pick<MemoryAdapters, 'remoteFiles'> {
+interface Detection extends Pick<
+  MemoryAdapters,
+  'cookieStore' | 'remoteFiles'
+> {
   store: RootStore;
   /** Posts events as the page, and resolves to the candidates once the probes finish. */
   postEvents(
     events: PageEvent[],
     overrides?: Partial<PageMessage>,
+    senderUrl?: string,
   ): Promise<MediaCandidate[]>;
 }
 
@@ -83,10 +87,18 @@ export function startDetection(
 
   return {
     store,
+    cookieStore: adapters.cookieStore,
     remoteFiles: adapters.remoteFiles,
-    async postEvents(events, messageOverrides) {
+    async postEvents(
+      events,
+      messageOverrides,
+      senderUrl = messageOverrides?.frameUrl ?? PAGE_URL,
+    ) {
       store.dispatch(
-        receivePageMessage(buildPageMessage(events, messageOverrides)),
+        receivePageMessage(
+          buildPageMessage(events, messageOverrides),
+          senderUrl,
+        ),
       );
       return selectCandidates(
         await waitForState(store, state => !selectIsProbing(state)),

@@ -40,6 +40,17 @@ test('Instagram: saves the embedded manifest, and offers none of its slices', as
   expect(await app.downloadTracks()).toEqual(['video 720', 'audio']);
 });
 
+test('offers an embedded manifest of 1.5 MB', async ({ app, site }) => {
+  const manifest = buildTrackManifest(site.cdnOrigin).replace(
+    '</MPD>',
+    `${' '.repeat(1_500_000)}</MPD>`,
+  );
+
+  await app.openPage(renderDataScript({ manifest_xml: manifest }));
+
+  await app.expectCandidates([{ variants: ['dash 720', 'dash audio'] }]);
+});
+
 test('Instagram: offers each video of a carousel in a GraphQL reply', async ({
   app,
   site,

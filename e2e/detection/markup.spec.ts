@@ -110,6 +110,8 @@ for (const contentType of ['video/mp4', 'application/octet-stream']) {
 }
 
 const ELEMENT_PAGES = {
+  'that the Audio constructor creates': `<script>new Audio('/low.mp4')</script>`,
+  'on a page that redefines URL and Map': `<script>var URL = '/api'; function Map() {}</script><video src="/low.mp4"></video>`,
   'that is added late': `<body><script>setTimeout(() => (document.body.innerHTML = '<p><video src="/low.mp4"></video>'), 300)</script>`,
   'that gets its source late': `<video id="player"></video><script>setTimeout(() => player.setAttribute('src', '/low.mp4'), 300)</script>`,
   'that is never attached': `<script>document.createElement('video').src = '/low.mp4'</script>`,

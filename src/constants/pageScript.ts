@@ -1,8 +1,11 @@
 /** The window message that makes a frame pause its media and that of its child frames. */
 export const PAUSE_MEDIA_MESSAGE = 'reelkeep:pause-media';
 
+/** Starts every serialised PageMessage, whose first field is documentId. */
+export const PAGE_MESSAGE_PREFIX = '{"documentId":';
+
 // The page script stays within these limits, and the app enforces them.
-export const MAX_MESSAGE_LENGTH = 512 * 1024;
+export const MAX_MESSAGE_LENGTH = 2 * 1024 * 1024;
 export const MAX_EVENTS_PER_MESSAGE = 100;
 export const MAX_SOURCES_PER_REPORT = 24;
 export const MAX_SUBTITLES_PER_REPORT = 20;

@@ -89,21 +89,17 @@ export function reportEvent(key: string, event: PageEvent): void {
   }
 }
 
+/** Queues report, without its embedded manifests when it exceeds MAX_EVENTS_LENGTH. */
 export function reportMedia(report: MediaReport): void {
+  const isOversized =
+    JSON.stringify({ type: 'media', report }).length > MAX_EVENTS_LENGTH;
   const sources = report.sources
-    .filter(
-      ({ manifestText = '' }) => manifestText.length < MAX_EVENTS_LENGTH / 2,
-    )
+    .filter(source => !(isOversized && source.manifestText))
     .slice(0, MAX_SOURCES_PER_REPORT);
   if (sources.length > 0) {
     const [{ url, manifestText }] = sources;
-    reportEvent(
-      `${report.origin} ${sources.length} ${report.title} ${manifestText ?? url}`,
-      {
-        type: 'media',
-        report: { ...report, sources },
-      },
-    );
+    const key = `${report.origin} ${sources.length} ${report.title} ${manifestText ?? url}`;
+    reportEvent(key, { type: 'media', report: { ...report, sources } });
   }
 }
 

@@ -37,6 +37,12 @@ function replaceFunction<Self extends object>(
         self,
         callArguments,
       ),
+    construct: (target, callArguments, newTarget) =>
+      intercept(
+        () => Reflect.construct(target, callArguments, newTarget),
+        owner,
+        callArguments,
+      ) as object,
   });
   nativesByProxy.set(proxy, nativesByProxy.get(native) ?? native);
   Reflect.defineProperty(owner, name, { ...descriptor, [field]: proxy });

@@ -11,12 +11,18 @@ import type {
 /** Why the page has no candidate. */
 export type EmptyReason = 'none_found' | 'protected' | 'live';
 
-export interface DetectedSource extends ReportedSource {
+/** The frame that reported a source. */
+export interface ReportingFrame {
+  requestContext: RequestContext;
+  /** The frame's URL as the web view states it. Probes send the cookies of this site only. */
+  senderUrl: string;
+}
+
+export interface DetectedSource extends ReportedSource, ReportingFrame {
   /** The key of this source's probe result. */
   id: string;
   /** Equal for URLs that differ only in their signature. */
   resourceKey: string;
-  requestContext: RequestContext;
 }
 
 export interface DetectedReport extends MediaReport {

@@ -73,7 +73,7 @@ export function createMemoryBrowserViews(): BrowserViews & {
       }
       // Android also commits its own error page, under the URL that failed.
       props.onStatusChange({ ...entry, title, loadProgress: 1 });
-      messages.forEach(message => props.onMessage(message));
+      messages.forEach(message => props.onMessage(message, entry.url));
       resourceUrls.forEach(url => requestResource(url, props));
     });
     useEffect(() => loadPage(), [loadId]);

@@ -79,7 +79,7 @@ const IframeWebView: React.FC<BrowserWebViewProps> = ({
       } else if (data.type === 'load') {
         handlers.onStatusChange({ title: value, loadProgress: 1 });
       } else if (data.type === 'message') {
-        handlers.onMessage(value);
+        handlers.onMessage(value, entry.url);
       } else if (
         handlers.onNavigationRequest({ url: value, isTopFrame: true })
       ) {

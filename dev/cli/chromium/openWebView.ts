@@ -30,8 +30,8 @@ export async function openWebView(
   store: RootStore,
 ): Promise<Page> {
   const page = await context.newPage();
-  await page.exposeFunction('postPageMessage', (data: string) =>
-    store.dispatch(receivePageMessage(data)),
+  await page.exposeBinding('postPageMessage', ({ frame }, data: string) =>
+    store.dispatch(receivePageMessage(data, frame.url())),
   );
   await page.addInitScript(
     BRIDGE_SCRIPT +

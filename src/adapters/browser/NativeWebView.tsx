@@ -82,7 +82,7 @@ const NativeWebView: React.FC<BrowserWebViewProps> = ({
       onMessage={({ nativeEvent }) => {
         // No event reports a title that a page sets after it has loaded.
         onStatusChange({ title: nativeEvent.title ?? '' });
-        onMessage(nativeEvent.data);
+        onMessage(nativeEvent.data, nativeEvent.url);
       }}
       onOpenWindow={({ nativeEvent }) => onPopUpRequest(nativeEvent.targetUrl)}
       onFileDownload={({ nativeEvent }) => onFileLink(nativeEvent.downloadUrl)}

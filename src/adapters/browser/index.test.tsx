@@ -120,7 +120,6 @@ describe.each([
 
 describe('the web view on android only', () => {
   test.each([
-    ['onMessage', 'data', 'onMessage'],
     ['onOpenWindow', 'targetUrl', 'onPopUpRequest'],
     ['onFileDownload', 'downloadUrl', 'onFileLink'],
     ['onRequestBlocked', 'host', 'onRequestBlocked'],
@@ -128,6 +127,12 @@ describe('the web view on android only', () => {
     const { props } = renderWebView('android');
     emitEvent(eventName, { [fieldName]: 'value' });
     expect(props[handlerName]).toHaveBeenCalledWith('value');
+  });
+
+  test("passes a message with its frame's URL to onMessage", () => {
+    const { props } = renderWebView('android');
+    emitEvent('onMessage', { data: 'text', url: SECOND_URL });
+    expect(props.onMessage).toHaveBeenCalledWith('text', SECOND_URL);
   });
 
   test('treats a navigation without isTopFrame as one of the top frame', () => {

@@ -74,12 +74,21 @@ export function inspectMediaElement(element: HTMLMediaElement): void {
   reportElement(element, getElementState(element));
 }
 
+/** Waits for a microtask, so that a poster or title that the page sets next is read with the source. */
+function scheduleInspection(element: HTMLMediaElement): void {
+  queueMicrotask(suppressErrors(() => inspectMediaElement(element)));
+}
+
 /** Finds the elements that are never attached to the document. */
 export function observeMediaElements(): void {
   const { prototype } = HTMLMediaElement;
-  // Deferred, so that a poster or title that the page sets next is read with its source.
-  const interceptor = observeCalls<HTMLMediaElement>(element =>
-    queueMicrotask(suppressErrors(() => inspectMediaElement(element))),
+  const interceptor = observeCalls(scheduleInspection);
+  wrapMethod(
+    window,
+    'Audio',
+    observeCalls((_window, _arguments, element) =>
+      scheduleInspection(element as HTMLAudioElement),
+    ),
   );
   wrapSetter(prototype, 'src', interceptor);
   wrapMethod(prototype, 'play', interceptor);

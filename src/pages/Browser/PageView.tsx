@@ -74,7 +74,9 @@ const PageView: React.FC<PageViewProps> = ({
             onStatusChange={status => dispatch(pageStatusChanged(status))}
             onLoadError={failedUrl => dispatch(pageLoadFailed(failedUrl))}
             onCrash={() => dispatch(pageCrashed())}
-            onMessage={data => dispatch(receivePageMessage(data))}
+            onMessage={(data, senderUrl) =>
+              dispatch(receivePageMessage(data, senderUrl))
+            }
             onRequestBlocked={host => dispatch(requestsBlocked([host]))}
           />
         )}

@@ -1,5 +1,4 @@
-import type { DetectedReport } from '@/types/detection';
-import type { RequestContext } from '@/types/http';
+import type { DetectedReport, ReportingFrame } from '@/types/detection';
 import type { MediaReport } from '@/types/pageMessage';
 import { createId } from '@/utils/createId';
 
@@ -11,7 +10,7 @@ import { getResourceKey, removeByteRange } from './mediaUrl';
 export function buildDetectedReport(
   report: MediaReport,
   pageUrl: string,
-  requestContext: RequestContext,
+  frame: ReportingFrame,
 ): DetectedReport {
   const sources = report.sources
     .filter(source => !isUrlBlocked(source.url))
@@ -20,10 +19,10 @@ export function buildDetectedReport(
       const id = hashText(source.manifestText ?? url);
       return {
         ...source,
+        ...frame,
         url,
         id,
         resourceKey: source.manifestText ? id : getResourceKey(url),
-        requestContext,
       };
     });
   return { ...report, id: createId(), sources, pageUrl };

@@ -7,6 +7,7 @@ import type { FindingsUpdate } from './updateFindings';
 /** Collects message's findings, without the media of ad hosts and of their frames. */
 export function buildFindingsUpdate(
   { isTopFrame, frameUrl, userAgent, events }: PageMessage,
+  senderUrl: string,
   topFrameUrl: string,
 ): FindingsUpdate {
   const pageUrl = isTopFrame ? frameUrl : topFrameUrl || frameUrl;
@@ -25,8 +26,8 @@ export function buildFindingsUpdate(
       update.players.push(event.player);
     } else if (event.type === 'media') {
       const report = buildDetectedReport(event.report, pageUrl, {
-        referer: frameUrl.split('#')[0],
-        userAgent,
+        requestContext: { referer: frameUrl.split('#')[0], userAgent },
+        senderUrl,
       });
       if (report.sources.length > 0) {
         update.reports.push(report);

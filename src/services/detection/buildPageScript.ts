@@ -7,6 +7,9 @@ import { PAGE_SCRIPT_BUNDLE } from './pageScript.generated';
 /** Run in the main frame, pauses the media of every frame that has the page script. */
 export const PAUSE_MEDIA_SCRIPT = `window.postMessage(${JSON.stringify(PAUSE_MEDIA_MESSAGE)}, '*'); true;`;
 
+/** Bound before the page runs, because pages declare globals of their own with these names. */
+const CAPTURED_GLOBALS = 'Element, Event, JSON, Map, Request, Set, URL';
+
 /** Returns the script for the start of every document. A second run in a frame does nothing. */
 export function buildPageScript({
   isAdBlockEnabled,
@@ -16,5 +19,5 @@ export function buildPageScript({
   const options: PageScriptOptions = {
     blockedHosts: isAdBlockEnabled ? BLOCKED_HOSTS : [],
   };
-  return `(function () {${PAGE_SCRIPT_BUNDLE}pageScript.startPageScript(${JSON.stringify(options)});})(); true;`;
+  return `(function (${CAPTURED_GLOBALS}) {${PAGE_SCRIPT_BUNDLE}pageScript.startPageScript(${JSON.stringify(options)});})(${CAPTURED_GLOBALS}); true;`;
 }

@@ -1,12 +1,11 @@
 import type {
   DetectedReport,
-  DetectedSource,
   PageFindings,
   ProbeResults,
 } from '@/types/detection';
 
 import { removeQualityLabels } from './mediaUrl';
-import { getProbedMedia } from './probeResults';
+import { getProbedMedia, isLikelyMedia } from './probeResults';
 
 /** Maps the resource key of each child playlist and track file to that of its manifest. */
 function mapMembersToManifests({
@@ -32,22 +31,14 @@ function getQualityKey(
     : `${origin} ${playerId} ${removeQualityLabels(resourceKey)}`;
 }
 
-/** A page URL that several items share must not join them. */
-function isLikelyMedia(
-  { id, format }: DetectedSource,
-  probeResults: ProbeResults,
-): boolean {
-  const status = probeResults[id]?.status ?? 'failed';
-  return status === 'failed' ? format !== undefined : status !== 'unusable';
-}
-
+/** Returns the keys that join report to others. A URL that is not media, such as a shared page, gives none. */
 function listReportKeys(
   report: DetectedReport,
   probeResults: ProbeResults,
   manifestKeys: Map<string, string>,
 ): string[] {
   return report.sources
-    .filter(source => isLikelyMedia(source, probeResults))
+    .filter(source => isLikelyMedia(source, probeResults[source.id]))
     .flatMap(source => [
       source.resourceKey,
       manifestKeys.get(source.resourceKey),

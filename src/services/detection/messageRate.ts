@@ -2,7 +2,7 @@ import { MAX_MESSAGE_LENGTH } from '@/constants/pageScript';
 
 const WINDOW_MS = 1000;
 export const MAX_MESSAGES_PER_WINDOW = 60;
-const MAX_CHARACTERS_PER_WINDOW = 8 * MAX_MESSAGE_LENGTH;
+const MAX_CHARACTERS_PER_WINDOW = 4 * MAX_MESSAGE_LENGTH;
 
 /** What all frames have posted since windowStartMs. */
 export interface MessageRate {

@@ -1,6 +1,7 @@
 import type {
   DetectedSource,
   ProbedMedia,
+  ProbeResult,
   ProbeResults,
 } from '@/types/detection';
 
@@ -13,6 +14,16 @@ export function getProbedMedia(
 ): ProbedMedia | undefined {
   const result = probeResults[source.id];
   return result?.status === 'media' ? result : undefined;
+}
+
+/** Decides by result or, without a conclusive one, by whether the page named a format. */
+export function isLikelyMedia(
+  source: DetectedSource,
+  result: ProbeResult | undefined,
+): boolean {
+  return !result || result.status === 'failed'
+    ? source.format !== undefined
+    : result.status !== 'unusable';
 }
 
 /** Returns false when either duration is unknown. */

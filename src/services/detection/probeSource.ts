@@ -6,7 +6,6 @@ import type {
   ProbeResult,
 } from '@/types/detection';
 
-import { isUrlBlocked } from '../adBlock/blocklist';
 import { fetchByteRange } from '../http/fetchByteRange';
 import { fetchText } from '../http/fetchText';
 import { HttpStatusError } from '../http/HttpStatusError';
@@ -22,30 +21,11 @@ import { probeFile } from './probeFile';
 import type { StreamProbeContext } from './probeFirstSegment';
 import { probeStream } from './probeStream';
 import { PROBE_CHUNK_BYTES, type RangeFetcher } from './readRemoteMediaInfo';
+import { AdHostError, restrictProbeRequests } from './restrictProbeRequests';
 
 const MISSING_STATUSES = [404, 410];
 
 type ProbeAdapters = HttpAdapters & Pick<DeviceAdapters, 'platform'>;
-
-class AdHostError extends Error {}
-
-/** Returns adapters that throw AdHostError instead of following a redirect to an ad host. */
-function refuseAdHosts({
-  httpClient,
-  cookieStore,
-}: HttpAdapters): HttpAdapters {
-  return {
-    cookieStore,
-    httpClient: {
-      async sendRequest(request) {
-        if (isUrlBlocked(request.url)) {
-          throw new AdHostError('request host is on the blocklist');
-        }
-        return httpClient.sendRequest(request);
-      },
-    },
-  };
-}
 
 function describeError(error: unknown): ProbeRejection {
   const isMissing =
@@ -76,13 +56,13 @@ async function identifySource(
   return probeFile(source, response, fetchRange, context.platform);
 }
 
-/** Finds out what source holds, with small requests. Never rejects. */
+/** Identifies the content of source with small requests. Never rejects. */
 export function probeSource(
   adapters: ProbeAdapters,
   source: DetectedSource,
   signal?: AbortSignal,
 ): Promise<ProbeResult> {
-  const httpAdapters = refuseAdHosts(adapters);
+  const httpAdapters = restrictProbeRequests(adapters, source.senderUrl);
   const options = { requestContext: source.requestContext, signal };
   return identifySource(source, {
     platform: adapters.platform,

@@ -1,5 +1,6 @@
 import type { DetectedReport, PageFindings } from '@/types/detection';
 import type { PageDetails, PlayerReport } from '@/types/pageMessage';
+import { sumBy } from '@/utils/sumBy';
 
 import { buildMediaGroups } from './buildMediaGroups';
 
@@ -8,6 +9,9 @@ const MAX_PLAYER_COUNT = 60;
 const MAX_PAGE_COUNT = 60;
 /** The reports of the most relevant videos, which outlast newer ones. */
 const RETAINED_REPORT_COUNT = 60;
+
+/** Bounds the memory that the embedded manifests of one document use. */
+export const MAX_TOTAL_MANIFEST_LENGTH = 16 * 1024 * 1024;
 
 export interface FindingsUpdate {
   pageUrl: string;
@@ -37,6 +41,23 @@ function addReports(
     });
   }
   return [...reportsByKey.values()];
+}
+
+/** Drops the oldest reports whose embedded manifests exceed MAX_TOTAL_MANIFEST_LENGTH. */
+function evictManifests(reports: DetectedReport[]): DetectedReport[] {
+  const keptReports: DetectedReport[] = [];
+  let totalLength = 0;
+  for (const report of [...reports].reverse()) {
+    const length = sumBy(
+      report.sources,
+      source => source.manifestText?.length ?? 0,
+    );
+    if (totalLength + length <= MAX_TOTAL_MANIFEST_LENGTH) {
+      keptReports.push(report);
+      totalLength += length;
+    }
+  }
+  return keptReports.reverse();
 }
 
 /** Idle elements are evicted first, so that they cannot displace a playing or protected one. */
@@ -85,7 +106,7 @@ export function updateFindings(
     ...findings,
     pageUrl,
     pages: pages.slice(-MAX_PAGE_COUNT),
-    reports: addReports(findings.reports, reports),
+    reports: evictManifests(addReports(findings.reports, reports)),
     players: addPlayers(findings.players, players),
     openedSourceId: players.some(player => player.isPlaying)
       ? undefined

@@ -105,7 +105,9 @@ describe('the source of a locked file', () => {
       pageUrl: SOURCE_URL,
       title: 'sentinel title',
       sourceUrls: [`${SOURCE_URL}.mp4`],
-    }).forEach(message => store.dispatch(receivePageMessage(message)));
+    }).forEach(message =>
+      store.dispatch(receivePageMessage(message, SOURCE_URL)),
+    );
 
     store.dispatch(browserFocusChanged(false));
 

@@ -71,6 +71,27 @@ test("probes with one Range request that has the frame's Referer and user agent"
   ]);
 });
 
+test.each([
+  [
+    'with cookies for a frame of the same site',
+    'https://www.cdn.example',
+    'session=1',
+  ],
+  [
+    'without cookies for a frame of another site that claims the same site',
+    'https://other.example',
+    undefined,
+  ],
+  ['without cookies for a frame without an origin', 'null', undefined],
+])('probes %s', async (_condition, senderUrl, expectedCookie) => {
+  const { cookieStore, postEvents, remoteFiles } = startDetection();
+  cookieStore.setCookieHeader(CDN, 'session=1');
+
+  await postEvents([FILE_EVENT], { frameUrl: `${CDN}/watch` }, senderUrl);
+
+  expect(remoteFiles.requests[0].headers.Cookie).toBe(expectedCookie);
+});
+
 test('reads the resolution and estimates the size of a media playlist from its first segment', async () => {
   const [candidate] = await startDetection().postEvents([
     buildMediaEvent('network', [`${CDN}/aurora/360.m3u8`]),

@@ -1,5 +1,6 @@
 import { MAX_MESSAGES_PER_WINDOW } from '@/services/detection/messageRate';
 import { buildMediaEvent } from '@dev/testing/buildPageEvents';
+import { buildPageMessage, PAGE_URL } from '@dev/testing/buildPageMessage';
 import { CDN, startDetection } from '@dev/testing/startDetection';
 
 import { selectAllTasks } from '../downloads/selectors';
@@ -9,10 +10,10 @@ import { receivePageMessage } from './thunks';
 
 const FILE_EVENT = buildMediaEvent('element', [`${CDN}/sunrise-360.mp4`]);
 
-function exhaustMessageRate(store) {
+function postMessageBurst(store, data = buildPageMessage([])) {
   jest.spyOn(Date, 'now').mockReturnValue(0);
   for (let count = 0; count < MAX_MESSAGES_PER_WINDOW; count++) {
-    store.dispatch(receivePageMessage('invalid'));
+    store.dispatch(receivePageMessage(data, PAGE_URL));
   }
 }
 
@@ -20,16 +21,23 @@ afterEach(() => jest.restoreAllMocks());
 
 test('ignores a message over the rate limit', async () => {
   const { postEvents, store } = startDetection();
-  exhaustMessageRate(store);
+  postMessageBurst(store);
 
   expect(await postEvents([FILE_EVENT])).toEqual([]);
 });
 
 test('accepts messages again one second after the rate limit', async () => {
   const { postEvents, store } = startDetection();
-  exhaustMessageRate(store);
+  postMessageBurst(store);
 
   Date.now.mockReturnValue(1000);
+
+  expect(await postEvents([FILE_EVENT])).toHaveLength(1);
+});
+
+test("does not count the page's own messages towards the rate limit", async () => {
+  const { postEvents, store } = startDetection();
+  postMessageBurst(store, '{"event":"scroll"}');
 
   expect(await postEvents([FILE_EVENT])).toHaveLength(1);
 });

@@ -1,9 +1,11 @@
+import { PAGE_MESSAGE_PREFIX } from '@/constants/pageScript';
 import { isUrlBlocked } from '@/services/adBlock/blocklist';
 import { buildDetectedReport } from '@/services/detection/buildDetectedReport';
 import { buildFindingsUpdate } from '@/services/detection/buildFindingsUpdate';
 import { getUrlFormat } from '@/services/detection/mediaFormat';
 import { countMessage } from '@/services/detection/messageRate';
 import { parsePageMessage } from '@/services/detection/parsePageMessage';
+import { isLikelyMedia } from '@/services/detection/probeResults';
 import { probeSource } from '@/services/detection/probeSource';
 import { parseHttpUrl } from '@/utils/url';
 
@@ -17,10 +19,15 @@ import {
   requestsBlocked,
 } from './slice';
 
-/** Handles text that a page posted. Invalid text, and text over the size or rate limit, is ignored. */
+/** Handles data that the frame at senderUrl posted. Invalid data, and data over the size or rate limit, is ignored. */
 export const receivePageMessage =
-  (data: string): AppThunk =>
+  (data: string, senderUrl: string): AppThunk =>
   (dispatch, getState) => {
+    // A page's own use of the bridge must not exhaust the page script's rate limit.
+    if (!data.startsWith(PAGE_MESSAGE_PREFIX)) {
+      return;
+    }
+
     const { messageRate, documentId, findings } = getState().detection;
     const updatedRate = countMessage(messageRate, data.length, Date.now());
     if (!updatedRate) {
@@ -42,7 +49,9 @@ export const receivePageMessage =
     }
     if (message.events.some(event => event.type !== 'blocked')) {
       dispatch(
-        findingsReceived(buildFindingsUpdate(message, findings.pageUrl)),
+        findingsReceived(
+          buildFindingsUpdate(message, senderUrl, findings.pageUrl),
+        ),
       );
     }
     const blockedHosts = message.events
@@ -65,14 +74,15 @@ export const reportMediaLink =
     const report = buildDetectedReport(
       { origin: 'link', sources: [{ url, format: getUrlFormat(url) }] },
       findings.pageUrl || url,
-      { referer: findings.pageUrl || undefined, userAgent },
+      {
+        requestContext: { referer: findings.pageUrl || undefined, userAgent },
+        // A navigation carries the cookies of its destination.
+        senderUrl: url,
+      },
     );
     const [source] = report.sources;
     const result = await probeSource(adapters, source);
-    const isMedia =
-      result.status === 'failed'
-        ? source.format !== undefined
-        : result.status !== 'unusable';
+    const isMedia = isLikelyMedia(source, result);
 
     const hasNavigated = ![findings.pageUrl, url].includes(
       getState().detection.findings.pageUrl,

@@ -48,7 +48,8 @@ export interface BrowserWebViewProps {
   onLoadError: (failedUrl: string) => void;
   /** The renderer process ended; the view must be unmounted. */
   onCrash: () => void;
-  onMessage: (data: string) => void;
+  /** senderUrl is the URL or origin of the posting frame. Unlike data, a page cannot forge it. */
+  onMessage: (data: string, senderUrl: string) => void;
   /** The page asked for a new window, which was not opened. */
   onPopUpRequest: (url: string) => void;
   /** A navigation led to a file that the web view does not display. Nothing was saved. */
