@@ -13,6 +13,7 @@ export function createNativeLockerAdapters({
   return {
     secureStore: createNativeSecureStore(),
     cryptoProvider: createNativeCryptoProvider(),
+    // The patch in patches/ makes getUptimeAsync count deep sleep.
     uptimeClock: { getUptimeMs: getUptimeAsync },
     screenProtection: createNativeScreenProtection(platform),
   };

@@ -22,7 +22,7 @@ export interface CryptoProvider {
 }
 
 export interface UptimeClock {
-  /** Returns the ms since boot, without deep sleep. Setting the phone's clock does not affect it. */
+  /** Returns the ms since boot, deep sleep included. Setting the phone's clock does not affect it. */
   getUptimeMs(): Promise<number>;
 }
 
