@@ -7,7 +7,7 @@ import type { BrowserWebViewProps } from '@/types/adapters/browser';
 import type { PatchedWebViewProps } from './patchedWebView';
 import { useLoadEvents } from './useLoadEvents';
 
-/** The library hands a URL outside this list to another app without asking. */
+/** The library opens a URL outside originWhitelist in another app, without a prompt. */
 const ALL_ORIGINS = ['*'];
 
 const DESKTOP_SAFARI_USER_AGENT =
@@ -68,6 +68,9 @@ const NativeWebView: React.FC<BrowserWebViewProps> = ({
       allowsBackForwardNavigationGestures
       allowsFullscreenVideo
       allowsInlineMediaPlayback
+      allowsProtectedMedia
+      // Android denies pages the camera and the microphone through the manifest.
+      mediaCapturePermissionGrantType="deny"
       // A tap on a link preview opens Safari, which keeps a history.
       allowsLinkPreview={false}
       // Android's native view accepts only a number.

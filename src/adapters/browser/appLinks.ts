@@ -4,8 +4,8 @@ import { Linking, Share } from 'react-native';
 import type { AppLinks } from '@/types/adapters/browser';
 import type { DeviceAdapters } from '@/types/adapters/device';
 
-/** Returns the text that awaits this app, or "", and clears it so that it is delivered once. */
-function takeSharedText(): string {
+/** Returns the pending shared text, or "", and clears it so that it is delivered once. */
+function consumeSharedText(): string {
   const payloads = getSharedPayloads();
   if (payloads.length > 0) {
     clearSharedPayloads();
@@ -28,7 +28,7 @@ export function createNativeAppLinks({
     openInOtherApp: url => Linking.openURL(url),
     subscribeToSharedText(listener) {
       function deliverSharedText(): void {
-        const text = takeSharedText();
+        const text = consumeSharedText();
         if (text !== '') {
           listener(text);
         }

@@ -158,6 +158,11 @@ describe('the web view on android only', () => {
 });
 
 describe('the web view on ios only', () => {
+  test('denies pages the camera and the microphone', () => {
+    renderWebView('ios');
+    expect(getNativeProps().mediaCapturePermissionGrantType).toBe('deny');
+  });
+
   test('reports the provisional URL as the failed one', () => {
     const { props } = renderWebView('ios');
     emitEvent('onLoadStart', { url: SECOND_URL });
