@@ -77,24 +77,49 @@ test('writes keychain values for this device only', async () => {
   });
 });
 
-test.each([
-  ['android', true, ['preventScreenCaptureAsync']],
-  ['android', false, ['allowScreenCaptureAsync']],
-  [
-    'ios',
-    true,
-    ['preventScreenCaptureAsync', 'enableAppSwitcherProtectionAsync'],
-  ],
-  [
-    'ios',
-    false,
-    ['allowScreenCaptureAsync', 'disableAppSwitcherProtectionAsync'],
-  ],
-])(
-  'on %s, setEnabled(%s) calls %j',
-  async (platform, isEnabled, expectedCalls) => {
-    await createAdapters(platform).screenProtection.setEnabled(isEnabled);
+describe('screenProtection', () => {
+  test.each([
+    ['android', ['preventScreenCaptureAsync']],
+    ['ios', ['preventScreenCaptureAsync', 'enableAppSwitcherProtectionAsync']],
+  ])('enabling on %s calls %j', async (platform, expectedCalls) => {
+    await createAdapters(platform).screenProtection.setEnabled(true);
 
     expect(listScreenCaptureCalls()).toEqual(expectedCalls);
-  },
-);
+  });
+
+  test.each([
+    ['android', ['allowScreenCaptureAsync']],
+    ['ios', ['allowScreenCaptureAsync', 'disableAppSwitcherProtectionAsync']],
+  ])('disabling on %s calls %j', async (platform, expectedCalls) => {
+    const { screenProtection } = createAdapters(platform);
+    await screenProtection.setEnabled(true);
+    jest.clearAllMocks();
+
+    await screenProtection.setEnabled(false);
+
+    expect(listScreenCaptureCalls()).toEqual(expectedCalls);
+  });
+
+  test('enabling again uses a new key, which reaches a recreated activity', async () => {
+    const { screenProtection } = createAdapters();
+
+    await screenProtection.setEnabled(true);
+    await screenProtection.setEnabled(true);
+
+    const [firstCall, secondCall] =
+      ScreenCapture.preventScreenCaptureAsync.mock.calls;
+    expect(secondCall).not.toEqual(firstCall);
+  });
+
+  test('disabling releases every key', async () => {
+    const { screenProtection } = createAdapters();
+    await screenProtection.setEnabled(true);
+    await screenProtection.setEnabled(true);
+
+    await screenProtection.setEnabled(false);
+
+    expect(ScreenCapture.allowScreenCaptureAsync.mock.calls).toEqual(
+      ScreenCapture.preventScreenCaptureAsync.mock.calls,
+    );
+  });
+});
