@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { shareAsync } from 'expo-sharing';
 import { createVideoPlayer } from 'expo-video';
 
 import { createNativeLibraryAdapters } from '.';
@@ -30,7 +31,7 @@ jest.mock('expo-file-system', () => {
   return { File, Paths: { document: 'file:///documents' } };
 });
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
@@ -74,6 +75,12 @@ beforeEach(() => {
   Asset.delete.mockImplementation(async assets =>
     assets.forEach(({ id }) => mockAssets.delete(id)),
   );
+});
+
+test('shareFile passes the MIME type of a name that contains "#"', async () => {
+  await createAdapters('android').shareSheet.shareFile('Sunrise #shorts.mp4');
+
+  expect(shareAsync.mock.lastCall[1]).toEqual({ mimeType: 'video/mp4' });
 });
 
 describe('frameExtractor', () => {

@@ -1,5 +1,3 @@
-import { shareAsync } from 'expo-sharing';
-
 import type { DeviceAdapters } from '@/types/adapters/device';
 import type { LibraryAdapters } from '@/types/adapters/library';
 
@@ -7,14 +5,14 @@ import { deleteOriginals } from './deleteOriginals';
 import { pickDocument } from './pickDocument';
 import { clearPickerCache, pickVideos } from './pickVideos';
 import { saveFrame } from './saveFrame';
+import { shareFile } from './shareFile';
 
 export function createNativeLibraryAdapters({
   platform,
-  fileSystem,
 }: DeviceAdapters): LibraryAdapters {
   return {
     frameExtractor: { saveFrame: request => saveFrame(platform, request) },
-    shareSheet: { shareFile: path => shareAsync(fileSystem.getUri(path)) },
+    shareSheet: { shareFile },
     documentPicker: { pickDocument: () => pickDocument(platform) },
     gallery: {
       pickVideos,
