@@ -6,6 +6,7 @@ import {
   createAndroidFileTransfer,
   createIosFileTransfer,
 } from './fileTransfer';
+import { createResumeDataStore } from './resumeDataStore';
 
 jest.mock('expo-file-system', () => {
   class MockDownloadTask {
@@ -153,6 +154,26 @@ describe('on iOS', () => {
       .pendingTask;
 
     expect(task.resumeData).toBe('opaque');
+  });
+});
+
+describe('the resume data of a request with a Cookie header', () => {
+  const request = { path: 'data', headers: { Cookie: 'session=1' } };
+
+  test('is not written to disk', () => {
+    const fileSystem = createMemoryFileSystem();
+
+    createResumeDataStore(fileSystem).writeData(request, 'opaque');
+
+    expect(fileSystem.listFilePaths()).toEqual([]);
+  });
+
+  test('is readable in the same process', async () => {
+    const store = createResumeDataStore(createMemoryFileSystem());
+
+    store.writeData(request, 'opaque');
+
+    expect(await store.readData(request)).toBe('opaque');
   });
 });
 

@@ -4,6 +4,7 @@ import type { FileTransfer } from '@/types/adapters/downloads';
 import type { FileSystem } from '@/types/adapters/fileSystem';
 
 import { runNativeTransfer } from './nativeTransfer';
+import { createResumeDataStore } from './resumeDataStore';
 import { runDownloadTask } from './runDownloadTask';
 
 export function createAndroidFileTransfer(
@@ -30,21 +31,19 @@ export function createAndroidFileTransfer(
 }
 
 export function createIosFileTransfer(fileSystem: FileSystem): FileTransfer {
+  const resumeDataStore = createResumeDataStore(fileSystem);
   return {
     // File.downloadFileAsync would stop when the app is suspended.
     downloadSegment: request => runDownloadTask(request),
     async downloadResumable(request) {
+      const resumeData = await resumeDataStore.readData(request);
       // The system's resume data is valid for one attempt.
-      const resumePath = `${request.path}.resume`;
-      const resumeData = fileSystem.getFileSize(resumePath)
-        ? await fileSystem.readText(resumePath)
-        : undefined;
       if (!request.signal.aborted) {
-        fileSystem.deletePath(resumePath);
+        resumeDataStore.deleteData(request);
       }
       await runDownloadTask(request, {
         resumeData,
-        onPause: nextData => fileSystem.writeFile(resumePath, nextData ?? ''),
+        onPause: nextData => resumeDataStore.writeData(request, nextData ?? ''),
       });
     },
   };

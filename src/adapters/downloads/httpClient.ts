@@ -1,6 +1,7 @@
 import { fetch } from 'expo/fetch';
 
 import type { HttpClient } from '@/types/adapters/downloads';
+import { raceWithAbort } from '@/utils/abort';
 
 import { encodeNativeUrl } from './encodeNativeUrl';
 import { toHttpResponse } from './toHttpResponse';
@@ -9,12 +10,18 @@ export function createNativeHttpClient(): HttpClient {
   return {
     async sendRequest({ url, headers, signal }) {
       const response = await fetch(encodeNativeUrl(url), {
-        headers,
+        // Keeps URLs and bodies out of the platform's disk cache, which nothing clears.
+        headers: { ...headers, 'Cache-Control': 'no-store' },
         signal,
         credentials: 'omit',
         redirect: 'manual',
       });
-      return toHttpResponse(response);
+      const httpResponse = toHttpResponse(response);
+      return {
+        ...httpResponse,
+        // When the connection fails before the first read, expo/fetch never settles that read.
+        readChunk: () => raceWithAbort(httpResponse.readChunk(), signal),
+      };
     },
   };
 }

@@ -56,6 +56,29 @@ test('a request follows no redirect and adds no cookie', async () => {
   });
 });
 
+test('a request bypasses the disk cache', async () => {
+  await createAdapters().httpClient.sendRequest({ url: 'https://a.example/' });
+
+  expect(fetch.mock.calls[0][1].headers).toEqual({
+    'Cache-Control': 'no-store',
+  });
+});
+
+test('an abort rejects a body read that never settles', async () => {
+  const reader = { read: () => new Promise(() => {}) };
+  fetch.mockResolvedValueOnce({ body: { getReader: () => reader } });
+  const controller = new AbortController();
+  const response = await createAdapters().httpClient.sendRequest({
+    url: 'https://a.example/',
+    signal: controller.signal,
+  });
+
+  const pendingChunk = response.readChunk();
+  controller.abort();
+
+  await expect(pendingChunk).rejects.toThrow('aborted');
+});
+
 test('cookies come from the WebKit store on iOS', async () => {
   await createAdapters('ios').cookieStore.getCookieHeader('https://a.example/');
 
@@ -65,7 +88,7 @@ test('cookies come from the WebKit store on iOS', async () => {
   );
 });
 
-test('delivered ids leave out the progress and player notifications', async () => {
+test('delivered ids exclude the progress and player notifications', async () => {
   const ids = [
     'task1',
     'download-progress',
@@ -114,6 +137,17 @@ describe('the Android foreground service', () => {
       taskDesc: '40%',
       progressBar: { max: 100, value: 40, indeterminate: false },
     });
+  });
+
+  test('starts again in the foreground after the 6-hour limit', async () => {
+    const { backgroundWork } = createAdapters();
+    await backgroundWork.showProgress(NOTIFICATION);
+    const timeLimitMs = Date.now() + 6 * 3_600_000;
+    jest.spyOn(Date, 'now').mockReturnValueOnce(timeLimitMs);
+
+    await backgroundWork.showProgress(NOTIFICATION);
+
+    expect(BackgroundService.start).toHaveBeenCalledTimes(2);
   });
 
   test('does not start from the background', async () => {

@@ -13,6 +13,9 @@ import { PROGRESS_NOTIFICATION_ID } from './notifications';
 
 const SERVICE_START_TIMEOUT_MS = 5000;
 
+/** Android 15 stops a dataSync service after this time; the library still reports that it runs. */
+const SERVICE_TIME_LIMIT_MS = 6 * 3_600_000;
+
 const SERVICE_OPTIONS: Parameters<typeof BackgroundService.start>[1] = {
   taskName: 'Downloads',
   // Android keeps these two as the channel's name and description, so they name no file.
@@ -74,17 +77,27 @@ export function createProgressService({
   appLifecycle,
 }: DeviceAdapters): Pick<BackgroundWork, 'showProgress' | 'stopProgress'> {
   const mutex = new Mutex();
+  let startTimeMs = 0;
 
   // After iOS ends the background time, the library would still report that it runs.
   BackgroundService.on('expiration', () => void BackgroundService.stop());
+
+  async function restartService(): Promise<void> {
+    if (BackgroundService.isRunning()) {
+      await BackgroundService.stop();
+    }
+    await startService();
+    startTimeMs = Date.now();
+  }
 
   async function showProgress(
     notification: ProgressNotification,
   ): Promise<void> {
     // Android 12 refuses to start a foreground service from the background.
     const isForeground = appLifecycle.getState() === 'active';
-    if (isForeground && !BackgroundService.isRunning()) {
-      await startService();
+    const hasTimedOut = Date.now() - startTimeMs >= SERVICE_TIME_LIMIT_MS;
+    if (isForeground && (hasTimedOut || !BackgroundService.isRunning())) {
+      await restartService();
     }
     if (platform === 'ios') {
       await updateIosNotification(notification, isForeground);
