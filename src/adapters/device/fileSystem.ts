@@ -42,7 +42,7 @@ async function measureDirectory(directory: Directory): Promise<number> {
 
 /** Stores files in the app's private document directory. */
 export function createNativeFileSystem(): FileSystem {
-  const absentFile = new File(Paths.cache, 'absent');
+  const absentFileUri = new File(Paths.cache, 'absent').uri;
 
   return {
     getUri: path => resolveFile(path).uri,
@@ -57,7 +57,7 @@ export function createNativeFileSystem(): FileSystem {
       freeBytes: Paths.availableDiskSpace,
       totalBytes: Paths.totalDiskSpace,
     }),
-    // info() is one native call; list() creates a native object and parses URLs for each child.
+    // info() stats every descendant natively; list() parses two URLs in JavaScript for each child.
     listNames: path => resolveDirectory(path).info().files ?? [],
     async listNamesAsync(path) {
       const directory = resolveDirectory(path);
@@ -79,8 +79,8 @@ export function createNativeFileSystem(): FileSystem {
         ?.delete();
     },
     async yieldToEventLoop() {
-      // The read fails on the native queue without touching the disk; only its round trip matters.
-      await Promise.allSettled([absentFile.bytes()]);
+      // One stat call on the native queue. Unlike a timer, it also completes in the background.
+      await getInfoAsync(absentFileUri);
     },
   };
 }

@@ -23,9 +23,9 @@ export interface FileSystem {
   /** Resolves to the bytes of all the app's files, its cache included, without blocking JavaScript. */
   measureUsedBytes(): Promise<number>;
   getDiskSpace(): DiskSpace;
-  /** Returns the names of the direct children of path; none when it is absent. */
+  /** Returns the names of the direct children of path; none when it is absent. It visits every descendant. */
   listNames(path: string): string[];
-  /** Resolves to the same names without blocking JavaScript. */
+  /** Resolves to the same names, without visiting descendants or blocking JavaScript. */
   listNamesAsync(path: string): Promise<string[]>;
   /** Creates path and its parents; does nothing when it exists. */
   createDirectory(path: string): void;
