@@ -2,16 +2,15 @@ import * as Brightness from 'expo-brightness';
 
 import type { AppLifecycle, PhonePlatform } from '@/types/adapters/device';
 import type { LevelControl } from '@/types/adapters/playback';
+import { ignoreRejection } from '@/utils/ignoreRejection';
 
 /** Some Android phones switch the backlight off at 0. */
 const MIN_BRIGHTNESS = 0.01;
 
-/** Android rejects once the activity is gone, and the window's brightness with it. */
-function ignoreRejection(): void {}
-
 /**
  * Sets the window's brightness on Android, and the system's on iOS, which has no restore call.
  * The level applies only while the app is active, so that other apps keep theirs.
+ * Android rejects once the activity is destroyed, which also resets the window's brightness.
  */
 export function createNativeBrightnessControl(
   platform: PhonePlatform,
@@ -20,22 +19,22 @@ export function createNativeBrightnessControl(
   let requestedLevel: number | undefined;
   let originalLevel: Promise<number> | undefined;
 
-  function applyLevel(level: number): void {
+  async function applyLevel(level: number): Promise<void> {
     if (platform === 'ios') {
       originalLevel ??= Brightness.getBrightnessAsync();
+      await originalLevel;
     }
-    Promise.resolve(originalLevel)
-      .then(() => Brightness.setBrightnessAsync(level))
-      .catch(ignoreRejection);
+    await Brightness.setBrightnessAsync(level);
   }
 
-  function restoreLevel(): void {
-    const restoration =
-      platform === 'ios'
-        ? originalLevel?.then(Brightness.setBrightnessAsync)
-        : Brightness.restoreSystemBrightnessAsync();
-    restoration?.catch(ignoreRejection);
+  async function restoreLevel(): Promise<void> {
+    const pendingLevel = originalLevel;
     originalLevel = undefined;
+    if (platform === 'android') {
+      await Brightness.restoreSystemBrightnessAsync();
+    } else if (pendingLevel) {
+      await Brightness.setBrightnessAsync(await pendingLevel);
+    }
   }
 
   appLifecycle.subscribe(state => {
@@ -43,9 +42,9 @@ export function createNativeBrightnessControl(
       return;
     }
     if (state === 'active') {
-      applyLevel(requestedLevel);
+      ignoreRejection(applyLevel(requestedLevel));
     } else {
-      restoreLevel();
+      ignoreRejection(restoreLevel());
     }
   });
 
@@ -53,11 +52,11 @@ export function createNativeBrightnessControl(
     getLevel: () => Brightness.getBrightnessAsync(),
     setLevel(level) {
       requestedLevel = Math.max(level, MIN_BRIGHTNESS);
-      applyLevel(requestedLevel);
+      ignoreRejection(applyLevel(requestedLevel));
     },
     releaseControl() {
       requestedLevel = undefined;
-      restoreLevel();
+      ignoreRejection(restoreLevel());
     },
   };
 }

@@ -4,6 +4,7 @@ import type {
   OrientationMode,
   PlaybackAdapters,
 } from '@/types/adapters/playback';
+import { ignoreRejection } from '@/utils/ignoreRejection';
 
 const LOCKS_BY_MODE: Record<OrientationMode, OrientationLock> = {
   portrait: OrientationLock.PORTRAIT_UP,
@@ -14,8 +15,8 @@ const LOCKS_BY_MODE: Record<OrientationMode, OrientationLock> = {
 export function createNativeScreenOrientation(): PlaybackAdapters['screenOrientation'] {
   return {
     setMode(mode) {
-      // Android rejects once the activity is gone; the next one starts in portrait.
-      lockAsync(LOCKS_BY_MODE[mode]).catch(() => {});
+      // Android rejects once the activity is destroyed; the next one starts in portrait.
+      ignoreRejection(lockAsync(LOCKS_BY_MODE[mode]));
     },
   };
 }
