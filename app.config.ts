@@ -8,14 +8,49 @@ import { palette } from './src/styles/tokens';
 
 const APP_ID = 'app.reelkeep.mobile';
 
-const PHOTOS_USAGE_DESCRIPTION =
-  'Reelkeep uses your photo library to import the videos you pick, and to delete the originals when you ask it to.';
+/**
+ * The app itself uses only "photos". The share sheet and the web view's file input and image
+ * menu offer the others, and iOS terminates an app that lacks the description.
+ */
+const USAGE_DESCRIPTIONS = {
+  photos:
+    'Reelkeep uses your photo library to import the videos you pick, and to delete the originals when you ask it to.',
+  savePhotos:
+    'This saves a copy to Photos, where anyone who uses this phone can see it.',
+  camera: 'This lets you take a photo or video to upload to a website.',
+  microphone: 'This records the sound of a video that you upload to a website.',
+};
 
 /** Permissions that the template or a library declares and no feature uses. */
 const BLOCKED_PERMISSIONS = [
+  'android.permission.CAMERA',
   'android.permission.READ_MEDIA_IMAGES',
+  'android.permission.RECORD_AUDIO',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_SETTINGS',
+  // androidx.biometric, through expo-secure-store
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  // firebase-messaging and installreferrer, through expo-notifications
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // ShortcutBadger, through expo-notifications
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
 /** Android's picker finds a font only among the APK's assets, not among those loaded at run time. */
@@ -57,6 +92,8 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    // Mods run in reverse order, so this one runs after that of expo-notifications.
+    './plugins/withoutPushEntitlement',
     '@react-native-vector-icons/material-design-icons',
     'expo-background-task',
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
@@ -64,16 +101,16 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: PHOTOS_USAGE_DESCRIPTION,
-        cameraPermission: false,
-        microphonePermission: false,
+        photosPermission: USAGE_DESCRIPTIONS.photos,
+        cameraPermission: USAGE_DESCRIPTIONS.camera,
+        microphonePermission: USAGE_DESCRIPTIONS.microphone,
       },
     ],
     [
       'expo-media-library',
       {
-        photosPermission: PHOTOS_USAGE_DESCRIPTION,
-        savePhotosPermission: false,
+        photosPermission: USAGE_DESCRIPTIONS.photos,
+        savePhotosPermission: USAGE_DESCRIPTIONS.savePhotos,
         granularPermissions: ['video'],
       },
     ],
@@ -108,6 +145,7 @@ const config: ExpoConfig = {
     'react-native-quick-crypto',
     './plugins/withBackupExclusion',
     './plugins/withDownloadService',
+    './plugins/withSingleShareDelivery',
   ],
 };
 

@@ -112,6 +112,16 @@ describe('the Android manifest', () => {
   });
 
   test.each([
+    ['androidx.biometric', 'android.permission.USE_BIOMETRIC'],
+    ['firebase-messaging', 'com.google.android.c2dm.permission.RECEIVE'],
+    ['ShortcutBadger', 'android.permission.READ_APP_BADGE'],
+  ])('removes the permission of %s, %s', (_mavenDependency, permission) => {
+    expect(manifest['uses-permission']).toContainEqual({
+      $: { 'android:name': permission, 'tools:node': 'remove' },
+    });
+  });
+
+  test.each([
     ['RNBackgroundActionsTask', 'dataSync'],
     ['ExpoVideoPlaybackService', 'mediaPlayback'],
   ])('declares %s as a %s foreground service', (className, expectedType) => {
@@ -165,12 +175,15 @@ describe('Info.plist', () => {
 
   test('has usage descriptions only for features that exist', () => {
     expect(
-      Object.keys(readInfoPlist()).filter(key =>
-        key.endsWith('UsageDescription'),
-      ),
+      Object.keys(readInfoPlist())
+        .filter(key => key.endsWith('UsageDescription'))
+        .sort(),
     ).toEqual([
+      'NSCameraUsageDescription', // a page's file input
       'NSLocalNetworkUsageDescription', // expo-dev-client, which removes it from release builds
-      'NSPhotoLibraryUsageDescription',
+      'NSMicrophoneUsageDescription', // a page's file input
+      'NSPhotoLibraryAddUsageDescription', // the share sheet and a page's image menu
+      'NSPhotoLibraryUsageDescription', // import
     ]);
   });
 
@@ -189,6 +202,24 @@ test('the iOS app delegate excludes the document directory from backups', () => 
   expect(readGeneratedFile('ios/Reelkeep/AppDelegate.swift')).toContain(
     'isExcludedFromBackup',
   );
+});
+
+test('the iOS app has only the app group entitlement', () => {
+  const entitlements = plist.parse(
+    readGeneratedFile('ios/Reelkeep/Reelkeep.entitlements'),
+  );
+
+  expect(Object.keys(entitlements)).toEqual([
+    'com.apple.security.application-groups',
+  ]);
+});
+
+test('a recreated Android activity removes the shared text before super.onCreate', () => {
+  expect(
+    readGeneratedFile(
+      'android/app/src/main/java/app/reelkeep/mobile/MainActivity.kt',
+    ),
+  ).toMatch(/removeExtra.*super\.onCreate/s);
 });
 
 test("the Android assets hold the picker's font", () => {

@@ -48,6 +48,12 @@ describe.each(['android', 'ios'])('the %s bundle', platform => {
     );
   });
 
+  test('contains the patched view config of the web view', () => {
+    expect(listBundledSources(platform)).toContain(
+      '/node_modules/react-native-webview/src/RNCWebViewNativeComponent.ts',
+    );
+  });
+
   test('contains nothing from dev/', () => {
     expect(
       listBundledSources(platform).filter(source => source.startsWith('/dev/')),
