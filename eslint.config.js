@@ -47,6 +47,59 @@ const importZones = [
   { target: ['./src/**/!(*.test).{ts,tsx}', './index.ts'], from: './dev' },
 ];
 
+const HERMES_MESSAGE = "Hermes lacks it, also with Expo's polyfills.";
+
+const missingGlobals = [
+  'Atomics',
+  'Buffer',
+  'crypto',
+  'DecompressionStream',
+  'document',
+  'DOMParser',
+  'FinalizationRegistry',
+  'Iterator',
+  'localStorage',
+  'location',
+  'MessageChannel',
+  'SharedArrayBuffer',
+  'WebAssembly',
+];
+
+/** An entry without object applies to every object. */
+const missingProperties = [
+  { object: 'AbortSignal', property: 'abort' },
+  { object: 'Array', property: 'fromAsync' },
+  {
+    object: 'Intl',
+    allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+  },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'signal', property: 'reason' },
+  { property: 'throwIfAborted' },
+  { property: 'toSorted' },
+];
+
+/** Tests run on Node and the preview on Chromium, so neither fails on these. */
+const hermesRules = {
+  'import/no-nodejs-modules': 'error',
+  'no-restricted-globals': [
+    'error',
+    ...missingGlobals.map(name => ({ name, message: HERMES_MESSAGE })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...missingProperties.map(entry => ({ ...entry, message: HERMES_MESSAGE })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector: 'Literal[regex.flags=/v/]',
+      message: 'Hermes lacks the v flag.',
+    },
+  ],
+};
+
 module.exports = defineConfig([
   {
     ignores: [
@@ -84,6 +137,12 @@ module.exports = defineConfig([
         { allowExpressions: true },
       ],
     },
+  },
+  {
+    files: ['src/**'],
+    // src/injected runs in the web view.
+    ignores: ['**/*.test.*', 'src/injected/**'],
+    rules: hermesRules,
   },
   {
     files: ['src/services/**'],
