@@ -45,3 +45,13 @@ test.each([
     expectedOrder,
   );
 });
+
+test('does not restore a bookmark whose URL was bookmarked again', () => {
+  expect(
+    getOrderAfter(
+      bookmarkDeleted(middleBookmark.id),
+      bookmarkAdded({ title: 'new', url: middleBookmark.url }),
+      bookmarkRestored(middleBookmark),
+    ),
+  ).toEqual(['0:a', '1:c', '2:new']);
+});

@@ -45,9 +45,11 @@ const bookmarksSlice = createSlice({
       state.items = state.items.filter(({ id }) => id !== action.payload);
       updatePositions(state);
     },
-    bookmarkRestored(state, action: PayloadAction<Bookmark>) {
-      state.items.splice(action.payload.position, 0, { ...action.payload });
-      updatePositions(state);
+    bookmarkRestored(state, { payload: bookmark }: PayloadAction<Bookmark>) {
+      if (state.items.every(({ url }) => url !== bookmark.url)) {
+        state.items.splice(bookmark.position, 0, { ...bookmark });
+        updatePositions(state);
+      }
     },
     bookmarkMoved(
       state,

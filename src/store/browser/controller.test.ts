@@ -117,6 +117,14 @@ describe('the source of a locked file', () => {
 });
 
 describe('a page that is out of view', () => {
+  test('closes when the source of a locked file failed to load in it', () => {
+    seedFileFromSource({ locked: true });
+    store.dispatch(openAddress(SOURCE_URL));
+    store.dispatch(pageLoadFailed(SOURCE_URL));
+    store.dispatch(browserFocusChanged(false));
+    expect(getRequest()).toBeUndefined();
+  });
+
   test('stays open when it is the source of a public download', () => {
     visitPage(SOURCE_URL);
     downloadFromSource();

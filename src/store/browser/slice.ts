@@ -14,7 +14,7 @@ interface BrowserState {
   /** A URL that was requested or that failed, shown in place of status.url. */
   pendingUrl?: string;
   failure?: 'load_failed' | 'crashed';
-  /** Every URL that the open web view has shown, and so all of its back and forward lists. */
+  /** Every URL that the open web view has shown or failed to load, and so all of its back and forward lists. */
   visitedUrls: string[];
   /** Increases when the page closes, so that the next page gets a new web view. */
   sessionId: number;
@@ -74,9 +74,10 @@ const browserSlice = createSlice({
       }
       state.failure = 'load_failed';
       // Android tries to load another app's link when the navigation check takes over 250 ms.
-      state.pendingUrl = parseHttpUrl(action.payload)
-        ? action.payload
-        : state.pendingUrl;
+      if (parseHttpUrl(action.payload)) {
+        state.pendingUrl = action.payload;
+        addVisitedUrl(state, action.payload);
+      }
       state.status.loadProgress = 1;
     },
     pageCrashed(state) {

@@ -7,7 +7,7 @@ import type { AppThunk } from '../types';
 import { selectMediaRecordById, selectSubtitleTracks } from './selectors';
 
 /** Files per action. Each action copies the table of records, and a batch blocks the JS thread. */
-const BATCH_SIZE = 50;
+const BATCH_SIZE = 100;
 
 export interface FileOperationResult {
   failedIds: string[];

@@ -2,11 +2,18 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { GalleryOriginal } from '@/types/adapters/library';
 
+import { mediaFilesRemoved } from './slice';
+
+export interface OfferedOriginal extends GalleryOriginal {
+  /** The id of the app's copy. */
+  mediaFileId: string;
+}
+
 /** It outlives the Locker's screen, which closes while Android shows the picker. Never persisted. */
 export interface ImportState {
   isImporting: boolean;
   /** Originals of imported videos whose deletion the user has yet to accept or decline. */
-  offeredOriginals: GalleryOriginal[];
+  offeredOriginals: OfferedOriginal[];
 }
 
 export type ImportDestination = 'library' | 'locker';
@@ -27,7 +34,7 @@ const importSlice = createSlice({
       state,
       action: PayloadAction<{
         destination: ImportDestination;
-        offeredOriginals: GalleryOriginal[];
+        offeredOriginals: OfferedOriginal[];
       }>,
     ) {
       const { destination, offeredOriginals } = action.payload;
@@ -37,6 +44,15 @@ const importSlice = createSlice({
       state[action.payload].offeredOriginals = [];
     },
   },
+  // Once the app's copy is deleted, the original is the only one.
+  extraReducers: builder =>
+    builder.addCase(mediaFilesRemoved, (state, { payload: removedIds }) => {
+      for (const importState of Object.values(state)) {
+        importState.offeredOriginals = importState.offeredOriginals.filter(
+          ({ mediaFileId }) => !removedIds.includes(mediaFileId),
+        );
+      }
+    }),
 });
 
 export const { importStarted, importFinished, deletionOfferAnswered } =

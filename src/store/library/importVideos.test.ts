@@ -1,6 +1,8 @@
 import { openLibraryStore } from '@dev/testing/openLibraryStore';
 import { readDemoClip } from '@dev/testing/readDemoClip';
 
+import { deleteMediaFiles } from './deleteMediaFiles';
+import { importStarted } from './importSlice';
 import { importVideos } from './importVideos';
 import { selectImportState, selectMediaRecords } from './selectors';
 
@@ -23,7 +25,7 @@ async function importFromGallery(
   gallery.videos = videos;
   fileSystem.setFreeBytes(freeBytes);
   const result = await store.dispatch(importVideos(destination));
-  return { result, fileSystem, state: store.getState() };
+  return { result, fileSystem, store, state: store.getState() };
 }
 
 test.each([
@@ -84,4 +86,24 @@ test('leaves no temporary file', async () => {
   const { fileSystem } = await importFromGallery([VIDEO, TRUNCATED_VIDEO]);
 
   expect(fileSystem.listFilePaths('temp')).toEqual([]);
+});
+
+test('stops offering an original once its copy is deleted', async () => {
+  const { store, state } = await importFromGallery([VIDEO]);
+
+  await store.dispatch(deleteMediaFiles([selectMediaRecords(state)[0].id]));
+
+  expect(
+    selectImportState(store.getState(), 'library').offeredOriginals,
+  ).toEqual([]);
+});
+
+test("keeps the picker's cache while another import runs", async () => {
+  const { store, gallery } = await openLibraryStore();
+  const clearPickerCache = jest.spyOn(gallery, 'clearPickerCache');
+  store.dispatch(importStarted('locker'));
+
+  await store.dispatch(importVideos('library'));
+
+  expect(clearPickerCache).not.toHaveBeenCalled();
 });

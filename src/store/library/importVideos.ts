@@ -5,7 +5,8 @@ import {
 import { tryCleanUp } from '@/services/library/tryCleanUp';
 import { verifyPickedVideo } from '@/services/library/verifyPickedVideo';
 import { getSpaceShortfall } from '@/services/storage/freeSpace';
-import type { GalleryOriginal, PickedVideo } from '@/types/adapters/library';
+import type { PickedVideo } from '@/types/adapters/library';
+import type { MediaFile } from '@/types/library';
 import { createId } from '@/utils/createId';
 
 import type { AppThunk } from '../types';
@@ -14,7 +15,9 @@ import {
   type ImportDestination,
   importFinished,
   importStarted,
+  type OfferedOriginal,
 } from './importSlice';
+import { selectIsAnyImportRunning, selectMediaRecordById } from './selectors';
 
 type ImportFailure = 'no_space' | 'unreadable';
 
@@ -25,14 +28,14 @@ export interface ImportResult {
 }
 
 const importVideo =
-  (video: PickedVideo, locked: boolean): AppThunk<Promise<void>> =>
+  (video: PickedVideo, locked: boolean): AppThunk<Promise<MediaFile>> =>
   async (dispatch, _getState, { adapters: { fileSystem } }) => {
     // The picker reports sizes only after it has copied, so the copy needs no further bytes.
     const shortfallBytes = getSpaceShortfall(fileSystem, 0);
     if (shortfallBytes > 0) {
       throw new Error(`free space is ${shortfallBytes} bytes below the margin`);
     }
-    await dispatch(
+    return dispatch(
       addMediaFile({
         id: createId(),
         tempPath: video.path,
@@ -47,9 +50,9 @@ const importVideo =
 /** Opens the gallery's picker, adds each chosen video, and offers the originals of those for deletion. */
 export const importVideos =
   (destination: ImportDestination): AppThunk<Promise<ImportResult>> =>
-  async (dispatch, _getState, { adapters: { fileSystem, gallery } }) => {
+  async (dispatch, getState, { adapters: { fileSystem, gallery } }) => {
     const tempDirectory = `${IMPORT_DIRECTORY}/${createId()}`;
-    const offeredOriginals: GalleryOriginal[] = [];
+    const originals: OfferedOriginal[] = [];
     let failure: ImportFailure | undefined;
 
     function recordFailure(): void {
@@ -59,8 +62,10 @@ export const importVideos =
 
     async function tryImportVideo(video: PickedVideo): Promise<void> {
       try {
-        await dispatch(importVideo(video, destination === 'locker'));
-        offeredOriginals.push(video.original);
+        const { id } = await dispatch(
+          importVideo(video, destination === 'locker'),
+        );
+        originals.push({ ...video.original, mediaFileId: id });
       } catch {
         recordFailure();
         // The space of this copy may let the next video fit.
@@ -77,10 +82,16 @@ export const importVideos =
     } catch {
       recordFailure();
     }
+    const offeredOriginals = originals.filter(({ mediaFileId }) =>
+      selectMediaRecordById(getState(), mediaFileId),
+    );
+    dispatch(importFinished({ destination, offeredOriginals }));
     tryCleanUp(() => {
       fileSystem.deletePath(tempDirectory);
-      gallery.clearPickerCache();
+      // The picker of the other destination copies into the same cache.
+      if (!selectIsAnyImportRunning(getState())) {
+        gallery.clearPickerCache();
+      }
     });
-    dispatch(importFinished({ destination, offeredOriginals }));
-    return { importedCount: offeredOriginals.length, failure };
+    return { importedCount: originals.length, failure };
   };

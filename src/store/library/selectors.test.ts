@@ -66,6 +66,7 @@ describe('Continue watching', () => {
 
   test.each([
     ['a video at position 0', { lastPositionMs: 0 }],
+    ['a video left in its last second', { durationMs: 5500 }],
     ['audio', { kind: 'audio' }],
     ['a locked video', { locked: true }],
     ['a missing video', { isMissing: true }],

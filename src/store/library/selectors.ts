@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { getResumePositionMs } from '@/services/playback/getResumePositionMs';
 import type { MediaFile, SubtitleTrack, ViewOptions } from '@/types/library';
 
 import { selectIsLockerOpen } from '../locker/selectors';
@@ -71,7 +72,9 @@ export const selectContinueWatchingFiles = createSelector(
     mediaFiles
       .filter(
         file =>
-          file.kind === 'video' && file.lastPositionMs > 0 && !file.isMissing,
+          file.kind === 'video' &&
+          getResumePositionMs(file) > 0 &&
+          !file.isMissing,
       )
       .sort((first, second) => getPlayedTimeMs(second) - getPlayedTimeMs(first))
       .slice(0, MAX_CONTINUE_WATCHING_COUNT),
@@ -97,3 +100,6 @@ export const selectImportState = (
   state: RootState,
   destination: ImportDestination,
 ): ImportState => state.mediaImport[destination];
+
+export const selectIsAnyImportRunning = (state: RootState): boolean =>
+  Object.values(state.mediaImport).some(({ isImporting }) => isImporting);

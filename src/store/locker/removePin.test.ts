@@ -16,6 +16,16 @@ let adapters;
 
 const countLibraryFiles = () => selectLibraryFiles(store.getState()).length;
 
+function enqueuePrivateDownload() {
+  store.dispatch(
+    enqueueDownload({
+      candidate: buildCandidate(),
+      variant: buildVariant(),
+      isPrivate: true,
+    }),
+  );
+}
+
 beforeEach(async () => {
   jest.useFakeTimers();
   ({ store, adapters } = await startStoreWithPin());
@@ -42,10 +52,11 @@ test('keeps the PIN when a file cannot be moved', async () => {
   expect(selectHasPin(store.getState())).toBe(true);
 });
 
-test('keeps the PIN during an import into the Locker', async () => {
+test('moves nothing during an import into the Locker', async () => {
   store.dispatch(importStarted('locker'));
 
   expect(await store.dispatch(removePin())).toBe('files_remain');
+  expect(countLibraryFiles()).toBe(0);
 });
 
 test('has moved every file out when the deletion of the PIN fails', async () => {
@@ -58,14 +69,16 @@ test('has moved every file out when the deletion of the PIN fails', async () => 
 });
 
 test('moves nothing while a private download is unfinished', async () => {
-  store.dispatch(
-    enqueueDownload({
-      candidate: buildCandidate(),
-      variant: buildVariant(),
-      isPrivate: true,
-    }),
-  );
+  enqueuePrivateDownload();
 
   expect(await store.dispatch(removePin())).toBe('private_download');
   expect(countLibraryFiles()).toBe(0);
+});
+
+test('keeps the PIN when a private download starts while the files move', async () => {
+  adapters.fileSystem.yieldToEventLoop = async () => enqueuePrivateDownload();
+
+  await store.dispatch(removePin());
+
+  expect(selectHasPin(store.getState())).toBe(true);
 });

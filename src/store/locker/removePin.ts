@@ -12,26 +12,33 @@ import { runAuthorizedOperation } from './runAuthorizedOperation';
 
 export type PinRemovalResult = 'removed' | 'private_download' | 'files_remain';
 
-/** Before reconciliation and during an import, a locked file may have no record yet. */
-function isLockerEmpty(state: RootState): boolean {
-  return (
-    selectIsStorageReconciled(state) &&
-    !selectImportState(state, 'locker').isImporting &&
-    selectLockedMediaRecords(state).length === 0
-  );
+/** Returns why the Locker can still receive a file that has no record yet. */
+function selectRefusal(state: RootState): PinRemovalResult | undefined {
+  if (selectHasUnfinishedPrivateTask(state)) {
+    return 'private_download';
+  }
+  return !selectIsStorageReconciled(state) ||
+    selectImportState(state, 'locker').isImporting
+    ? 'files_remain'
+    : undefined;
 }
 
-/** Moves every locked file to the Library, and deletes the PIN only if it then guards nothing. */
+/** Moves every locked file to the Library, and deletes the PIN only if the Locker is then empty. */
 export function removePin(): AppThunk<Promise<PinRemovalResult>> {
   return (dispatch, getState) =>
     dispatch(
       runAuthorizedOperation({ operation: 'removePin' }, async adapters => {
-        if (selectHasUnfinishedPrivateTask(getState())) {
-          return 'private_download';
+        const refusal = selectRefusal(getState());
+        if (refusal) {
+          return refusal;
         }
         const ids = selectLockedMediaRecords(getState()).map(file => file.id);
         await dispatch(moveMediaFiles({ ids, locked: false }));
-        if (!isLockerEmpty(getState())) {
+        // The user can leave the screen and start a private download while the files move.
+        if (
+          selectRefusal(getState()) ||
+          selectLockedMediaRecords(getState()).length > 0
+        ) {
           return 'files_remain';
         }
         await deleteLockerConfig(adapters);
