@@ -6,21 +6,17 @@ import {
 import { detect } from 'chardet';
 
 const SAMPLE_BYTES = 8 * 1024;
-const NOT_PRINTABLE_ASCII = /[^\t\r -~]/;
-const TRUNCATED_UTF8_CHARACTER = /(?:[\xc0-\xff]|[\xe0-\xff][\x80-\xbf])$/;
+const NON_ASCII_LINES = /^(?=.*[^\t-\r -~]).*[\r\n]?/gm;
+const TRUNCATED_CHARACTER = /(?:[\xc0-\xff]|[\xe0-\xff][\x80-\xbf])$/;
 
-/** With fewer multi-byte characters, chardet takes English in UTF-8 for Windows-1252. */
-const MIN_MULTI_BYTE_COUNT = 4;
-
-/** Returns the start of bytes, preceded by its non-ASCII lines: a film can have a single "é", an hour in. */
+/**
+ * Returns the start of bytes, preceded by 4 copies of its non-ASCII lines: with fewer than
+ * 4 multi-byte characters, or a truncated one, chardet reports English UTF-8 as Latin-1.
+ */
 function buildSample(bytes: Uint8Array): Uint8Array {
-  const byteString = isomorphicDecode(bytes);
-  const nonAsciiLines = byteString
-    .split('\n')
-    .filter(line => NOT_PRINTABLE_ASCII.test(line))
-    .join('\n')
-    .replace(TRUNCATED_UTF8_CHARACTER, '');
-  const sample = nonAsciiLines.repeat(MIN_MULTI_BYTE_COUNT) + byteString;
+  const byteString = isomorphicDecode(bytes).replace(TRUNCATED_CHARACTER, '');
+  const lines = byteString.match(NON_ASCII_LINES) ?? [];
+  const sample = lines.join('').repeat(4) + byteString;
   return isomorphicEncode(sample.slice(0, SAMPLE_BYTES));
 }
 

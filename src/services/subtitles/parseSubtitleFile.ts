@@ -7,7 +7,8 @@ import { stripMarkup } from './stripMarkup';
 import { SubtitleFileError } from './SubtitleFileError';
 
 /** Converting a CRLF file to CRLF again gives "\r\r\n". */
-const LINE_ENDING = /\r{0,2}\n|\r/;
+const CR_LINE_ENDINGS = /\r(?:\r?\n)?/g;
+const BLANK_LINES = /\n\s+\n/g;
 
 /** NUL padding and the DOS end-of-file marker. */
 const FILLER_CHARACTERS = /[\0\x1a]+/g;
@@ -22,9 +23,9 @@ interface CueBlock {
 function splitCueBlocks(text: string): CueBlock[] {
   const blocks: CueBlock[] = [];
   let lines: string[] = [];
-  for (const rawLine of text.split(LINE_ENDING)) {
+  for (const rawLine of text.split('\n')) {
     const line = rawLine.trim();
-    const timing = line && parseTimingLine(line);
+    const timing = parseTimingLine(line);
     if (!timing) {
       lines.push(line);
       continue;
@@ -38,9 +39,13 @@ function splitCueBlocks(text: string): CueBlock[] {
   return blocks;
 }
 
+/** Returns the text with LF line endings and no consecutive blank lines. */
 function readText(bytes: Uint8Array): string {
   try {
-    return decodeSubtitleBytes(bytes).replace(FILLER_CHARACTERS, '');
+    return decodeSubtitleBytes(bytes)
+      .replace(FILLER_CHARACTERS, '')
+      .replace(CR_LINE_ENDINGS, '\n')
+      .replace(BLANK_LINES, '\n\n');
   } catch (error) {
     throw new SubtitleFileError('unreadable', `decoding failed: ${error}`);
   }
@@ -49,6 +54,7 @@ function readText(bytes: Uint8Array): string {
 /**
  * Parses an SRT or WebVTT file into plain-text cues ordered by startMs, skipping damaged cues.
  * Throws SubtitleFileError when no cue is readable.
+ * The package @plussub/srt-vtt-parser is not used, because it reads "00:00:01.500" in an SRT file as 1 ms.
  */
 export function parseSubtitleFile(bytes: Uint8Array): SubtitleCue[] {
   const text = readText(bytes);

@@ -27,12 +27,17 @@ const PLAIN_CLOSING_TAG = /<\/[\w-]+>/g;
 const LINE_BREAK_MARKUP = /<\/?[bB][rR] ?\/?>|\\N/g;
 const ASS_HARD_SPACE = /\\h/g;
 
-/** Removes the opening tags, of any name, that text also closes. */
+/** Removes ruby annotations, and the opening tags, of any name, that text also closes. */
 function removePairedTags(text: string): string {
+  if (!text.includes('</')) {
+    return text;
+  }
   const closingTags = new Set(text.match(PLAIN_CLOSING_TAG));
-  return text.replace(PLAIN_OPENING_TAG, (tag, name) =>
-    closingTags.has(`</${name}>`) ? '' : tag,
-  );
+  return text
+    .replace(RUBY_ANNOTATION, '')
+    .replace(PLAIN_OPENING_TAG, (tag, name) =>
+      closingTags.has(`</${name}>`) ? '' : tag,
+    );
 }
 
 /** Removes the tags of cueText, with the lines that they leave blank, and decodes its entities. */
@@ -40,7 +45,7 @@ export function stripMarkup(cueText: string): string {
   if (!MARKUP_START.test(cueText)) {
     return cueText;
   }
-  const text = removePairedTags(cueText.replace(RUBY_ANNOTATION, ''))
+  const text = removePairedTags(cueText)
     .replace(LINE_BREAK_MARKUP, '\n')
     .replace(MARKUP, '')
     .replace(ASS_HARD_SPACE, ' ');
