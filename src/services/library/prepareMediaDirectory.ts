@@ -8,8 +8,9 @@ export function prepareMediaDirectory(
   locked: boolean,
 ): void {
   const directory = getMediaDirectory(locked);
+  const noMediaPath = `${directory}/.nomedia`;
   fileSystem.createDirectory(directory);
-  if (locked) {
-    fileSystem.writeFile(`${directory}/.nomedia`, '');
+  if (locked && fileSystem.getFileSize(noMediaPath) === undefined) {
+    fileSystem.writeFile(noMediaPath, '');
   }
 }

@@ -22,34 +22,36 @@ function padNumber(digits: string): string {
   return digits.padStart(NUMBER_KEY_LENGTH, '0');
 }
 
-// Intl.Collator would call into the platform for each comparison on Hermes.
-const SORT_KEY_GETTERS: Record<
-  SortOrder['key'],
-  (mediaFile: MediaFile) => string | number
-> = {
-  date: file => file.createdAt,
-  size: file => file.sizeBytes,
-  name: file => getSearchKey(file).replace(NUMBERS, padNumber),
-};
+/**
+ * On Hermes, Intl.Collator calls into the platform for each comparison, and foldText for each
+ * text. So all names are folded as one text, and sorted by the engine without a comparator.
+ */
+function sortByName(mediaFiles: MediaFile[]): MediaFile[] {
+  const names = mediaFiles.map(file => file.name).join('\n');
+  const nameKeys = foldText(names).replace(NUMBERS, padNumber).split('\n');
+  return mediaFiles
+    .map((_file, index) => `${nameKeys[index]}\t${index}`)
+    .sort()
+    .map(line => mediaFiles[Number(line.slice(line.lastIndexOf('\t') + 1))]);
+}
 
-/** Returns a sorted copy; files with equal keys keep their order. */
+/** Returns a sorted copy. */
 export function sortMediaFiles(
   mediaFiles: MediaFile[],
   { key, isDescending }: SortOrder,
 ): MediaFile[] {
-  const sortKeys = mediaFiles.map(SORT_KEY_GETTERS[key]);
+  if (key === 'name') {
+    const sortedFiles = sortByName(mediaFiles);
+    return isDescending ? sortedFiles.reverse() : sortedFiles;
+  }
+  const field = key === 'date' ? 'createdAt' : 'sizeBytes';
   const direction = isDescending ? -1 : 1;
-  return mediaFiles
-    .map((_file, index) => index)
-    .sort((firstIndex, secondIndex) => {
-      if (sortKeys[firstIndex] === sortKeys[secondIndex]) {
-        return firstIndex - secondIndex;
-      }
-      return sortKeys[firstIndex] < sortKeys[secondIndex]
-        ? -direction
-        : direction;
-    })
-    .map(index => mediaFiles[index]);
+  return [...mediaFiles].sort((first, second) => {
+    if (first[field] === second[field]) {
+      return 0;
+    }
+    return first[field] < second[field] ? -direction : direction;
+  });
 }
 
 /** Keeps the files of kindFilter whose name contains every word of searchText, ignoring case and accents. */
