@@ -1,3 +1,4 @@
+import { findStartCodes } from './findStartCodes';
 import type { ScannedFrame, ScanResult } from './frameScanner';
 import { joinNalUnits } from './nalUnits';
 
@@ -16,19 +17,6 @@ export const NAL_TYPE = {
 
 export function getNalType(unit: Uint8Array): number {
   return unit[0] & 0x1f;
-}
-
-/** Returns the offset of every 00 00 01. */
-function findStartCodes(bytes: Uint8Array): number[] {
-  const offsets: number[] = [];
-  let index = bytes.indexOf(1);
-  while (index >= 0) {
-    if (bytes[index - 1] === 0 && bytes[index - 2] === 0) {
-      offsets.push(index - 2);
-    }
-    index = bytes.indexOf(1, index + START_CODE_LENGTH);
-  }
-  return offsets;
 }
 
 /** Returns the NAL unit after the start code at offset, without trailing zero bytes. */

@@ -92,17 +92,13 @@ export class PayloadExtractor {
     offset: number,
     targetOffset: number,
   ): number {
-    const pidHigh = this.pid >> 8;
-    const pidLow = this.pid & 0xff;
+    const { buffer, byteOffset, length } = packets;
+    const view = new DataView(buffer, byteOffset);
+    const plainHeader = (SYNC_BYTE << 24) | (this.pid << 8) | PAYLOAD_FLAG;
     let counter = this.expectedCounter!;
     let source = offset;
     let target = targetOffset;
-    while (
-      packets[source] === SYNC_BYTE &&
-      packets[source + 1] === pidHigh &&
-      packets[source + 2] === pidLow &&
-      packets[source + 3] === (PAYLOAD_FLAG | counter)
-    ) {
+    while (source < length && view.getInt32(source) === plainHeader + counter) {
       packets.copyWithin(
         target,
         source + HEADER_LENGTH,
