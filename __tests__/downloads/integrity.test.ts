@@ -11,6 +11,11 @@ import {
 } from '../support/downloadHarness';
 
 const CLOSE_EARLY = { kind: 'close', afterBytes: 600_000 };
+/** An empty EBML header, then a Segment of 2^20 bytes. */
+const WEBM_FILE = Buffer.concat([
+  Buffer.from('1a45dfa3801853806710100000', 'hex'),
+  Buffer.alloc(2 ** 20),
+]);
 
 describe.each(FILES)('a %s file is saved byte for byte', (_size, body) => {
   test.each([
@@ -42,6 +47,21 @@ describe.each(FILES)('a %s file is saved byte for byte', (_size, body) => {
         ? { body }
         : { status: 302, headers: { location: 'final' } },
     );
+
+    expect(hash).toBe(hashBody(body));
+  });
+
+  test('when each redirect target is valid for one request', async () => {
+    const usedPaths = new Set();
+
+    const { hash } = await downloadFrom(({ index, path }) => {
+      if (path === '/video') {
+        return { status: 302, headers: { location: `/token-${index}` } };
+      }
+      const isUsed = usedPaths.has(path);
+      usedPaths.add(path);
+      return isUsed ? { status: 403 } : { body };
+    });
 
     expect(hash).toBe(hashBody(body));
   });
@@ -127,21 +147,38 @@ describe.each(FILES)(
   },
 );
 
-test('fails when a body without a length always ends early', async () => {
-  const { errorCode } = await downloadFrom(() => ({
-    body: SMALL_FILE,
-    ignoresRange: true,
-    framing: 'close',
-    interruption: CLOSE_EARLY,
-  }));
+test('follows a Location header that holds unescaped UTF-8', async () => {
+  const { requests } = await downloadFrom(({ index }) =>
+    index === 0
+      ? { status: 302, headers: { location: '/ü' } }
+      : { body: SMALL_FILE },
+  );
 
-  expect(errorCode).toBe('network');
+  expect(requests[1].path).toBe('/%C3%BC');
 });
+
+test.each([
+  ['an MP4', SMALL_FILE],
+  ['a WebM', WEBM_FILE],
+])(
+  'fails when %s without a length always ends early',
+  async (_container, body) => {
+    const { errorCode } = await downloadFrom(() => ({
+      body,
+      ignoresRange: true,
+      framing: 'close',
+      interruption: CLOSE_EARLY,
+    }));
+
+    expect(errorCode).toBe('network');
+  },
+);
 
 test.each([
   ['a login page', LOGIN_PAGE],
   ['JSON', '{"error":"forbidden"}'],
   ['an archive', 'PK\x03\x04'.padEnd(100_000, '\0')],
+  ['text with a box type at offset 4', 'The free quota is used up'],
   ['nothing', ''],
 ])(
   'fails as unsupported when a video/mp4 reply holds %s',

@@ -95,6 +95,39 @@ test('requests a segment again when it arrives as an error page', async () => {
   expect(getDurationSeconds(task)).toBe(6);
 });
 
+describe('when the segment URLs have expired', () => {
+  /** Fails a download, then retries it against a playlist of renewedEntries. */
+  async function retryWithPlaylist(renewedEntries) {
+    let entries = ['0.ts?expired', '1.ts?expired', '2.ts?expired'];
+    const server = await startServer(request => {
+      const [path, signature] = request.path.split('?');
+      if (signature === 'expired') {
+        return { status: 403 };
+      }
+      return signature
+        ? getHlsReply({ path })
+        : { body: buildPlaylist(entries) };
+    });
+    const app = await startApp();
+    const { id } = await app.downloadUrl(server.url);
+    entries = renewedEntries;
+    app.store.dispatch(retryDownload(id));
+    return app.waitForResult(id);
+  }
+
+  test("completes with the playlist's new URLs for the same segments", async () => {
+    const task = await retryWithPlaylist(['0.ts?new', '1.ts?new', '2.ts?new']);
+
+    expect(getDurationSeconds(task)).toBe(6);
+  });
+
+  test('fails when the playlist now lists other segments', async () => {
+    const task = await retryWithPlaylist(['1.ts?new', '2.ts?new']);
+
+    expect(task.errorReason).toBe('link_expired');
+  });
+});
+
 describe('a missing segment', () => {
   async function downloadWithMissingSegment() {
     const missingPaths = new Set(['/1.ts']);

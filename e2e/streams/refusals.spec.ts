@@ -1,5 +1,11 @@
 import { expect } from '@playwright/test';
 
+import {
+  isPadded,
+  PACKET_LENGTH,
+  UNIT_START_FLAG,
+} from '@/services/streams/mpegTs/transportPacket';
+
 import { expectCompleteFile } from './support/expectCompleteFile';
 import { expectRefusal } from './support/expectRefusal';
 import { AAC, H264, H265, HLS, HLS_FMP4 } from './support/ffmpeg';
@@ -53,13 +59,40 @@ for (const [name, options] of Object.entries(ENCODINGS)) {
       site.encodeClip(`${options} index.m3u8`);
       site.editBytes(
         listSegmentNames(site, 'index.m3u8')[segmentIndex],
-        bytes => bytes.subarray(0, Math.floor(bytes.length / 2 / 188) * 188),
+        bytes =>
+          bytes.subarray(
+            0,
+            Math.floor(bytes.length / 2 / PACKET_LENGTH) * PACKET_LENGTH,
+          ),
       );
 
       expectRefusal(await site.downloadStream('index.m3u8'), 'damaged_segment');
     });
   }
 }
+
+/** Returns the offset of the second-to-last frame that spans several transport packets. */
+function findLateFrameOffset(bytes) {
+  const frameOffsets = [];
+  for (let offset = 0; offset < bytes.length; offset += PACKET_LENGTH) {
+    const packet = bytes.subarray(offset, offset + PACKET_LENGTH);
+    if (packet[1] & UNIT_START_FLAG && !isPadded(packet)) {
+      frameOffsets.push(offset);
+    }
+  }
+  return frameOffsets.at(-2);
+}
+
+test('fails when the last MPEG-TS segment lacks only its last frames', async ({
+  site,
+}) => {
+  site.encodeClip(`${H264} -an ${HLS} index.m3u8`);
+  site.editBytes('index2.ts', bytes =>
+    bytes.subarray(0, findLateFrameOffset(bytes) + PACKET_LENGTH),
+  );
+
+  expectRefusal(await site.downloadStream('index.m3u8'), 'damaged_segment');
+});
 
 const SEGMENT_FAULTS = {
   missing: site => site.deleteFile('index1.ts'),

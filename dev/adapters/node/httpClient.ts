@@ -36,7 +36,11 @@ function toHttpResponse(message: IncomingMessage): HttpResponse {
   const chunks = decodeBody(message)[Symbol.asyncIterator]();
   return {
     status: message.statusCode ?? 0,
-    getHeader: name => message.headers[name]?.toString(),
+    getHeader(name) {
+      // Node decodes header values as Latin-1, and OkHttp as UTF-8.
+      const value = message.headers[name]?.toString();
+      return value && Buffer.from(value, 'latin1').toString();
+    },
     readChunk: async () => (await chunks.next()).value,
   };
 }

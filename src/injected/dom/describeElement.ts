@@ -2,7 +2,7 @@ import { MAX_SUBTITLES_PER_REPORT } from '@/constants/pageScript';
 import {
   getContentTypeFormat,
   getUrlFormat,
-} from '@/services/detection/mediaFormat';
+} from '@/services/media/mediaFormat';
 import type { SubtitleSource } from '@/types/candidate';
 import type { MediaDescription, ReportedSource } from '@/types/pageMessage';
 

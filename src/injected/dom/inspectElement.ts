@@ -1,4 +1,4 @@
-import { getUrlFormat } from '@/services/detection/mediaFormat';
+import { getUrlFormat } from '@/services/media/mediaFormat';
 
 import { blockParsedElement } from '../blockAdRequests';
 import { isRenditionLabel } from '../json/jsonKeys';

@@ -1,7 +1,7 @@
 import {
   getContentTypeFormat,
   getUrlFormat,
-} from '@/services/detection/mediaFormat';
+} from '@/services/media/mediaFormat';
 import type { PageDetails } from '@/types/pageMessage';
 
 import { normalizeText, resolveUrl } from '../pageText';

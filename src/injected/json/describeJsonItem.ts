@@ -1,8 +1,5 @@
 import { MAX_SUBTITLES_PER_REPORT } from '@/constants/pageScript';
-import {
-  getUrlExtension,
-  getUrlFormat,
-} from '@/services/detection/mediaFormat';
+import { getUrlExtension, getUrlFormat } from '@/services/media/mediaFormat';
 import type { SubtitleSource } from '@/types/candidate';
 import type { MediaDescription } from '@/types/pageMessage';
 

@@ -4,7 +4,7 @@ import {
   getContentTypeFormat,
   getUrlExtension,
   getUrlFormat,
-} from '@/services/detection/mediaFormat';
+} from '@/services/media/mediaFormat';
 import { getManifestFormat } from '@/services/streams/getManifestFormat';
 import type { VariantFormat } from '@/types/candidate';
 import type { ReportedSource } from '@/types/pageMessage';

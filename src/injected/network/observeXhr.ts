@@ -1,4 +1,4 @@
-import { SIGNATURE_LENGTH } from '@/services/detection/mediaSignature';
+import { SIGNATURE_LENGTH } from '@/services/media/mediaSignature';
 
 import { scanJsonValue } from '../json/scanJsonValue';
 import { reportMedia } from '../reporter';

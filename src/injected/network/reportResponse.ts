@@ -1,16 +1,16 @@
+import { removeByteRange } from '@/services/detection/mediaUrl';
 import {
   getContentTypeFormat,
+  getSignatureFormat,
   getUrlExtension,
   getUrlFormat,
   isManifestFormat,
   isMediaContentType,
-} from '@/services/detection/mediaFormat';
+} from '@/services/media/mediaFormat';
 import {
   decodeSignature,
-  hasFileSignature,
   hasSegmentSignature,
-} from '@/services/detection/mediaSignature';
-import { removeByteRange } from '@/services/detection/mediaUrl';
+} from '@/services/media/mediaSignature';
 import { getManifestFormat } from '@/services/streams/getManifestFormat';
 import type { ReportedSource } from '@/types/pageMessage';
 
@@ -54,7 +54,7 @@ function reportBinaryResponse(
   const isFile =
     Boolean(format) ||
     isMediaContentType(contentType) ||
-    hasFileSignature(leadingBytes);
+    getSignatureFormat(leadingBytes) !== undefined;
 
   if (isSegment || isFile) {
     recordMediaRequest(url);

@@ -1,6 +1,6 @@
 import { parse as parseHost } from 'tldts';
 
-import { getUrlFormat } from '@/services/detection/mediaFormat';
+import { getUrlFormat } from '@/services/media/mediaFormat';
 import { parseHttpUrl } from '@/utils/url';
 
 /** Zero-width spaces and direction marks, which messaging apps add to copied text. */

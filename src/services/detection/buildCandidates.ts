@@ -2,11 +2,11 @@ import type { MediaCandidate } from '@/types/candidate';
 import type { MediaGroup, PageFindings } from '@/types/detection';
 import { removeDuplicates } from '@/utils/removeDuplicates';
 
+import { isManifestFormat } from '../media/mediaFormat';
 import { getGroupTitle } from './getGroupTitle';
 import { getGroupField, hasOnlyOrigin, hasOrigin } from './groupFields';
 import { listGroupVariants } from './listGroupVariants';
 import { listUnprobedSources } from './offerableGroups';
-import { isManifestFormat } from './mediaFormat';
 
 /** A request that follows an unprobed manifest may prove to be its child playlist or track. */
 function removePossibleMembers(

@@ -1,8 +1,8 @@
 import type { MediaGroup, ProbeResults } from '@/types/detection';
 import type { PlayerReport } from '@/types/pageMessage';
 
+import { isManifestFormat } from '../media/mediaFormat';
 import { getGroupField } from './groupFields';
-import { isManifestFormat } from './mediaFormat';
 import { getResourceKey } from './mediaUrl';
 import { areDurationsEqual, getProbedMedia } from './probeResults';
 

@@ -4,7 +4,7 @@ import type {
   PageFindings,
 } from '@/types/detection';
 
-import { isManifestFormat } from './mediaFormat';
+import { isManifestFormat } from '../media/mediaFormat';
 import { getProbedMedia } from './probeResults';
 
 type SourceFilter = (source: DetectedSource, report: DetectedReport) => boolean;

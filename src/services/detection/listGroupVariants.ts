@@ -3,7 +3,7 @@ import type { DetectedSource, ProbeResults } from '@/types/detection';
 import { removeDuplicates } from '@/utils/removeDuplicates';
 import { sortByScores } from '@/utils/sortByScores';
 
-import { isAudioFormat, isManifestFormat } from './mediaFormat';
+import { isAudioFormat, isManifestFormat } from '../media/mediaFormat';
 import { getProbedMedia } from './probeResults';
 
 interface SourceVariant {

@@ -1,4 +1,4 @@
-import { getExtensionFormat, getUrlExtension } from './mediaFormat';
+import { getExtensionFormat, getUrlExtension } from '../media/mediaFormat';
 
 const BYTE_RANGE_PARAMETER =
   /^(byte_?(start|end)=\d+|(range|bytes|byterange)=\d+-\d*)$/i;

@@ -7,18 +7,17 @@ import type {
 } from '@/types/detection';
 
 import type { ByteRangeResponse } from '../http/fetchByteRange';
-import type { MediaDetails } from '../media/readMediaInfo';
+import { createMemoryReader } from '../media/byteReader';
+import { isContainerPlayable } from '../media/codecSupport';
 import {
   getContentTypeFormat,
   getExtensionFormat,
+  getSignatureFormat,
   isAudioFormat,
-} from './mediaFormat';
-import {
-  hasFileSignature,
-  hasSegmentSignature,
-  isInitializationSegment,
-  isTextDocument,
-} from './mediaSignature';
+} from '../media/mediaFormat';
+import { hasSegmentSignature, isTextDocument } from '../media/mediaSignature';
+import { readContainerElements } from '../media/readContainerElements';
+import type { MediaDetails } from '../media/readMediaInfo';
 import { getResourceKey } from './mediaUrl';
 import {
   PROBE_CHUNK_BYTES,
@@ -26,7 +25,15 @@ import {
   readRemoteMediaInfo,
 } from './readRemoteMediaInfo';
 
-const IOS_UNPLAYABLE_EXTENSIONS = ['webm', 'mkv', 'ogg'];
+/** True when fileBytes is an MP4 header without samples. */
+function isInitializationSegment(fileBytes: Uint8Array): boolean {
+  const boxes = readContainerElements(createMemoryReader(fileBytes), 'mp4', {
+    offset: 0,
+    length: fileBytes.length,
+  });
+  const types = [...boxes].map(box => box.type);
+  return types.includes('moov') && !types.includes('mdat');
+}
 
 function getFileFormat(
   source: DetectedSource,
@@ -37,9 +44,11 @@ function getFileFormat(
     // VariantFormat has no value for WAV, Ogg, FLAC or AAC.
     return getExtensionFormat(details.extension) ?? 'mp3';
   }
+  // A signature does not tell M4A from MP4, so the page's format takes precedence.
+  const signatureFormat = getSignatureFormat(bytes);
   return (
     getContentTypeFormat(contentType) ??
-    (hasFileSignature(bytes) ? (source.format ?? 'mp4') : undefined)
+    (signatureFormat && (source.format ?? signatureFormat))
   );
 }
 
@@ -78,7 +87,7 @@ function describeFile(
   };
 }
 
-/** Identifies the file that starts with response. Where its headers are out of reach, the page's values are used. */
+/** Identifies the file that starts with response. Falls back to the values of source when its headers cannot be read. */
 export async function probeFile(
   source: DetectedSource,
   response: ByteRangeResponse,
@@ -107,8 +116,7 @@ export async function probeFile(
   if (
     !format ||
     (isWholeFile && isInitializationSegment(bytes)) ||
-    (platform === 'ios' &&
-      IOS_UNPLAYABLE_EXTENSIONS.includes(details?.extension ?? format))
+    !isContainerPlayable(details?.extension ?? format, platform)
   ) {
     return { status: 'unusable' };
   }

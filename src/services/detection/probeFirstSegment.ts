@@ -3,6 +3,7 @@ import type { ByteRange } from '@/types/http';
 import type { StreamContext, StreamSegment } from '@/types/stream';
 
 import type { ByteRangeResponse } from '../http/fetchByteRange';
+import { createMemoryReader } from '../media/byteReader';
 import { readMediaInfo } from '../media/readMediaInfo';
 import { buildStreamPlan } from '../streams/buildStreamPlan';
 import type { StreamDetails } from '../streams/inspectStream';
@@ -59,8 +60,7 @@ export async function probeFirstSegment(
     LEADING_BYTE_COUNT,
   );
   const details = await readMediaInfo({
-    sizeBytes: bytes.length,
-    readBytes: (offset, length) => bytes.subarray(offset, offset + length),
+    ...createMemoryReader(bytes),
     isRemote: true,
   });
   if (!details) {

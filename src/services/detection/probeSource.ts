@@ -9,14 +9,14 @@ import type {
 import { fetchByteRange } from '../http/fetchByteRange';
 import { fetchText } from '../http/fetchText';
 import { HttpStatusError } from '../http/HttpStatusError';
-import { getManifestFormat } from '../streams/getManifestFormat';
-import { MAX_MANIFEST_BYTES } from '../streams/limits';
-import { isManifestFormat } from './mediaFormat';
+import { isManifestFormat } from '../media/mediaFormat';
 import {
   decodeSignature,
   isTextDocument,
   SIGNATURE_LENGTH,
-} from './mediaSignature';
+} from '../media/mediaSignature';
+import { getManifestFormat } from '../streams/getManifestFormat';
+import { MAX_MANIFEST_BYTES } from '../streams/limits';
 import { probeFile } from './probeFile';
 import type { StreamProbeContext } from './probeFirstSegment';
 import { probeStream } from './probeStream';

@@ -1,10 +1,12 @@
 import type { Variant } from '@/types/candidate';
 
+import { readFileRange } from '../media/fileRange';
+import { SIGNATURE_LENGTH } from '../media/mediaSignature';
 import { getManifestFormat } from '../streams/getManifestFormat';
 import type { Sidecars } from './downloadSidecars';
 import { downloadFile } from './files/downloadFile';
-import { identifyContainer, readSignature } from './mediaSignature';
-import { type ProbedFile, probeFile } from './requests/remoteFile';
+import { requireContainer } from './mediaAssertions';
+import { type ProbedFile, probeRemoteFile } from './requests/remoteFile';
 import { downloadStream } from './segments/downloadStream';
 import { hasStoredPlan } from './segments/loadStreamPlan';
 import type { DownloadSession } from './session';
@@ -14,13 +16,18 @@ export interface DownloadedMedia extends Pick<Sidecars, 'subtitles'> {
   extension: string;
 }
 
+/** Deletes the file at path when it is not media, so that a retry downloads it again. */
 function describeFile(
   { adapters }: DownloadSession,
   path: string,
 ): DownloadedMedia {
   try {
-    const extension = identifyContainer(
-      readSignature(adapters.fileSystem, path),
+    const extension = requireContainer(
+      readFileRange(adapters.fileSystem, {
+        path,
+        offset: 0,
+        length: SIGNATURE_LENGTH,
+      }),
     );
     return { path, extension, subtitles: [] };
   } catch (error) {
@@ -58,13 +65,13 @@ export async function downloadMedia(
 
   const path = `${directory}/media`;
   if (fileSystem.getFileSize(path) === undefined) {
-    const file = await probeFile(session, variant.url);
+    const file = await probeRemoteFile(session, variant.url);
     const streamVariant = toStreamVariant(variant, file);
     if (streamVariant) {
       return downloadStream(session, streamVariant, directory);
     }
     // Refuses any other body before it is transferred.
-    identifyContainer(file.leadingBytes);
+    requireContainer(file.leadingBytes);
     session.progressTracker.addTrack([path]);
     await downloadFile(session, file, path);
   }

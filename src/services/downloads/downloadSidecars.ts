@@ -4,9 +4,10 @@ import type { SubtitleFormat } from '@/types/library';
 import { waitForDelay } from '@/utils/waitForDelay';
 
 import { fetchBytes } from '../http/fetchBytes';
+import { decodeSignature } from '../media/mediaSignature';
 import { parseSubtitleFile } from '../subtitles/parseSubtitleFile';
 import { MAX_SUBTITLE_BYTES } from '../subtitles/validateSubtitleFile';
-import { assertNotHtml } from './mediaSignature';
+import { assertNotTextDocument } from './mediaAssertions';
 import type { DownloadSession } from './session';
 
 const MAX_ARTWORK_BYTES = 10_000_000;
@@ -44,7 +45,7 @@ export function startSidecarDownloads(
       signal,
       maxBytes,
     });
-    assertNotHtml(bytes);
+    assertNotTextDocument(bytes);
     return bytes;
   }
 
@@ -65,8 +66,7 @@ export function startSidecarDownloads(
     const bytes = await fetchSidecar(url, MAX_SUBTITLE_BYTES);
     // Throws for a file that the player could not show.
     parseSubtitleFile(bytes);
-    const header = new TextDecoder().decode(bytes.subarray(0, 16));
-    const format = header.includes('WEBVTT') ? 'vtt' : 'srt';
+    const format = decodeSignature(bytes).includes('WEBVTT') ? 'vtt' : 'srt';
     const path = `${directory}/sidecar-${index}.${format}`;
     adapters.fileSystem.writeFile(path, bytes);
     subtitlesByIndex[index] = { path, label, format };

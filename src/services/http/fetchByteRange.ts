@@ -24,6 +24,7 @@ export interface ByteRangeResponse {
   contentType?: string;
   /** The URL after redirects. */
   finalUrl: string;
+  redirectCount: number;
   supportsRange: boolean;
   /** The length of the served range, which a server may make shorter than requested. */
   servedLength?: number;
@@ -51,6 +52,7 @@ export async function fetchByteRange(
             : getContentLength(response),
         contentType: response.getHeader('content-type'),
         finalUrl: response.finalUrl,
+        redirectCount: response.redirectCount,
         supportsRange: contentRange !== undefined && startsAtOffset,
         servedLength: contentRange?.length,
         etag: response.getHeader('etag'),

@@ -18,6 +18,30 @@ export interface FetchOptions {
 interface FinalResponse extends HttpResponse {
   /** The URL after redirects. */
   finalUrl: string;
+  redirectCount: number;
+}
+
+function requireHttpUrl(url: string, baseUrl?: string): string {
+  const httpUrl = parseHttpUrl(url, baseUrl);
+  if (!httpUrl) {
+    throw new Error('request URL is not an http(s) URL');
+  }
+  return httpUrl.href;
+}
+
+/** Returns where the response to requestUrl redirects; undefined for a 2xx status. Throws for any other. */
+export function getRedirectTarget(
+  response: HttpResponse,
+  requestUrl: string,
+): string | undefined {
+  if (response.status < 300) {
+    return undefined;
+  }
+  const location = response.getHeader('location');
+  if (!location || !REDIRECT_STATUSES.includes(response.status)) {
+    throw new HttpStatusError(response.status, getRetryAfterMs(response));
+  }
+  return requireHttpUrl(location, requestUrl);
 }
 
 /** Calls sendRequest for url and for each redirect target. Throws unless the last status is 2xx. */
@@ -25,20 +49,14 @@ export async function followRedirects(
   url: string,
   sendRequest: (url: string) => Promise<HttpResponse>,
 ): Promise<FinalResponse> {
-  let finalUrl = parseHttpUrl(url)?.href;
+  let requestUrl = requireHttpUrl(url);
   for (let count = 0; count <= MAX_REDIRECT_COUNT; count++) {
-    if (!finalUrl) {
-      throw new Error('request URL is not an http(s) URL');
+    const response = await sendRequest(requestUrl);
+    const targetUrl = getRedirectTarget(response, requestUrl);
+    if (!targetUrl) {
+      return { ...response, finalUrl: requestUrl, redirectCount: count };
     }
-    const response = await sendRequest(finalUrl);
-    if (response.status < 300) {
-      return { ...response, finalUrl };
-    }
-    const location = response.getHeader('location');
-    if (!location || !REDIRECT_STATUSES.includes(response.status)) {
-      throw new HttpStatusError(response.status, getRetryAfterMs(response));
-    }
-    finalUrl = parseHttpUrl(location, finalUrl)?.href;
+    requestUrl = targetUrl;
   }
   throw new Error(`more than ${MAX_REDIRECT_COUNT} redirects`);
 }

@@ -1,4 +1,5 @@
 import type { HttpResponse } from '@/types/adapters/downloads';
+import { concatBytes } from '@/utils/concatBytes';
 
 import { getContentLength } from './responseHeaders';
 
@@ -23,11 +24,5 @@ export async function readBody(
     throw new Error(`expected ${expectedCount} bytes, received ${byteCount}`);
   }
 
-  const bytes = new Uint8Array(byteCount);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes.subarray(0, maxBytes);
+  return concatBytes(chunks).subarray(0, maxBytes);
 }

@@ -1,4 +1,4 @@
-import type { FileSystem } from '@/types/adapters/fileSystem';
+import type { FileHandle, FileSystem } from '@/types/adapters/fileSystem';
 
 /** Positional access to a local or remote file. */
 export interface ByteReader {
@@ -24,4 +24,13 @@ export async function withFileReader<Result>(
   } finally {
     handle.close();
   }
+}
+
+export function createMemoryReader(
+  bytes: Uint8Array,
+): Pick<FileHandle, 'readBytes'> & { sizeBytes: number } {
+  return {
+    sizeBytes: bytes.length,
+    readBytes: (offset, length) => bytes.subarray(offset, offset + length),
+  };
 }

@@ -1,4 +1,4 @@
-import { getUrlFormat } from '@/services/detection/mediaFormat';
+import { getUrlFormat } from '@/services/media/mediaFormat';
 
 import { detectionCleared, pageUrlChanged } from '../detection/slice';
 import { reportMediaLink } from '../detection/thunks';

@@ -2,11 +2,11 @@ import { PAGE_MESSAGE_PREFIX } from '@/constants/pageScript';
 import { isUrlBlocked } from '@/services/adBlock/blocklist';
 import { buildDetectedReport } from '@/services/detection/buildDetectedReport';
 import { buildFindingsUpdate } from '@/services/detection/buildFindingsUpdate';
-import { getUrlFormat } from '@/services/detection/mediaFormat';
 import { countMessage } from '@/services/detection/messageRate';
 import { parsePageMessage } from '@/services/detection/parsePageMessage';
 import { isLikelyMedia } from '@/services/detection/probeResults';
 import { probeSource } from '@/services/detection/probeSource';
+import { getUrlFormat } from '@/services/media/mediaFormat';
 import { parseHttpUrl } from '@/utils/url';
 
 import type { AppThunk } from '../types';

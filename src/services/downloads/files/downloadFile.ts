@@ -1,13 +1,13 @@
 import type { FileSystem } from '@/types/adapters/fileSystem';
 
 import { RestartError } from '../errors';
-import { assertNotHtml } from '../mediaSignature';
+import { assertNotTextDocument } from '../mediaAssertions';
 import { downloadRanges, openRangeDownload } from '../ranges/downloadRanges';
-import { type ProbedFile, probeFile } from '../requests/remoteFile';
+import { type ProbedFile, probeRemoteFile } from '../requests/remoteFile';
 import type { DownloadSession } from '../session';
 import { commitFile, getWorkPaths, type WorkPaths } from '../workPaths';
 import { downloadSequentially } from './downloadSequentially';
-import { isMp4Truncated } from './isMp4Truncated';
+import { isFileTruncated } from './isFileTruncated';
 import { verifyFile } from './verifyFile';
 
 const MIN_PARALLEL_BYTES = 8_000_000;
@@ -73,7 +73,7 @@ async function downloadWhole(
   // Without a length, a connection that closes early looks like the end of the body.
   const isComplete =
     file.sizeBytes === undefined
-      ? !isMp4Truncated(fileSystem, paths.dataPath)
+      ? !isFileTruncated(fileSystem, paths.dataPath)
       : fileSystem.getFileSize(paths.dataPath) === file.sizeBytes;
   if (!isComplete) {
     throw new RestartError('file_changed');
@@ -116,8 +116,8 @@ export async function downloadFile(
         throw error;
       }
       // The stored bytes are kept when a login page has taken the file's place.
-      file = await probeFile(session, file.url);
-      assertNotHtml(file.leadingBytes);
+      file = await probeRemoteFile(session, file.url);
+      assertNotTextDocument(file.leadingBytes);
       fileSystem.deletePath(paths.directory);
       if (restartCount === MAX_RESTART_COUNT) {
         throw error;

@@ -1,4 +1,4 @@
-import { readFileRange } from '@/services/streams/segments/segmentFile';
+import { readFileRange } from '@/services/media/fileRange';
 import type { ByteRange } from '@/types/http';
 
 import { RestartError } from '../errors';

@@ -17,6 +17,8 @@ export interface RemoteFile {
   url: string;
   /** The URL after redirects, as of the last probe. */
   finalUrl?: string;
+  /** The number of redirects from url to finalUrl. */
+  redirectCount?: number;
   /** Identifies the content by its size and its ETag or modification time. */
   version?: string;
   /** The value for If-Range. */
@@ -56,19 +58,19 @@ export async function probeRange(
     byteRange,
     maxBytes,
   });
-  const { host, href } = new URL(file.url);
-  if (response.finalUrl !== href) {
-    session.redirectingHosts.add(host);
+  if (response.redirectCount > 0) {
+    session.redirectingHosts.add(new URL(file.url).host);
   }
   if (file.version !== undefined && file.version !== getVersion(response)) {
     throw new RestartError('file_changed');
   }
   file.finalUrl = response.finalUrl;
+  file.redirectCount = response.redirectCount;
   return response;
 }
 
 /** Requests the leading bytes of url. It uses GET, because servers refuse or misreport HEAD. */
-export function probeFile(
+export function probeRemoteFile(
   session: DownloadSession,
   url: string,
 ): Promise<ProbedFile> {
@@ -83,6 +85,7 @@ export function probeFile(
     return {
       url,
       finalUrl: response.finalUrl,
+      redirectCount: response.redirectCount,
       version: getVersion(response),
       validator: hasStrongEtag ? response.etag : response.lastModified,
       sizeBytes: response.totalBytes,
@@ -94,7 +97,7 @@ export function probeFile(
   });
 }
 
-/** Decides whether a transfer of file must be preceded by a probe, which sees what it cannot. */
+/** Returns whether a probe must precede the next transfer of file. Unlike a transfer, a probe exposes response headers. */
 export async function isProbeNeeded(
   { adapters, redirectingHosts }: DownloadSession,
   file: RemoteFile,
@@ -108,7 +111,7 @@ export async function isProbeNeeded(
   ) {
     return true;
   }
-  // A transfer would take the first host's cookies, and only those, through a redirect.
+  // A transfer would send the first host's cookies to every host of a redirect chain.
   return (
     file.finalUrl === undefined &&
     (redirectingHosts.has(new URL(file.url).host) ||

@@ -1,3 +1,4 @@
+import { fetchRedirectTarget } from '@/services/http/fetchRedirectTarget';
 import {
   buildContextHeaders,
   IDENTITY_ENCODING_HEADER,
@@ -6,6 +7,7 @@ import { runWithStallTimeout } from '@/services/http/runWithStallTimeout';
 import type { FileTransfer, TransferRequest } from '@/types/adapters/downloads';
 
 import type { DownloadSession } from '../session';
+import { isLinkExpired } from '../toDownloadFailure';
 import type { RemoteFile } from './remoteFile';
 
 interface TransferOptions extends Pick<TransferRequest, 'path' | 'onProgress'> {
@@ -15,18 +17,16 @@ interface TransferOptions extends Pick<TransferRequest, 'path' | 'onProgress'> {
   headers?: Record<string, string>;
 }
 
-/** Makes one native transfer of file, with the page's headers and the stall timeout. */
-export async function transferFile(
+async function transferUrl(
   session: DownloadSession,
-  file: RemoteFile,
+  { url, validator }: Pick<RemoteFile, 'url' | 'validator'>,
   { method, isPartial, headers, path, onProgress }: TransferOptions,
 ): Promise<void> {
   const { cookieStore, fileTransfer } = session.adapters;
-  const url = file.finalUrl ?? file.url;
   const allHeaders = {
     ...(await buildContextHeaders(cookieStore, url, session.requestContext)),
     ...IDENTITY_ENCODING_HEADER,
-    ...(isPartial && file.validator && { 'If-Range': file.validator }),
+    ...(isPartial && validator && { 'If-Range': validator }),
     ...headers,
   };
   await runWithStallTimeout(session.signal, (signal, reportActivity) =>
@@ -41,4 +41,28 @@ export async function transferFile(
       },
     }),
   );
+}
+
+/** Transfers file natively from its final URL, with the page's headers and the stall timeout. */
+export async function transferFile(
+  session: DownloadSession,
+  file: RemoteFile,
+  options: TransferOptions,
+): Promise<void> {
+  const { adapters, requestContext, signal } = session;
+  const { url, finalUrl = url, redirectCount, validator } = file;
+  try {
+    await transferUrl(session, { url: finalUrl, validator }, options);
+  } catch (error) {
+    if (!redirectCount || !isLinkExpired(error)) {
+      throw error;
+    }
+    // The redirect target has expired, or was valid for one request, which was the probe.
+    const targetUrl = await fetchRedirectTarget(adapters, url, {
+      requestContext,
+      signal,
+      redirectCount,
+    });
+    await transferUrl(session, { url: targetUrl, validator }, options);
+  }
 }

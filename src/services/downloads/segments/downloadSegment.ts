@@ -5,9 +5,9 @@ import { appendByteRange } from '../appendByteRange';
 import { RestartError } from '../errors';
 import { downloadFile } from '../files/downloadFile';
 import { downloadSequentially } from '../files/downloadSequentially';
-import { assertNotHtml } from '../mediaSignature';
+import { assertNotTextDocument } from '../mediaAssertions';
 import { downloadRanges, openRangeDownload } from '../ranges/downloadRanges';
-import { probeFile } from '../requests/remoteFile';
+import { probeRemoteFile } from '../requests/remoteFile';
 import type { DownloadSession } from '../session';
 import { commitFile, getWorkPaths, type WorkPaths } from '../workPaths';
 
@@ -26,8 +26,8 @@ async function downloadUrl(
   path: string,
 ): Promise<string> {
   if (session.adapters.fileSystem.getFileSize(path) === undefined) {
-    const file = await probeFile(session, url);
-    assertNotHtml(file.leadingBytes);
+    const file = await probeRemoteFile(session, url);
+    assertNotTextDocument(file.leadingBytes);
     await downloadFile(session, file, path);
   }
   return path;

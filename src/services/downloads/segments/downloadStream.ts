@@ -1,14 +1,16 @@
-import { UnsupportedStreamError } from '@/services/streams/UnsupportedStreamError';
+import { DamagedSegmentError } from '@/services/streams/DamagedSegmentError';
 import type { Variant } from '@/types/candidate';
+import type { StreamPlan } from '@/types/stream';
 
 import type { DownloadedMedia } from '../downloadMedia';
 import type { DownloadSession } from '../session';
+import { isLinkExpired } from '../toDownloadFailure';
 import {
   downloadSegments,
   listPlannedSegments,
   type PlannedSegment,
 } from './downloadSegments';
-import { loadStreamPlan } from './loadStreamPlan';
+import { loadStreamPlan, renewStreamPlan } from './loadStreamPlan';
 import { getMergeDirectory, mergeSegments } from './mergeSegments';
 
 /** Reports the segments of track that are on disk as progress, and returns the others. */
@@ -24,6 +26,21 @@ function findMissingSegments(
     progressTracker.setStoredBytes(path, sizeBytes ?? 0, sizeBytes);
   }
   return track.filter(({ path }) => !storedPaths.has(path));
+}
+
+async function downloadAndMerge(
+  session: DownloadSession,
+  plan: StreamPlan,
+  directory: string,
+): Promise<DownloadedMedia> {
+  const storedNames = session.adapters.fileSystem.listNames(directory);
+  const storedPaths = new Set(storedNames.map(name => `${directory}/${name}`));
+  const missingSegments = listPlannedSegments(plan, directory).map(track =>
+    findMissingSegments(session, track, storedPaths),
+  );
+  session.reserveSpace();
+  await downloadSegments(session, missingSegments);
+  return mergeSegments(session, plan, directory);
 }
 
 /** Downloads the segments of an HLS or DASH variant that directory lacks, and merges them. */
@@ -44,26 +61,18 @@ export async function downloadStream(
   }
   fileSystem.deletePath(getMergeDirectory(directory));
 
-  async function downloadAndMerge(): Promise<DownloadedMedia> {
-    const storedPaths = new Set(
-      fileSystem.listNames(directory).map(name => `${directory}/${name}`),
-    );
-    const missingSegments = tracks.map(track =>
-      findMissingSegments(session, track, storedPaths),
-    );
-    session.reserveSpace();
-    await downloadSegments(session, missingSegments);
-    return mergeSegments(session, plan, directory);
-  }
-
-  return downloadAndMerge().catch(error => {
-    // The merge has deleted the damaged segments, which were often error pages; they get one more try.
-    if (
-      error instanceof UnsupportedStreamError &&
-      error.reason === 'damaged_segment'
-    ) {
-      return downloadAndMerge();
+  try {
+    return await downloadAndMerge(session, plan, directory);
+  } catch (error) {
+    // The merge has deleted any damaged segments, which are often error pages.
+    const isRecoverable =
+      error instanceof DamagedSegmentError ||
+      (isLinkExpired(error) &&
+        (await renewStreamPlan(session, variant, directory)));
+    if (!isRecoverable) {
+      throw error;
     }
-    throw error;
-  });
+    const currentPlan = await loadStreamPlan(session, variant, directory);
+    return downloadAndMerge(session, currentPlan, directory);
+  }
 }

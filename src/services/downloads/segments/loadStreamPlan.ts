@@ -23,11 +23,31 @@ function fetchStreamPlan(
 ): Promise<StreamPlan> {
   const { adapters, requestContext, signal } = session;
   const options = { requestContext, signal, maxBytes: MAX_MANIFEST_BYTES };
+  // A subtitle playlist can exhaust these retries without failing the plan.
+  const planSession = withSeparateRetries(session);
   return buildStreamPlan(variant, {
     platform: adapters.platform,
     fetchText: url =>
-      runRequest(session, url, () => fetchText(adapters, url, options)),
+      runRequest(planSession, url, () => fetchText(adapters, url, options)),
   });
+}
+
+function storePlan(
+  fileSystem: FileSystem,
+  directory: string,
+  plan: StreamPlan,
+): void {
+  const path = getPlanPath(directory);
+  fileSystem.writeFile(`${path}.partial`, JSON.stringify(plan));
+  fileSystem.deletePath(path);
+  fileSystem.moveFile(`${path}.partial`, path);
+}
+
+/** Serialises the tracks of plan with each URL reduced to its file name, which excludes its signature. */
+function describeLayout({ tracks }: StreamPlan): string {
+  return JSON.stringify(tracks, (key, value) =>
+    key === 'url' ? value.split('?')[0].split('/').pop() : value,
+  );
 }
 
 /** Builds the plan once per task: stored segments match only the manifest that listed them. */
@@ -37,13 +57,27 @@ export async function loadStreamPlan(
   directory: string,
 ): Promise<StreamPlan> {
   const { fileSystem } = session.adapters;
-  const path = getPlanPath(directory);
   if (hasStoredPlan(fileSystem, directory)) {
-    return JSON.parse(await fileSystem.readText(path));
+    return JSON.parse(await fileSystem.readText(getPlanPath(directory)));
   }
-  // A subtitle playlist can use up its retries without failing the plan.
-  const plan = await fetchStreamPlan(withSeparateRetries(session), variant);
-  fileSystem.writeFile(`${path}.partial`, JSON.stringify(plan));
-  fileSystem.moveFile(`${path}.partial`, path);
+  const plan = await fetchStreamPlan(session, variant);
+  storePlan(fileSystem, directory, plan);
   return plan;
+}
+
+/** Replaces the stored plan if the manifest now lists the same segments under new URLs. Resolves to whether it did. */
+export async function renewStreamPlan(
+  session: DownloadSession,
+  variant: Variant,
+  directory: string,
+): Promise<boolean> {
+  const storedPlan = await loadStreamPlan(session, variant, directory);
+  const plan = await fetchStreamPlan(session, variant);
+  const isRenewal =
+    describeLayout(plan) === describeLayout(storedPlan) &&
+    JSON.stringify(plan.tracks) !== JSON.stringify(storedPlan.tracks);
+  if (isRenewal) {
+    storePlan(session.adapters.fileSystem, directory, plan);
+  }
+  return isRenewal;
 }

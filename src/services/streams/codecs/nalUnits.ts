@@ -1,6 +1,6 @@
 import { sumBy } from '@/utils/sumBy';
 
-import { readUint } from '../segments/binary';
+import { readUint } from '../../media/binary';
 
 const DEFAULT_PREFIX_LENGTH = 4;
 

@@ -1,8 +1,8 @@
 import { concatBytes } from '@/utils/concatBytes';
 import { sumBy } from '@/utils/sumBy';
 
+import { readUint } from '../../media/binary';
 import type { Packet, PacketBatch, VideoFormat } from '../packets';
-import { readUint } from '../segments/binary';
 import { getNalType, NAL_TYPE } from './h264';
 import { joinNalUnits, splitNalUnits } from './nalUnits';
 

@@ -1,7 +1,7 @@
 import type { TextResponse } from '@/types/http';
 import { sumBy } from '@/utils/sumBy';
 
-import { parseCodecList } from '../manifest/codecs';
+import { parseCodecList } from '../../media/codecSupport';
 import type {
   Manifest,
   Presentation,

@@ -1,10 +1,11 @@
 import type { MediaKind } from '@/types/library';
 
+import { readAscii } from '../../media/binary';
+import { readFileRange } from '../../media/fileRange';
 import { DamagedSegmentError } from '../DamagedSegmentError';
 import type { MergeContext } from '../mergeContext';
 import type { Packet, PacketBatch } from '../packets';
-import { readAscii } from '../segments/binary';
-import { readFileRange, type SegmentFile } from '../segments/segmentFile';
+import type { SegmentFile } from '../segments/segmentFile';
 import { readLibraryBatches } from './readLibraryBatches';
 
 const ID3_V1_TAG_LENGTH = 128;

@@ -2,7 +2,7 @@ import type { types } from 'hls-parser';
 
 import type { StreamContext } from '@/types/stream';
 
-import { isAudioCodec, parseCodecList } from '../manifest/codecs';
+import { isAudioCodec, parseCodecList } from '../../media/codecSupport';
 import type {
   Manifest,
   Presentation,

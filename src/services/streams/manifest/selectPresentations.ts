@@ -2,13 +2,13 @@ import type { PhonePlatform } from '@/types/adapters/device';
 import { removeDuplicates } from '@/utils/removeDuplicates';
 import { sortByScores } from '@/utils/sortByScores';
 
-import { UnsupportedStreamError } from '../UnsupportedStreamError';
 import {
   type CodecSupport,
   getCodecSupport,
   getCompatibilityScore,
   isAudioCodec,
-} from './codecs';
+} from '../../media/codecSupport';
+import { UnsupportedStreamError } from '../UnsupportedStreamError';
 import type { Presentation } from './types';
 
 /** Keeps those that every phone plays or, when there are none, those that some phones play. */

@@ -1,9 +1,10 @@
 import type { MediaKind } from '@/types/library';
 
+import { readFileRange } from '../../media/fileRange';
 import { DamagedSegmentError, toSegmentError } from '../DamagedSegmentError';
 import type { MergeContext } from '../mergeContext';
 import { MEDIA_KINDS } from '../packets';
-import { readFileRange, type SegmentFile } from '../segments/segmentFile';
+import type { SegmentFile } from '../segments/segmentFile';
 import type { Program } from './parseProgram';
 import { type FirstPacket, PayloadExtractor } from './PayloadExtractor';
 import { type PesFragment, PesParser } from './PesParser';

@@ -1,6 +1,6 @@
 import type { MediaKind } from '@/types/library';
 
-import { readAscii } from '../segments/binary';
+import { readAscii } from '../../media/binary';
 
 /** The demuxer for an elementary stream, or the reason to refuse it. */
 export type StreamHandling =

@@ -1,7 +1,7 @@
 import type { MediaKind } from '@/types/library';
 import { concatBytes } from '@/utils/concatBytes';
 
-import { readUint } from '../segments/binary';
+import { readUint } from '../../media/binary';
 import { classifyStream, type StreamHandling } from './classifyStream';
 import {
   ASSOCIATION_TABLE_PID,

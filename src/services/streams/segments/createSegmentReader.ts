@@ -2,8 +2,9 @@ import type { ByteReader } from '@/services/media/byteReader';
 import { concatBytes } from '@/utils/concatBytes';
 import { sumBy } from '@/utils/sumBy';
 
+import { type FileRange, readFileRange } from '../../media/fileRange';
 import type { MergeContext } from '../mergeContext';
-import { type FileRange, readFileRange, type SegmentFile } from './segmentFile';
+import type { SegmentFile } from './segmentFile';
 
 /** Returns the parts of ranges that hold bytes start to end of their concatenation. */
 function sliceRanges(

@@ -1,12 +1,18 @@
+import { findAscii, readAscii, readUint } from '../../media/binary';
+import {
+  identifyContainer,
+  identifyFragment,
+} from '../../media/mediaSignature';
 import { findFirstPacket } from '../mpegTs/transportPacket';
-import { findAscii, readAscii, readUint } from './binary';
 import { measureId3Tags } from './id3';
 import type { Container } from './segmentFile';
 
 const MP4_SIGNATURE_BOXES = ['ftyp', 'styp', 'moof'];
-const MP4_LEADING_BOX = /^(ftyp|styp|moof|moov|sidx|emsg|prft|free|skip|uuid)$/;
-const EBML_HEADER_ID = 0x1a45dfa3;
-const WEBM_CLUSTER_ID = 0x1f43b675;
+/** The size field that precedes a box type. */
+const BOX_SIZE_LENGTH = 4;
+/** ADTS and MP3 frames both start with these 11 bits. */
+const AUDIO_SYNC_WORD = 0xffe0;
+const AC3_SYNC_WORD = 0x0b77;
 
 interface ContainerStart {
   container: Container;
@@ -14,14 +20,13 @@ interface ContainerStart {
 }
 
 function detectAtStart(head: Uint8Array): ContainerStart | undefined {
-  if (MP4_LEADING_BOX.test(readAscii(head, 4, 4))) {
-    return { container: 'mp4', offset: 0 };
-  }
-  if ([EBML_HEADER_ID, WEBM_CLUSTER_ID].includes(readUint(head, 0, 4))) {
-    return { container: 'webm', offset: 0 };
+  const container = identifyFragment(head) ?? identifyContainer(head);
+  if (container === 'mp4' || container === 'webm') {
+    return { container, offset: 0 };
   }
   const offset = measureId3Tags(head);
-  const hasFrameSync = head[offset] === 0xff && head[offset + 1] >= 0xe0;
+  const hasFrameSync =
+    (readUint(head, offset, 2) & AUDIO_SYNC_WORD) === AUDIO_SYNC_WORD;
   return hasFrameSync ? { container: 'packedAudio', offset } : undefined;
 }
 
@@ -32,7 +37,7 @@ function detectAtAnyOffset(head: Uint8Array): ContainerStart | undefined {
   }
   // A box starts with its size, whose first byte is 0 where text would have a character.
   const boxOffset = MP4_SIGNATURE_BOXES.map(
-    type => findAscii(head, type) - 4,
+    type => findAscii(head, type) - BOX_SIZE_LENGTH,
   ).find(offset => head[offset] === 0);
   return boxOffset ? { container: 'mp4', offset: boxOffset } : undefined;
 }
@@ -44,5 +49,5 @@ export function detectContainer(head: Uint8Array): ContainerStart | undefined {
 
 /** Returns whether head is packed AC-3 or E-AC-3, which mediabunny cannot demux. */
 export function isPackedAc3(head: Uint8Array): boolean {
-  return readUint(head, measureId3Tags(head), 2) === 0x0b77;
+  return readUint(head, measureId3Tags(head), 2) === AC3_SYNC_WORD;
 }

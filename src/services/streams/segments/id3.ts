@@ -1,5 +1,5 @@
+import { findAscii, readAscii, readUint } from '../../media/binary';
 import { TICKS_PER_SECOND } from '../mpegTs/timestamps';
-import { findAscii, readAscii, readUint } from './binary';
 
 const HEADER_LENGTH = 10;
 const FOOTER_FLAG = 0x10;

@@ -29,12 +29,19 @@ export class GapDetector {
   private sectionSpans: Spans = {};
   /** The most that the manifest overstated the duration of a complete segment. */
   private overstatement = 0;
+  /** The duration of the longest video frame before the current segment. */
+  private earlierFrameDuration?: number;
 
   /** Returns whether the timestamps jump before batch. Throws when media is missing there. */
   checkBatch(batch: PacketBatch): boolean {
     const startsSegment = batch.files[0] !== this.files[0];
     const isJump =
       startsSegment && this.files.length > 0 && this.checkBoundary(batch);
+    if (startsSegment) {
+      this.earlierFrameDuration = isJump
+        ? undefined
+        : this.sectionSpans.video?.maxPacketDuration;
+    }
     this.files = batch.files;
     this.segmentSpans = measureSpans(
       batch,
@@ -55,6 +62,32 @@ export class GapDetector {
       this.assertTolerable(
         shortfall - this.overstatement,
         lastFile.endsAbruptly,
+      );
+      if (lastFile.endsAbruptly) {
+        this.assertFrameCount();
+      }
+    }
+  }
+
+  /** Counts frames, because the duration of a reordered frame covers the frames that were cut off after it. */
+  private assertFrameCount(): void {
+    const { video, audio } = this.segmentSpans;
+    const frameDuration = this.earlierFrameDuration;
+    if (!video || !frameDuration) {
+      return;
+    }
+    const contentDuration = Math.max(
+      video.packetCount * frameDuration,
+      audio?.contentDuration ?? 0,
+    );
+    const expectedDuration = getStatedDuration(this.files) - this.overstatement;
+    const missingCount = Math.round(
+      (expectedDuration - contentDuration) / frameDuration,
+    );
+    if (missingCount > 0) {
+      throw new DamagedSegmentError(
+        `${missingCount} video frames are missing`,
+        this.files,
       );
     }
   }

@@ -9,6 +9,7 @@ export interface Span {
   /** The sum of the durations; less than end - start when frames are missing. */
   contentDuration: number;
   maxPacketDuration: number;
+  packetCount: number;
 }
 
 export type Spans = Partial<Record<MediaKind, Span>>;
@@ -18,6 +19,7 @@ const EMPTY_SPAN: Span = {
   end: -Infinity,
   contentDuration: 0,
   maxPacketDuration: 0,
+  packetCount: 0,
 };
 
 function extendSpan(
@@ -34,7 +36,8 @@ function extendSpan(
     contentDuration += duration;
     maxPacketDuration = Math.max(maxPacketDuration, duration);
   }
-  return { start, end, contentDuration, maxPacketDuration };
+  const packetCount = (span?.packetCount ?? 0) + packets.length;
+  return { start, end, contentDuration, maxPacketDuration, packetCount };
 }
 
 /** Returns the spans of packets, joined with the spans of the packets before them. */

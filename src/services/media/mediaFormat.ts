@@ -1,5 +1,7 @@
 import type { VariantFormat } from '@/types/candidate';
 
+import { identifyContainer } from './mediaSignature';
+
 const FORMATS_BY_EXTENSION = new Map<string, VariantFormat>([
   ['mp4', 'mp4'],
   ['m4v', 'mp4'],
@@ -34,6 +36,12 @@ export function getExtensionFormat(
   extension: string,
 ): VariantFormat | undefined {
   return FORMATS_BY_EXTENSION.get(extension);
+}
+
+export function getSignatureFormat(
+  leadingBytes: Uint8Array,
+): VariantFormat | undefined {
+  return getExtensionFormat(identifyContainer(leadingBytes) ?? '');
 }
 
 export function getContentTypeFormat(

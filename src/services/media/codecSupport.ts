@@ -23,6 +23,18 @@ const DECODERS: Record<PhonePlatform, { all: RegExp; some: RegExp }> = {
   },
 };
 
+const UNPLAYABLE_EXTENSIONS: Record<PhonePlatform, string[]> = {
+  android: [],
+  ios: ['webm', 'mkv', 'ogg'],
+};
+
+export function isContainerPlayable(
+  extension: string,
+  platform: PhonePlatform,
+): boolean {
+  return !UNPLAYABLE_EXTENSIONS[platform].includes(extension);
+}
+
 /** Splits a CODECS or codecs attribute into its video and audio codecs. */
 export function parseCodecList(attribute = ''): string[] {
   return attribute
