@@ -78,3 +78,11 @@ test('decodes UTF-8 that ends in NUL padding', () => {
 
   expect(decodeSubtitleBytes(Buffer.from(text))).toBe(text);
 });
+
+test('decodes a line in Windows-1251 that follows 1000 English lines', () => {
+  const text = ENGLISH_LINE.repeat(1000) + RUSSIAN_TEXT;
+
+  expect(
+    decodeSubtitleBytes(createSinglebyteEncoder('windows-1251')(text)),
+  ).toBe(text);
+});

@@ -6,17 +6,15 @@ import {
 import { detect } from 'chardet';
 
 const SAMPLE_BYTES = 8 * 1024;
-const NON_ASCII_LINES = /^(?=.*[^\t-\r -~]).*[\r\n]?/gm;
+
+/** Lines with a byte above 0x7F, or with the NUL of a UTF-16 code unit. */
+const NON_ASCII_LINES = /^(?=.*(?:[\x80-\xff]|\0[^\0])).*[\r\n]?/gm;
 const TRUNCATED_CHARACTER = /(?:[\xc0-\xff]|[\xe0-\xff][\x80-\xbf])$/;
 
-/**
- * Returns the start of bytes, preceded by 4 copies of its non-ASCII lines: with fewer than
- * 4 multi-byte characters, or a truncated one, chardet reports English UTF-8 as Latin-1.
- */
+/** Repeats the non-ASCII lines: chardet needs 4 complete multi-byte characters to prefer UTF-8 to Latin-1. */
 function buildSample(bytes: Uint8Array): Uint8Array {
-  const byteString = isomorphicDecode(bytes).replace(TRUNCATED_CHARACTER, '');
-  const lines = byteString.match(NON_ASCII_LINES) ?? [];
-  const sample = lines.join('').repeat(4) + byteString;
+  const lines = isomorphicDecode(bytes).match(NON_ASCII_LINES) ?? [];
+  const sample = lines.join('').replace(TRUNCATED_CHARACTER, '').repeat(4);
   return isomorphicEncode(sample.slice(0, SAMPLE_BYTES));
 }
 

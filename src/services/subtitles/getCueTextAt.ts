@@ -1,6 +1,6 @@
 import type { SubtitleCue } from '@/types/subtitle';
 
-/** More than fills a phone's screen; laying out a damaged file's megabyte would block the app. */
+/** Exceeds what a phone's screen can show. The layout of a 1 MB cue would block the UI thread. */
 const MAX_TEXT_LENGTH = 1000;
 
 /** Returns the distinct texts of the cues that cover positionMs, one below the other. */
