@@ -1,5 +1,7 @@
 import * as Haptics from 'expo-haptics';
 
+import { ignoreRejection } from './ignoreRejection';
+
 const FEEDBACK_BY_EVENT = {
   longPress: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
   success: () =>
@@ -10,5 +12,5 @@ const FEEDBACK_BY_EVENT = {
 
 /** Plays the haptic for event. A phone without a vibrator rejects, which is ignored. */
 export function playHaptic(event: keyof typeof FEEDBACK_BY_EVENT): void {
-  FEEDBACK_BY_EVENT[event]().catch(() => {});
+  ignoreRejection(FEEDBACK_BY_EVENT[event]());
 }

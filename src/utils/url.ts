@@ -14,3 +14,7 @@ export function parseHttpUrl(text: string, baseUrl?: string): URL | undefined {
 export function getDisplayHost(url: string): string {
   return parseHttpUrl(url)?.hostname.replace(/^www\./, '') ?? '';
 }
+
+export function removeFragment(url: string): string {
+  return url.split('#')[0];
+}

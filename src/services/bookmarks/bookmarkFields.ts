@@ -1,5 +1,6 @@
 import { findWebAddress } from '@/services/browser/findWebAddress';
 import type { BookmarkFields } from '@/types/bookmark';
+import { collapseWhitespace, truncateText } from '@/utils/text';
 import { getDisplayHost } from '@/utils/url';
 
 /** In Unicode code points. */
@@ -12,10 +13,6 @@ interface BookmarkValidation {
   fields?: BookmarkFields;
   /** A message for the user for each invalid field. */
   errors: BookmarkErrors;
-}
-
-function normalizeTitle(title: string): string {
-  return title.trim().replace(/\s+/g, ' ');
 }
 
 function getTitleError(title: string): string | undefined {
@@ -44,7 +41,7 @@ export function validateBookmarkFields(
   input: BookmarkFields,
   usedUrls: string[],
 ): BookmarkValidation {
-  const title = normalizeTitle(input.title);
+  const title = collapseWhitespace(input.title);
   const url = findWebAddress(input.url);
   const errors = {
     title: getTitleError(title),
@@ -57,9 +54,9 @@ export function validateBookmarkFields(
 
 /** Returns valid fields for a page: its title cut to the limit, or its host without one. */
 export function suggestBookmarkFields(page: BookmarkFields): BookmarkFields {
-  const title = normalizeTitle(page.title) || getDisplayHost(page.url);
+  const title = collapseWhitespace(page.title) || getDisplayHost(page.url);
   return {
-    title: Array.from(title).slice(0, MAX_TITLE_LENGTH).join(''),
+    title: truncateText(title, MAX_TITLE_LENGTH),
     url: page.url,
   };
 }

@@ -1,10 +1,9 @@
 import { parse as parseHost } from 'tldts';
 
 import { getUrlFormat } from '@/services/media/mediaFormat';
+import { removeInvisibleCharacters } from '@/utils/text';
 import { parseHttpUrl } from '@/utils/url';
 
-/** Zero-width spaces and direction marks, which messaging apps add to copied text. */
-const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069]/g;
 const LINK_WITH_SCHEME = /https?:\/\/[^\s<>"“”«»，。！？、（）【】「」]+/i;
 const LEADING_PUNCTUATION = /^[(<["'“‘«]+/;
 const TRAILING_PUNCTUATION = '.,;:!?"\'”’»>…';
@@ -72,7 +71,7 @@ function findAddressWithScheme(text: string): string | undefined {
 
 /** Returns the first http(s) URL in typed, pasted or shared text, or undefined without one. */
 export function findWebAddress(input: string): string | undefined {
-  const text = input.replace(INVISIBLE_CHARACTERS, '').trim();
+  const text = removeInvisibleCharacters(input).trim();
   const words = text.split(/\s+/);
   // One word can be an address with another URL in its query.
   return words.length === 1

@@ -1,5 +1,6 @@
 import { SEARCH_ENGINES } from '@/constants/searchEngines';
 import type { SearchEngineId } from '@/types/settings';
+import { collapseWhitespace } from '@/utils/text';
 
 import { findWebAddress } from './findWebAddress';
 
@@ -11,7 +12,7 @@ export function resolveAddress(
   text: string,
   searchEngine: SearchEngineId,
 ): string | undefined {
-  const query = text.replace(LONE_SURROGATES, '').trim().replace(/\s+/g, ' ');
+  const query = collapseWhitespace(text.replace(LONE_SURROGATES, ''));
   if (query === '') {
     return undefined;
   }

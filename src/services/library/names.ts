@@ -1,25 +1,22 @@
+import { removeInvisibleCharacters, truncateText } from '@/utils/text';
+
 /** In Unicode code points, so that an emoji counts once. */
 const MAX_NAME_LENGTH = 120;
 const DEFAULT_NAME = 'Untitled';
 
 const PATH_SEPARATORS = /[/\\]/g;
 const WHITESPACE_AND_CONTROLS = /[\s\u0000-\u001f\u007f-\u009f]+/g;
-/** The zero-width space and the bidirectional marks, embeddings, overrides and isolates. */
-const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 /** Removes invisible characters, collapses whitespace and composes accents. */
 export function normalizeName(text: string): string {
-  return text
-    .replace(INVISIBLE_CHARACTERS, '')
+  return removeInvisibleCharacters(text)
     .replace(WHITESPACE_AND_CONTROLS, ' ')
     .trim()
     .normalize('NFC');
 }
 
 function truncateName(name: string, maxLength: number): string {
-  // A code point has at most two UTF-16 units.
-  const codePoints = Array.from(name.slice(0, 2 * maxLength));
-  return codePoints.slice(0, maxLength).join('').trimEnd();
+  return truncateText(name, maxLength).trimEnd();
 }
 
 /** Converts any title into a valid display name. */
@@ -52,7 +49,7 @@ export function createNameAllocator(
   };
 }
 
-/** Returns name, with the lowest suffix such as " (1)" that sets it apart from usedNames. */
+/** Returns name, with the lowest suffix such as " (1)" that makes it unique among usedNames. */
 export function buildUniqueName(
   name: string,
   usedNames: Iterable<string>,

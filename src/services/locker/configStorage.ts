@@ -54,7 +54,7 @@ export async function loadLockerConfig(
   const storedConfig = recordSchema.parse(JSON.parse(recordText)).config;
   const uptimeMs = await adapters.uptimeClock.getUptimeMs();
   const config = updateLockout(storedConfig, uptimeMs);
-  // Otherwise the next reboot would bring back a lockout that has ended.
+  // Otherwise the next reboot would restart a lockout that has ended.
   if (config.lockoutStartUptimeMs !== storedConfig.lockoutStartUptimeMs) {
     await writeLockerConfig(adapters, config);
   }

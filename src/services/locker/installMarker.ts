@@ -17,7 +17,7 @@ export function writeInstallMarker(fileSystem: FileSystem): void {
   fileSystem.writeFile(INSTALL_MARKER_PATH, '');
 }
 
-/** Deletes a PIN that the iOS keychain kept through an uninstall, unless it still guards a file. */
+/** Deletes a PIN that the iOS keychain kept through an uninstall, unless a locked file exists. */
 export async function clearPreviousInstallPin(
   adapters: ConfigAdapters & { fileSystem: FileSystem },
 ): Promise<void> {

@@ -49,7 +49,7 @@ export function updateLockout(
   return { ...config, lockoutStartUptimeMs, lockoutUntil };
 }
 
-/** Counts one wrong attempt, and starts the lockout that it earns. */
+/** Counts one wrong attempt, and starts the lockout for the new count. */
 export function addFailedAttempt(
   config: LockerConfig,
   uptimeMs: number,

@@ -2,7 +2,7 @@ import { MAX_RECOVERY_TEXT_LENGTH } from '@/constants/locker';
 import type { Recovery } from '@/types/locker';
 
 /** A message for the user for each invalid field. */
-export type RecoveryErrors = Partial<Record<keyof Recovery, string>>;
+type RecoveryErrors = Partial<Record<keyof Recovery, string>>;
 
 /** Removes differences of case, spacing, Unicode form and the keyboard's typographic quotes. */
 export function normalizeAnswer(answer: string): string {

@@ -9,7 +9,7 @@ import {
 import { isCredentialCorrect } from './credentials';
 import { addFailedAttempt, clearFailedAttempts } from './lockout';
 
-/** Spends one attempt on credential. Calls must not overlap. */
+/** Counts one attempt and compares credential with its hash. Calls must not overlap. */
 export async function verifyCredential(
   adapters: ConfigAdapters & Pick<LockerAdapters, 'cryptoProvider'>,
   credential: Credential,

@@ -1,13 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { removeFragment } from '@/utils/url';
+
 import { selectLifecycleState } from '../device/selectors';
 import { selectPrivateTaskPageUrls } from '../downloads/selectors';
 import { selectLockedMediaRecords } from '../library/selectors';
 import type { RootState } from '../types';
-
-function removeFragment(url: string): string {
-  return url.split('#')[0];
-}
 
 const selectLockedSourceUrls = createSelector(
   [selectLockedMediaRecords],

@@ -46,3 +46,16 @@ test('keeps the record of media that cannot be deleted', async () => {
 
   expect(selectMediaRecords(store.getState())).toMatchObject([{ id: 'clip' }]);
 });
+
+test('a kill after the media is deleted leaves a record that is marked missing', async () => {
+  const { store, killAt, restartApp } = await openWithTwoFiles();
+  killAt('deletePath', /clip\.jpg/);
+
+  await store.dispatch(deleteMediaFiles(['clip']));
+
+  const state = (await restartApp()).store.getState();
+  expect(selectMediaRecords(state)).toMatchObject([
+    { id: 'clip', isMissing: true },
+    { id: 'other' },
+  ]);
+});

@@ -61,6 +61,17 @@ describe('attachSubtitleFile', () => {
     ]);
   });
 
+  test('leaves no partial file on a full disk', async () => {
+    const { store, fileSystem } = await openWithDocument();
+    fileSystem.setFreeBytes(0);
+
+    await expect(store.dispatch(attachSubtitleFile('clip'))).rejects.toThrow(
+      'ENOSPC',
+    );
+
+    expect(fileSystem.listNames('media')).toEqual(['clip.mp4', 'clip.jpg']);
+  });
+
   test('resolves to false on Cancel', async () => {
     const { store, documentPicker } = await openWithDocument();
     documentPicker.nextDocument = undefined;

@@ -52,7 +52,12 @@ export const attachSubtitleFile =
       sanitizeMediaName(splitExtension(document.name).stem),
       selectSubtitleTracks(getState(), mediaFileId).map(track => track.label),
     );
-    adapters.fileSystem.writeFile(path, bytes);
+    try {
+      adapters.fileSystem.writeFile(path, bytes);
+    } catch (error) {
+      adapters.fileSystem.deletePath(path);
+      throw error;
+    }
     dispatch(subtitleTrackAttached({ id, mediaFileId, label, format, path }));
     await flushState();
     return true;

@@ -60,6 +60,17 @@ describe('10 s into a 30 s lockout', () => {
     expect(getRemainingLockoutMs(app)).toBe(60_000);
   });
 
+  test('the lockout ends after 20 s with the screen off and timers stopped', async () => {
+    const { appLifecycle, uptimeClock } = app.adapters;
+    appLifecycle.setState('background');
+    uptimeClock.setUptimeMs((await uptimeClock.getUptimeMs()) + 20_000);
+
+    appLifecycle.setState('active');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getRemainingLockoutMs(app)).toBeUndefined();
+  });
+
   test('a restart leaves 20 s', async () => {
     expect(getRemainingLockoutMs(await startLockerStore(app.adapters))).toBe(
       20_000,

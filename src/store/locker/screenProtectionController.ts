@@ -1,3 +1,5 @@
+import { ignoreRejection } from '@/utils/ignoreRejection';
+
 import { selectHasVisitedPrivateSource } from '../browser/privacySelectors';
 import { selectLifecycleState } from '../device/selectors';
 import { observeStore } from '../observeStore';
@@ -25,10 +27,9 @@ export const startScreenProtectionController: StartController = (
   let releaseTimer: ReturnType<typeof setTimeout> | undefined;
 
   function applyProtection(): void {
-    adapters.screenProtection
-      .setEnabled(selectIsScreenProtected(store.getState()))
-      // Without a window nothing can be captured, and the next lifecycle change tries again.
-      .catch(() => {});
+    const isEnabled = selectIsScreenProtected(store.getState());
+    // Without a window nothing can be captured, and the next lifecycle change tries again.
+    ignoreRejection(adapters.screenProtection.setEnabled(isEnabled));
   }
 
   function scheduleRelease(canRelease: boolean): void {

@@ -1,6 +1,6 @@
 import { buildPlayerSource } from '@/services/playback/buildPlayerSource';
-import { getResumePositionMs } from '@/services/playback/getResumePositionMs';
 import { getAdjacentQueueId } from '@/services/playback/getAdjacentQueueId';
+import { getResumePositionMs } from '@/services/playback/getResumePositionMs';
 import type { MediaFile } from '@/types/library';
 import type { PlaybackSession } from '@/types/playback';
 
