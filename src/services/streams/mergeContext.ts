@@ -2,7 +2,7 @@ import type { FileSystem } from '@/types/adapters/fileSystem';
 import { throwIfAborted } from '@/utils/abort';
 
 /** Leaves room for the longest uninterruptible step within a 50 ms budget. */
-const TIME_SLICE_MS = 16;
+const TIME_SLICE_MS = 10;
 
 export interface MergeContext {
   fileSystem: FileSystem;

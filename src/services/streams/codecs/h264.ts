@@ -1,6 +1,6 @@
 import { findStartCodes } from './findStartCodes';
 import type { ScannedFrame, ScanResult } from './frameScanner';
-import { joinNalUnits } from './nalUnits';
+import { joinNalUnits, replaceStartCodes } from './nalUnits';
 
 const START_CODE_LENGTH = 3;
 const RECOVERY_POINT_SEI = 6;
@@ -63,12 +63,12 @@ function marksEntryPoint(unit: Uint8Array): boolean {
 function toFrame(units: Uint8Array[], offset: number): ScannedFrame {
   return {
     offset,
-    data: joinNalUnits(units),
+    data: replaceStartCodes(units) ?? joinNalUnits(units),
     isKey: units.some(isIntraSlice) && units.some(marksEntryPoint),
   };
 }
 
-/** Finds the access units of an Annex B stream, and converts each to length-prefixed NAL units. */
+/** Finds the access units of an Annex B stream, and converts each to length-prefixed NAL units. Overwrites their bytes. */
 export function scanH264Frames(bytes: Uint8Array, isEnd: boolean): ScanResult {
   const frames: ScannedFrame[] = [];
   const offsets = findStartCodes(bytes);

@@ -3,6 +3,7 @@ import { sumBy } from '@/utils/sumBy';
 import { readUint } from '../../media/binary';
 
 const DEFAULT_PREFIX_LENGTH = 4;
+const LONG_START_CODE = 0x00000001;
 
 /** Joins NAL units, each after its big-endian length, as MP4 stores them (ISO/IEC 14496-15, 4.3.2). */
 export function joinNalUnits(
@@ -21,6 +22,30 @@ export function joinNalUnits(
     offset += unit.length;
   }
   return bytes;
+}
+
+/**
+ * Gives the result of joinNalUnits without a copy, by overwriting the 4-byte start code before
+ * each unit. Returns undefined when units, which share a buffer, are separated by anything else.
+ */
+export function replaceStartCodes(units: Uint8Array[]): Uint8Array | undefined {
+  const view = new DataView(units[0].buffer);
+  const start = units[0].byteOffset - DEFAULT_PREFIX_LENGTH;
+  let end = start;
+  for (const { byteOffset, length } of units) {
+    if (
+      end < 0 ||
+      byteOffset !== end + DEFAULT_PREFIX_LENGTH ||
+      view.getUint32(end) !== LONG_START_CODE
+    ) {
+      return undefined;
+    }
+    end = byteOffset + length;
+  }
+  for (const { byteOffset, length } of units) {
+    view.setUint32(byteOffset - DEFAULT_PREFIX_LENGTH, length);
+  }
+  return new Uint8Array(view.buffer, start, end - start);
 }
 
 /** Reverses joinNalUnits, for the first maxCount units. */
