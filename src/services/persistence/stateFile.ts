@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { STATE_DIRECTORY } from '@/constants/directories';
 import type { FileSystem } from '@/types/adapters/fileSystem';

@@ -3,6 +3,7 @@ import { startPlaybackStore } from '@dev/testing/startPlaybackStore';
 import { moveMediaFiles } from '../library/moveMediaFiles';
 import { selectMediaRecordById } from '../library/selectors';
 import { lockerClosed, lockerOpened } from '../locker/slice';
+import { observeStore } from '../observeStore';
 import { settingsChanged } from '../settings/slice';
 import {
   selectIsPlayerOpen,
@@ -23,7 +24,10 @@ beforeEach(async () => {
   store.dispatch(lockerOpened());
 });
 
-afterEach(() => closeStore());
+afterEach(() => {
+  jest.restoreAllMocks();
+  return closeStore();
+});
 
 describe.each(['video', 'audio'])('a locked %s file', id => {
   test('gets no background play, also after a file that had it', () => {
@@ -92,4 +96,18 @@ test('a Library file keeps playing when the Locker closes', () => {
   store.dispatch(lockerClosed());
 
   expect(selectIsPlaying(store.getState())).toBe(true);
+});
+
+test('relocking saves the position once when each action has a new timestamp', () => {
+  store.dispatch(startSession('video'));
+  const handleLibraryChange = jest.fn();
+  observeStore(store, state => state.library, handleLibraryChange);
+  let timeMs = 0;
+  jest
+    .spyOn(Date.prototype, 'toISOString')
+    .mockImplementation(() => String(timeMs++));
+
+  store.dispatch(lockerClosed());
+
+  expect(handleLibraryChange).toHaveBeenCalledTimes(1);
 });

@@ -103,3 +103,15 @@ export const selectQueueIndex = createSelector(
   [selectPlaybackSession],
   session => session?.queueIds.indexOf(session.mediaFileId) ?? 0,
 );
+
+/** Returns position 0 once the file has ended, and undefined without a session or after a failure. */
+export function selectPositionToSave(
+  state: RootState,
+): PlaybackPosition | undefined {
+  const mediaFileId = selectCurrentMediaFileId(state);
+  if (mediaFileId === undefined || selectPlaybackFailure(state)) {
+    return undefined;
+  }
+  const hasEnded = selectPlaybackStatus(state) === 'ended';
+  return { mediaFileId, positionMs: hasEnded ? 0 : selectPositionMs(state) };
+}

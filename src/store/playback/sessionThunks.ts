@@ -5,12 +5,14 @@ import type { MediaFile } from '@/types/library';
 import type { PlaybackSession } from '@/types/playback';
 
 import { selectVisibleMediaFileById } from '../library/selectors';
+import { playbackPositionSaved } from '../library/slice';
 import type { AppThunk, RootState } from '../types';
 import {
   selectNextQueueId,
   selectPlaybackFailure,
   selectPlaybackSession,
   selectPositionMs,
+  selectPositionToSave,
   selectRepeatMode,
 } from './selectors';
 import { fileStarted, queueChanged, sessionEnded } from './slice';
@@ -59,10 +61,15 @@ const startFile =
 export const endSession =
   (): AppThunk =>
   (dispatch, getState, { adapters }) => {
-    if (selectPlaybackSession(getState())) {
-      adapters.mediaPlayer.releasePlayer();
-      dispatch(savePosition());
-      dispatch(sessionEnded());
+    if (!selectPlaybackSession(getState())) {
+      return;
+    }
+    const position = selectPositionToSave(getState());
+    adapters.mediaPlayer.releasePlayer();
+    // The session ends first, because saving changes the library, which runs dropUnavailableFiles.
+    dispatch(sessionEnded());
+    if (position) {
+      dispatch(playbackPositionSaved(position));
     }
   };
 

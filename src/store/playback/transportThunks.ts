@@ -4,25 +4,20 @@ import { playbackPositionSaved } from '../library/slice';
 import type { AppThunk } from '../types';
 import {
   selectCheckpoint,
-  selectCurrentMediaFileId,
   selectDurationMs,
   selectIsPlaying,
-  selectPlaybackFailure,
   selectPlaybackStatus,
   selectPositionMs,
+  selectPositionToSave,
 } from './selectors';
 import { positionChanged, speedChanged, statusChanged } from './slice';
 
-/** Stores the current position as the file's lastPositionMs; 0 once the file has ended. */
+/** Stores the current position as the file's lastPositionMs. */
 export const savePosition = (): AppThunk => (dispatch, getState) => {
-  const state = getState();
-  const mediaFileId = selectCurrentMediaFileId(state);
-  if (mediaFileId === undefined || selectPlaybackFailure(state)) {
-    return;
+  const position = selectPositionToSave(getState());
+  if (position) {
+    dispatch(playbackPositionSaved(position));
   }
-  const hasEnded = selectPlaybackStatus(state) === 'ended';
-  const positionMs = hasEnded ? 0 : selectPositionMs(state);
-  dispatch(playbackPositionSaved({ mediaFileId, positionMs }));
 };
 
 /** Stores the checkpoint that a kill or a player error left as its file's lastPositionMs. */
