@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import path from 'node:path';
 
 import { isTaskUnfinished } from '@/services/downloads/taskState';
@@ -7,6 +8,7 @@ import { selectAllTasks, selectTaskById } from '@/store/downloads/selectors';
 import { retryDownload } from '@/store/downloads/taskThunks';
 import { selectMediaRecordById } from '@/store/library/selectors';
 import type { Runtime } from '@/store/startRuntime';
+import type { RootState } from '@/store/types';
 import { waitForState } from '@/store/waitForState';
 import type { MediaCandidate } from '@/types/candidate';
 import type { DownloadErrorCode, DownloadState } from '@/types/download';
@@ -16,6 +18,29 @@ export interface DownloadOutcome {
   errorCode: DownloadErrorCode | null;
   /** Absolute. */
   filePath: string | null;
+}
+
+function getFilePath(
+  state: RootState,
+  taskId: string,
+  outputDirectory: string,
+): string | null {
+  const mediaFile = selectMediaRecordById(state, taskId);
+  return mediaFile ? path.resolve(outputDirectory, mediaFile.path) : null;
+}
+
+/** Returns the id of an earlier run's task for url, unless its completed file has been deleted. */
+function findEarlierTaskId(
+  state: RootState,
+  url: string,
+  outputDirectory: string,
+): string | undefined {
+  return selectAllTasks(state).find(
+    task =>
+      task.sourceUrl === url &&
+      (task.state !== 'completed' ||
+        fs.existsSync(getFilePath(state, task.id, outputDirectory) ?? '')),
+  )?.id;
 }
 
 /**
@@ -30,9 +55,7 @@ export async function downloadCandidate(
   await startupCompletion;
   const [variant] = candidate.variants;
   const taskId =
-    selectAllTasks(store.getState()).find(
-      task => task.sourceUrl === variant.url,
-    )?.id ??
+    findEarlierTaskId(store.getState(), variant.url, outputDirectory) ??
     store.dispatch(enqueueDownload({ candidate, variant, isPrivate: false }));
   store.dispatch(retryDownload(taskId));
 
@@ -41,13 +64,12 @@ export async function downloadCandidate(
     state => !isTaskUnfinished(selectTaskById(state, taskId)!),
   );
   const task = selectTaskById(finalState, taskId)!;
-  const mediaFile = selectMediaRecordById(finalState, taskId);
   if (task.errorCode) {
     console.error(getFailureMessage(task));
   }
   return {
     state: task.state,
     errorCode: task.errorCode ?? null,
-    filePath: mediaFile ? path.resolve(outputDirectory, mediaFile.path) : null,
+    filePath: getFilePath(finalState, taskId, outputDirectory),
   };
 }

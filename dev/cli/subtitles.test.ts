@@ -6,7 +6,7 @@ import { getDemoClipPath } from '../testing/readDemoClip';
 function runCommand(filePath) {
   const { status, stdout } = spawnSync(
     process.execPath,
-    ['--import', 'tsx', path.join(__dirname, 'subtitles.ts'), filePath],
+    [path.join(__dirname, 'run.js'), 'subtitles', filePath],
     { encoding: 'utf8' },
   );
   return { status, output: JSON.parse(stdout) };
