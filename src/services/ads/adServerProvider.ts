@@ -1,5 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { AdProvider } from '@/types/adapters/ads';
 import type { HttpClient } from '@/types/adapters/downloads';

@@ -22,11 +22,11 @@ interface DownloadJob {
   onArtworkSaved(path: string): void;
 }
 
-/** Runs downloads that share the hosts' connections, the free space and the turn to merge. */
+/** Runs downloads that share the hosts' connections, the free space and the merge mutex. */
 export interface DownloadEngine {
   /** Resolves to complete, verified files in job.directory. An abort keeps what has arrived. */
   runDownload(job: DownloadJob): Promise<DownloadedMedia & Sidecars>;
-  /** While true, every remaining segment is handed to the system at once. */
+  /** While true, every remaining segment is submitted to the system at once. */
   setSuspending(isSuspending: boolean): void;
 }
 
@@ -34,19 +34,20 @@ export function createDownloadEngine(adapters: EngineAdapters): DownloadEngine {
   const connectionPool = createConnectionPool();
   const mergeMutex = new Mutex();
   const runningJobs = new Set<DownloadJob>();
-  const jobsWithSpace = new Set<DownloadJob>();
+  const jobsWithReservation = new Set<DownloadJob>();
 
   function reserveSpace(job: DownloadJob): void {
-    jobsWithSpace.add(job);
-    const requiredBytes = sumBy([...jobsWithSpace], ({ progressTracker }) =>
-      progressTracker.getRemainingBytes(),
+    jobsWithReservation.add(job);
+    const requiredBytes = sumBy(
+      [...jobsWithReservation],
+      ({ progressTracker }) => progressTracker.getRemainingBytes(),
     );
     const shortfallBytes = getSpaceShortfall(
       adapters.fileSystem,
       requiredBytes,
     );
     if (shortfallBytes > 0) {
-      jobsWithSpace.delete(job);
+      jobsWithReservation.delete(job);
       throw new DownloadError(
         { errorCode: 'no_space', shortfallBytes },
         `free space is ${shortfallBytes} bytes short`,
@@ -106,7 +107,7 @@ export function createDownloadEngine(adapters: EngineAdapters): DownloadEngine {
         );
       } finally {
         runningJobs.delete(job);
-        jobsWithSpace.delete(job);
+        jobsWithReservation.delete(job);
         if (runningJobs.size === 0) {
           connectionPool.resetLimits();
         }

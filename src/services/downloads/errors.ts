@@ -11,7 +11,7 @@ export class DownloadError extends Error {
   }
 }
 
-/** A transfer's length differs from that of its Range header; only a probe can tell why. */
+/** A transfer's length differs from that of its Range header; only a probe can determine the cause. */
 export class RangeMismatchError extends Error {
   override readonly name: string = 'RangeMismatchError';
 }

@@ -2,11 +2,14 @@ import { runInAbortScope } from '@/utils/abort';
 
 import type { DownloadSession } from './session';
 
-/** Resolves to true when it knows that the work of all workers is complete. */
-export type Worker = (session: DownloadSession) => Promise<boolean>;
+/** A worker calls completeAll when no work remains for any worker, which ends the idle ones. */
+export type Worker = (
+  session: DownloadSession,
+  completeAll: () => void,
+) => Promise<void>;
 
 /**
- * Runs workers concurrently. The first that rejects or reports completion aborts the others.
+ * Runs workers concurrently. The first that rejects aborts the others.
  * Settles only after all have stopped, so that none writes a file afterwards.
  */
 export function runWorkers(
@@ -18,12 +21,14 @@ export function runWorkers(
     const errors: unknown[] = [];
     let isComplete = false;
 
+    function completeAll(): void {
+      isComplete = true;
+      controller.abort();
+    }
+
     async function runWorker(worker: Worker): Promise<void> {
       try {
-        if (await worker(workerSession)) {
-          isComplete = true;
-          controller.abort();
-        }
+        await worker(workerSession, completeAll);
       } catch (error) {
         errors.push(error);
         controller.abort();

@@ -24,7 +24,7 @@ export interface DownloadSession {
   redirectingHosts: Set<string>;
   /** The bytes received by earlier runs, which iOS does not show on disk. */
   resumedBytes: number;
-  /** Throws no_space unless the rest of this task fits beside that of the other running tasks. */
+  /** Throws no_space unless the remaining bytes of this task and of the other running tasks fit on the disk. */
   reserveSpace(): void;
 }
 

@@ -8,11 +8,11 @@ export function getTaskDirectory(taskId: string): string {
   return `${DOWNLOADS_DIRECTORY}/${taskId}`;
 }
 
-export function deleteUnusedTaskDirectories(
+export async function deleteUnusedTaskDirectories(
   fileSystem: FileSystem,
   isUsed: (taskId: string) => boolean,
-): void {
-  for (const taskId of fileSystem.listNames(DOWNLOADS_DIRECTORY)) {
+): Promise<void> {
+  for (const taskId of await fileSystem.listNamesAsync(DOWNLOADS_DIRECTORY)) {
     if (!isUsed(taskId)) {
       fileSystem.deletePath(getTaskDirectory(taskId));
     }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '@/constants/locker';
 import type { LockerAdapters } from '@/types/adapters/locker';

@@ -2,6 +2,7 @@ import { createDownloadEngine } from '@/services/downloads/downloadEngine';
 import { planQueueTransitions } from '@/services/downloads/queuePolicy';
 import { deleteUnusedTaskDirectories } from '@/services/downloads/taskDirectory';
 import { isTaskUnfinished } from '@/services/downloads/taskState';
+import { ignoreRejection } from '@/utils/ignoreRejection';
 
 import { selectLifecycleState, selectNetworkState } from '../device/selectors';
 import { observeStore } from '../observeStore';
@@ -46,7 +47,9 @@ export const startQueueController: StartController = (store, { adapters }) => {
     }
     runner.syncRuns();
     engine.setSuspending(selectIsSuspending(state, adapters.platform));
-    deleteUnusedTaskDirectories(adapters.fileSystem, isDirectoryUsed);
+    ignoreRejection(
+      deleteUnusedTaskDirectories(adapters.fileSystem, isDirectoryUsed),
+    );
   }
 
   const unsubscribeFunctions = [
@@ -61,6 +64,6 @@ export const startQueueController: StartController = (store, { adapters }) => {
     isStopped = true;
     unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
     await runner.stopRuns();
-    deleteUnusedTaskDirectories(adapters.fileSystem, isDirectoryUsed);
+    await deleteUnusedTaskDirectories(adapters.fileSystem, isDirectoryUsed);
   };
 };

@@ -2,13 +2,18 @@ import type { FileSystem } from '@/types/adapters/fileSystem';
 
 import { RestartError } from '../errors';
 import { assertNotTextDocument } from '../mediaAssertions';
-import { downloadRanges, openRangeDownload } from '../ranges/downloadRanges';
+import { downloadRanges } from '../ranges/downloadRanges';
+import { openRangeDownload } from '../ranges/rangeDownload';
 import { type ProbedFile, probeRemoteFile } from '../requests/remoteFile';
 import type { DownloadSession } from '../session';
 import { commitFile, getWorkPaths, type WorkPaths } from '../workPaths';
 import { downloadSequentially } from './downloadSequentially';
+import {
+  assertSamplesMatch,
+  fetchSamples,
+  type FileSample,
+} from './fileSamples';
 import { isFileTruncated } from './isFileTruncated';
-import { verifyFile } from './verifyFile';
 
 const MIN_PARALLEL_BYTES = 8_000_000;
 const CONNECTIONS_PER_FILE = 8;
@@ -45,8 +50,16 @@ async function downloadInParallel(
     latencyMs: file.latencyMs,
   });
   session.reserveSpace();
-  await downloadRanges(session, download);
-  await verifyFile(session, file, paths.dataPath, download.responseRanges);
+  let samples: FileSample[] = [];
+  await downloadRanges(session, download, async workerSession => {
+    samples = await fetchSamples(
+      workerSession,
+      file,
+      extent.length,
+      download.responseRanges,
+    );
+  });
+  assertSamplesMatch(session, paths.dataPath, samples);
 }
 
 async function downloadWhole(
@@ -56,32 +69,35 @@ async function downloadWhole(
 ): Promise<void> {
   const { fileSystem, platform } = session.adapters;
   const storedBytes = fileSystem.getFileSize(paths.dataPath);
-  const hiddenBytes = platform === 'ios' ? session.resumedBytes : 0;
+  const systemStoredBytes = platform === 'ios' ? session.resumedBytes : 0;
   session.progressTracker.setStoredBytes(
     paths.path,
-    storedBytes ?? hiddenBytes,
+    storedBytes ?? systemStoredBytes,
     file.sizeBytes,
   );
   session.reserveSpace();
 
   const resumeMode = file.supportsRange ? 'always' : 'never';
-  const [firstResumeOffset] =
+  const firstResumeOffset =
     storedBytes && storedBytes === file.sizeBytes
-      ? [storedBytes]
+      ? storedBytes
       : await downloadSequentially(session, { file, paths, resumeMode });
 
+  const sizeBytes = fileSystem.getFileSize(paths.dataPath) ?? 0;
   // Without a length, a connection that closes early looks like the end of the body.
   const isComplete =
     file.sizeBytes === undefined
       ? !isFileTruncated(fileSystem, paths.dataPath)
-      : fileSystem.getFileSize(paths.dataPath) === file.sizeBytes;
+      : sizeBytes === file.sizeBytes;
   if (!isComplete) {
     throw new RestartError('file_changed');
   }
   if (firstResumeOffset) {
-    await verifyFile(session, file, paths.dataPath, [
-      { offset: 0, length: firstResumeOffset },
+    const firstResponse = { offset: 0, length: firstResumeOffset };
+    const samples = await fetchSamples(session, file, sizeBytes, [
+      firstResponse,
     ]);
+    assertSamplesMatch(session, paths.dataPath, samples);
   }
 }
 
@@ -104,26 +120,28 @@ export async function downloadFile(
       file.supportsRange &&
       (file.sizeBytes ?? 0) >= MIN_PARALLEL_BYTES;
     try {
-      await (isParallel ? downloadInParallel : downloadWhole)(
-        session,
-        file,
-        paths,
-      );
+      if (isParallel) {
+        await downloadInParallel(session, file, paths);
+      } else {
+        await downloadWhole(session, file, paths);
+      }
       commitFile(fileSystem, paths);
       return;
     } catch (error) {
       if (!(error instanceof RestartError)) {
         throw error;
       }
-      // The stored bytes are kept when a login page has taken the file's place.
+      // The stored bytes are kept when the server now answers with a login page.
       file = await probeRemoteFile(session, file.url);
       assertNotTextDocument(file.leadingBytes);
       fileSystem.deletePath(paths.directory);
       if (restartCount === MAX_RESTART_COUNT) {
         throw error;
       }
-      // A version that keeps changing can be downloaded only in one response.
-      allowsRanges &&= error.reason === 'file_changed' && restartCount === 0;
+      // A file whose version keeps changing can be downloaded only in one response.
+      if (error.reason === 'range_ignored' || restartCount > 0) {
+        allowsRanges = false;
+      }
     }
   }
 }

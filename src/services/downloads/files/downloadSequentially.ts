@@ -13,7 +13,11 @@ import type { WorkPaths } from '../workPaths';
 interface SequentialJob {
   file: RemoteFile;
   paths: WorkPaths;
-  /** "always" also resumes on iOS; "when_stored" starts with a segment transfer; "never" restarts. */
+  /**
+   * "always": every transfer is resumable, also from the partial data that iOS keeps.
+   * "when_stored": only bytes at dataPath are resumed; a first transfer is a segment transfer.
+   * "never": every transfer starts at offset 0.
+   */
   resumeMode: 'always' | 'when_stored' | 'never';
   /** True when HTTP 404 means that there is nothing to download. */
   isOptional?: boolean;
@@ -23,16 +27,16 @@ function hasStatus(error: unknown, status: number): boolean {
   return error instanceof HttpStatusError && error.status === status;
 }
 
-/** Downloads file to dataPath over one connection. Resolves to the offsets at which it resumed. */
+/** Downloads file to dataPath over one connection. Resolves to the offset at which it first resumed, if it did. */
 export async function downloadSequentially(
   session: DownloadSession,
   { file, paths, resumeMode, isOptional }: SequentialJob,
-): Promise<number[]> {
+): Promise<number | undefined> {
   const {
     adapters: { fileSystem },
     progressTracker,
   } = session;
-  const resumeOffsets: number[] = [];
+  let firstResumeOffset: number | undefined;
 
   async function attemptTransfer(previousError: unknown): Promise<void> {
     // 416 answers a resume at or beyond the end of the file.
@@ -42,7 +46,7 @@ export async function downloadSequentially(
     const offset = fileSystem.getFileSize(paths.dataPath) ?? 0;
     const isPartial = offset > 0;
     if (isPartial) {
-      resumeOffsets.push(offset);
+      firstResumeOffset ??= offset;
       progressTracker.setStoredBytes(paths.path, offset);
     }
     if (await isProbeNeeded(session, file, previousError)) {
@@ -68,5 +72,5 @@ export async function downloadSequentially(
       fileSystem.deletePath(paths.dataPath);
     }),
   );
-  return resumeOffsets;
+  return firstResumeOffset;
 }

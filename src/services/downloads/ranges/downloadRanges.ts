@@ -3,47 +3,15 @@ import { runInAbortScope } from '@/utils/abort';
 import { waitForDelay } from '@/utils/waitForDelay';
 
 import { RangeMismatchError, RestartError } from '../errors';
-import {
-  isProbeNeeded,
-  probeRange,
-  type RemoteFile,
-} from '../requests/remoteFile';
+import { isProbeNeeded, probeRange } from '../requests/remoteFile';
 import { runRequest } from '../requests/runRequest';
-import { runWorkers } from '../runWorkers';
+import { runWorkers, type Worker } from '../runWorkers';
 import type { DownloadSession } from '../session';
-import type { WorkPaths } from '../workPaths';
-import { openPartStore, type PartStore } from './partStore';
-import { getMissingRanges } from './rangePlan';
-import {
-  createRangeQueue,
-  type RangeClaim,
-  type RangeQueue,
-} from './rangeQueue';
+import { getReceivedBytes, type RangeDownload } from './rangeDownload';
+import type { RangeClaim } from './rangeQueue';
 import { transferRange } from './transferRange';
 
 const IDLE_POLL_INTERVAL_MS = 50;
-
-interface RangeJob {
-  file: RemoteFile;
-  /** The part of file to download. Offsets in the queue and the part store are relative to it. */
-  extent: ByteRange;
-  paths: WorkPaths;
-  connectionCount: number;
-  latencyMs?: number;
-}
-
-interface RangeDownload extends RangeJob {
-  queue: RangeQueue;
-  partStore: PartStore;
-  /** The longest range that the server sends whole. */
-  maxRequestBytes: number;
-  /** What each response has stored, in the order of the requests. */
-  responseRanges: ByteRange[];
-}
-
-function getReceivedBytes({ extent, queue }: RangeDownload): number {
-  return extent.length - queue.getRemainingBytes();
-}
 
 function getRequestRange(
   download: RangeDownload,
@@ -55,7 +23,7 @@ function getRequestRange(
   };
 }
 
-/** Checks that the server still serves ranges, and learns whether it shortens them. */
+/** Checks that the server still serves ranges, and records whether it shortens them. */
 async function probeClaim(
   session: DownloadSession,
   download: RangeDownload,
@@ -63,6 +31,7 @@ async function probeClaim(
   previousError: unknown,
 ): Promise<void> {
   const range = getRequestRange(download, claim);
+  // Only a request for the whole range shows a shortened reply. One byte of the body is read.
   const length = previousError instanceof RangeMismatchError ? range.length : 1;
   const { supportsRange, servedLength = 0 } = await probeRange(
     session,
@@ -110,6 +79,7 @@ async function transferNextRange(
       },
     });
   } catch (error) {
+    // A split aborts the transfer on purpose.
     if (!claim.isSplit) {
       throw error;
     }
@@ -119,68 +89,54 @@ async function transferNextRange(
   }
 }
 
-async function runConnection(
-  session: DownloadSession,
-  download: RangeDownload,
-): Promise<boolean> {
-  const { file, queue, latencyMs = 0 } = download;
-  while (queue.getRemainingBytes() > 0) {
-    if (queue.hasPendingRange()) {
-      await runRequest(session, file.finalUrl ?? file.url, previousError =>
-        runInAbortScope(session.signal, controller =>
-          transferNextRange(session, download, controller, previousError),
-        ),
-      );
-    } else {
-      queue.splitSlowestRange(latencyMs);
-      await waitForDelay(IDLE_POLL_INTERVAL_MS, session.signal);
-    }
-  }
-  return false;
-}
-
-/** Reads what earlier runs have stored for job, and reports it as progress. */
-export function openRangeDownload(
-  session: DownloadSession,
-  job: RangeJob,
-): RangeDownload {
-  const { extent, paths, connectionCount } = job;
-  const partStore = openPartStore(
-    session.adapters.fileSystem,
-    paths.directory,
-    paths.dataPath,
-  );
-  const responseRanges = partStore.getStoredRanges();
-  const missingRanges = getMissingRanges(responseRanges, extent.length);
-  const queue = createRangeQueue(missingRanges, connectionCount);
-  const download = {
-    ...job,
-    partStore,
-    queue,
-    responseRanges,
-    maxRequestBytes: Infinity,
-  };
-  session.progressTracker.setStoredBytes(
-    paths.path,
-    getReceivedBytes(download),
-    extent.length,
-  );
-  return download;
-}
-
-/** Requests the missing ranges and assembles them at the download's dataPath. */
-export function downloadRanges(
+function transferRanges(
   session: DownloadSession,
   download: RangeDownload,
 ): Promise<void> {
-  const { partStore, extent, connectionCount } = download;
+  const { file, queue, connectionCount, latencyMs = 0 } = download;
+
+  const runConnection: Worker = async (workerSession, completeAll) => {
+    while (!queue.isComplete()) {
+      if (queue.hasPendingRange()) {
+        await runRequest(
+          workerSession,
+          file.finalUrl ?? file.url,
+          previousError =>
+            runInAbortScope(workerSession.signal, controller =>
+              transferNextRange(
+                workerSession,
+                download,
+                controller,
+                previousError,
+              ),
+            ),
+        );
+      } else {
+        queue.splitSlowestRange(latencyMs);
+        await waitForDelay(IDLE_POLL_INTERVAL_MS, workerSession.signal);
+      }
+    }
+    completeAll();
+  };
+
+  return runWorkers(session, Array(connectionCount).fill(runConnection));
+}
+
+/**
+ * Requests the missing ranges and assembles them at the download's dataPath.
+ * onTransferred runs after the last response, while the last parts are still being appended.
+ */
+export function downloadRanges(
+  session: DownloadSession,
+  download: RangeDownload,
+  onTransferred?: (session: DownloadSession) => Promise<void>,
+): Promise<void> {
+  const { partStore, extent } = download;
   return runWorkers(session, [
-    workerSession =>
-      partStore.assembleParts(workerSession, extent.length).then(() => true),
-    ...Array.from(
-      { length: connectionCount },
-      () => (workerSession: DownloadSession) =>
-        runConnection(workerSession, download),
-    ),
+    workerSession => partStore.assembleParts(workerSession, extent.length),
+    async workerSession => {
+      await transferRanges(workerSession, download);
+      await onTransferred?.(workerSession);
+    },
   ]);
 }

@@ -23,7 +23,7 @@ export interface PartStore {
   createPartPath(offset: number): string;
   /** Records that the transfer to path is receiving its range, and not a whole other body. */
   markVerified(path: string): void;
-  /** Takes over the file of a stopped transfer. Returns its length; 0 when it is unverified. */
+  /** Registers the file of a stopped transfer. Returns its length; 0 when it is unverified. */
   addPart(path: string, offset: number): number;
   /** Appends parts as they are added; resolves when the file at dataPath has sizeBytes. */
   assembleParts(session: DownloadSession, sizeBytes: number): Promise<void>;
@@ -67,8 +67,8 @@ export function openPartStore(
     } else {
       // An interrupted append has already copied the start of the part.
       const offset = assembledBytes - part.offset;
-      const rest = { offset, length: part.length - offset };
-      await appendByteRange(session, part.path, rest, dataPath);
+      const remainder = { offset, length: part.length - offset };
+      await appendByteRange(session, part.path, remainder, dataPath);
     }
     parts.delete(part);
     deletePart(part.path);
@@ -90,8 +90,8 @@ export function openPartStore(
     markVerified: path => fileSystem.writeFile(path + VERIFIED_SUFFIX, ''),
     addPart,
     async assembleParts(session, sizeBytes) {
-      let assembledBytes: number;
-      while ((assembledBytes = getAssembledBytes()) < sizeBytes) {
+      while (getAssembledBytes() < sizeBytes) {
+        const assembledBytes = getAssembledBytes();
         const part = [...parts].find(({ offset }) => offset <= assembledBytes);
         if (part) {
           await appendPart(session, part);

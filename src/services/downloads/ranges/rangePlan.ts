@@ -23,6 +23,7 @@ export function getMissingRanges(
   storedRanges: ByteRange[],
   sizeBytes: number,
 ): ByteRange[] {
+  // The empty range at sizeBytes makes the end of the file a gap like any other.
   const boundaries = [...storedRanges, { offset: sizeBytes, length: 0 }].sort(
     (first, second) => first.offset - second.offset,
   );
@@ -71,7 +72,7 @@ export function splitRanges(
   );
 }
 
-/** Returns the transfer that would end last, if sharing its rest between idle connections pays. */
+/** Returns the transfer that would end last, if splitting its remainder between idle connections saves time. */
 export function selectTransferToSplit<Transfer extends RangeProgress>(
   transfers: Transfer[],
   nowMs: number,

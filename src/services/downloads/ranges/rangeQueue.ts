@@ -1,4 +1,5 @@
 import type { ByteRange } from '@/types/http';
+import { sumBy } from '@/utils/sumBy';
 
 import {
   type RangeProgress,
@@ -8,23 +9,25 @@ import {
 } from './rangePlan';
 
 export interface RangeClaim extends RangeProgress {
-  /** True once the transfer has been stopped so that idle connections can share its rest. */
+  /** True once the transfer has been stopped so that idle connections can share its remainder. */
   isSplit: boolean;
   stopTransfer(): void;
 }
 
-/** Hands the missing ranges of one file to its connections, lowest offset first. */
+/** Assigns the missing ranges of one file to its connections, lowest offset first. */
 export interface RangeQueue {
+  /** True once every range is stored and released. */
+  isComplete(): boolean;
   hasPendingRange(): boolean;
   claimRange(stopTransfer: () => void): RangeClaim | undefined;
   /** Ends claim; whatever follows its first storedBytes becomes pending again. */
   releaseRange(claim: RangeClaim, storedBytes: number): void;
-  /** Stops the slowest transfer if splitting it pays, given the latencyMs of a new request. */
+  /** Stops the slowest transfer if splitting it saves time, given the latencyMs of a new request. */
   splitSlowestRange(latencyMs: number): void;
   getRemainingBytes(): number;
 }
 
-function getRest(
+function getRemainder(
   { offset, length }: ByteRange,
   skippedBytes: number,
 ): ByteRange {
@@ -40,6 +43,7 @@ export function createRangeQueue(
   let missingBytes = sumLengths(missingRanges);
 
   return {
+    isComplete: () => missingBytes <= 0,
     hasPendingRange: () => pendingRanges.length > 0,
     claimRange(stopTransfer) {
       const range = pendingRanges.shift();
@@ -59,10 +63,10 @@ export function createRangeQueue(
     releaseRange(claim, storedBytes) {
       claims.delete(claim);
       missingBytes -= storedBytes;
-      const rest = getRest(claim.range, storedBytes);
-      if (rest.length > 0) {
-        const shareCount = claim.isSplit ? connectionCount - claims.size : 1;
-        pendingRanges.unshift(...splitRanges([rest], shareCount));
+      const remainder = getRemainder(claim.range, storedBytes);
+      if (remainder.length > 0) {
+        const partCount = claim.isSplit ? connectionCount - claims.size : 1;
+        pendingRanges.unshift(...splitRanges([remainder], partCount));
       }
     },
     splitSlowestRange(latencyMs) {
@@ -73,9 +77,6 @@ export function createRangeQueue(
       }
     },
     getRemainingBytes: () =>
-      [...claims].reduce(
-        (rest, claim) => rest - claim.receivedBytes,
-        missingBytes,
-      ),
+      missingBytes - sumBy([...claims], claim => claim.receivedBytes),
   };
 }

@@ -14,10 +14,10 @@ interface Host {
   waiters: ((connection: Connection) => void)[];
 }
 
-/** Shares each host's connections between the running tasks, first come, first served. */
+/** Shares each host's connections between the running tasks, in FIFO order. */
 export interface ConnectionPool {
   acquireConnection(url: string, signal: AbortSignal): Promise<Connection>;
-  /** Lifts every limit, so that all requests reach the system before the app is suspended. */
+  /** Disables every limit, so that all requests reach the system before the app is suspended. */
   setUnlimited(isUnlimited: boolean): void;
   waitUntilUnlimited(signal: AbortSignal): Promise<void>;
   /** Restores the default limits. No connection may be open. */
@@ -39,12 +39,12 @@ export function createConnectionPool(): ConnectionPool {
       },
       release() {
         host.openCount -= 1;
-        serveWaiters(host);
+        grantConnections(host);
       },
     };
   }
 
-  function serveWaiters(host: Host): void {
+  function grantConnections(host: Host): void {
     while (
       host.waiters.length > 0 &&
       (isUnlimited || host.openCount < host.limit)
@@ -70,7 +70,7 @@ export function createConnectionPool(): ConnectionPool {
       const grant = new Promise<Connection>(resolve =>
         host.waiters.push(resolve),
       );
-      serveWaiters(host);
+      grantConnections(host);
       try {
         return await raceWithAbort(grant, signal);
       } catch (error) {
@@ -81,7 +81,7 @@ export function createConnectionPool(): ConnectionPool {
     setUnlimited(value) {
       isUnlimited = value;
       if (isUnlimited) {
-        hostsByName.forEach(serveWaiters);
+        hostsByName.forEach(grantConnections);
         unlimitedListeners.forEach(listener => listener());
         unlimitedListeners.clear();
       }

@@ -2,13 +2,16 @@ import { waitForDelay } from '@/utils/waitForDelay';
 
 import { INITIAL_RETRY_STATE, planRetry } from './retryPolicy';
 
-/** The retries of one task. Concurrent requests that fail together spend one retry between them. */
+/**
+ * The retries of one task. Each back-off ends a round of requests, and all requests that fail
+ * in one round share one retry: a dropped link fails every connection at once.
+ */
 export interface RetryBudget {
-  /** Returns the number of back-offs that have ended. */
+  /** Returns the index of the round that a request sent now belongs to. */
   getRound(): number;
   /** Returns the back-off for a failed request that was sent in round; undefined when no retry is left. */
   spendRetry(round: number, retryAfterMs?: number): Promise<void> | undefined;
-  /** Holds back every new request of the task for delayMs. */
+  /** Delays every new request of the task for delayMs. */
   deferRequests(delayMs: number): void;
   waitWhileDeferred(): Promise<void>;
 }
@@ -19,15 +22,15 @@ export function createRetryBudget(
   signal: AbortSignal,
 ): RetryBudget {
   let state = INITIAL_RETRY_STATE;
-  let startedCount = 0;
-  let endedCount = 0;
+  let backOffCount = 0;
+  let currentRound = 0;
   let backOff = Promise.resolve();
   let deferral = Promise.resolve();
 
   return {
-    getRound: () => endedCount,
+    getRound: () => currentRound,
     spendRetry(round, retryAfterMs) {
-      if (round < startedCount) {
+      if (round < backOffCount) {
         return backOff;
       }
       const highestByteCount = getHighestByteCount();
@@ -36,9 +39,9 @@ export function createRetryBudget(
         return undefined;
       }
       state = retry.nextState;
-      startedCount += 1;
+      backOffCount += 1;
       backOff = waitForDelay(retry.delayMs, signal).then(() => {
-        endedCount += 1;
+        currentRound += 1;
       });
       return backOff;
     },

@@ -9,7 +9,7 @@ import type { Connection } from './connectionPool';
 
 const THROTTLE_STATUSES = [429, 503];
 const THROTTLE_DELAY_MS = 250;
-/** A longer Retry-After fails the task instead of holding its place in the queue. */
+/** A longer Retry-After fails the task instead of occupying a slot of the queue. */
 const MAX_RETRY_AFTER_MS = 120_000;
 
 export function isThrottleError(error: unknown): boolean {

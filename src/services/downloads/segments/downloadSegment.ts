@@ -6,7 +6,8 @@ import { RestartError } from '../errors';
 import { downloadFile } from '../files/downloadFile';
 import { downloadSequentially } from '../files/downloadSequentially';
 import { assertNotTextDocument } from '../mediaAssertions';
-import { downloadRanges, openRangeDownload } from '../ranges/downloadRanges';
+import { downloadRanges } from '../ranges/downloadRanges';
+import { openRangeDownload } from '../ranges/rangeDownload';
 import { probeRemoteFile } from '../requests/remoteFile';
 import type { DownloadSession } from '../session';
 import { commitFile, getWorkPaths, type WorkPaths } from '../workPaths';
@@ -33,6 +34,7 @@ async function downloadUrl(
   return path;
 }
 
+/** Downloads extent of url. When the server ignores Range, copies extent from a download of the whole file. */
 async function downloadExtent(
   session: DownloadSession,
   { url, extent, paths }: { url: string; extent: ByteRange; paths: WorkPaths },

@@ -10,8 +10,8 @@ import {
   type WholeFileCache,
 } from './downloadSegment';
 
-/** The most segments that a task hands to iOS at once before the app is suspended. */
-const MAX_BATCH_SIZE = 1000;
+/** The most segments that a task submits to iOS at once before the app is suspended. */
+const MAX_BACKGROUND_SEGMENT_COUNT = 1000;
 
 export interface PlannedSegment extends SegmentJob {
   isSubtitle: boolean;
@@ -41,7 +41,7 @@ export function listPlannedSegments(
 }
 
 /** Orders segments by their relative position, so that every track's size is soon known. */
-function interleaveTracks(tracks: PlannedSegment[][]): PlannedSegment[] {
+function interleaveSegments(tracks: PlannedSegment[][]): PlannedSegment[] {
   return tracks
     .flatMap(track =>
       track.map((segment, index) => ({
@@ -58,7 +58,7 @@ export function downloadSegments(
   session: DownloadSession,
   tracks: PlannedSegment[][],
 ): Promise<void> {
-  const pendingSegments = interleaveTracks(tracks).reverse();
+  const pendingSegments = interleaveSegments(tracks).reverse();
   const subtitleRetryBudget = withSeparateRetries(session).retryBudget;
   const wholeFiles: WholeFileCache = new Map();
   let remainingCount = pendingSegments.length;
@@ -84,8 +84,9 @@ export function downloadSegments(
 
   const createWorker =
     (workerIndex: number): Worker =>
-    async workerSession => {
+    async (workerSession, completeAll) => {
       while (pendingSegments.length > 0) {
+        // These workers exist only on iOS, and submit their segments just before suspension.
         if (workerIndex >= MAX_CONNECTIONS_PER_HOST) {
           await session.connectionPool.waitUntilUnlimited(workerSession.signal);
         }
@@ -94,12 +95,14 @@ export function downloadSegments(
           await downloadPlannedSegment(workerSession, segment);
         }
       }
-      return remainingCount === 0;
+      if (remainingCount === 0) {
+        completeAll();
+      }
     };
 
   const maxWorkerCount =
     session.adapters.platform === 'ios'
-      ? MAX_BATCH_SIZE
+      ? MAX_BACKGROUND_SEGMENT_COUNT
       : MAX_CONNECTIONS_PER_HOST;
   const workerCount = Math.min(maxWorkerCount, remainingCount);
   return runWorkers(

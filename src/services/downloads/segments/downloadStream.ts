@@ -33,7 +33,8 @@ async function downloadAndMerge(
   plan: StreamPlan,
   directory: string,
 ): Promise<DownloadedMedia> {
-  const storedNames = session.adapters.fileSystem.listNames(directory);
+  const storedNames =
+    await session.adapters.fileSystem.listNamesAsync(directory);
   const storedPaths = new Set(storedNames.map(name => `${directory}/${name}`));
   const missingSegments = listPlannedSegments(plan, directory).map(track =>
     findMissingSegments(session, track, storedPaths),

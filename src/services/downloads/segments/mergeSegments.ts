@@ -52,9 +52,9 @@ export async function mergeSegments(
   const outputDirectory = getMergeDirectory(directory);
   progressTracker.setMergeFraction(0);
 
-  const turn = mergeMutex.acquire();
+  const lockAcquisition = mergeMutex.acquire();
   try {
-    await raceWithAbort(turn, signal);
+    await raceWithAbort(lockAcquisition, signal);
     session.reserveSpace();
     fileSystem.createDirectory(outputDirectory);
     return await runWithMarker(fileSystem, `${directory}/merge-markers`, () =>
@@ -73,6 +73,7 @@ export async function mergeSegments(
     fileSystem.deletePath(outputDirectory);
     throw error;
   } finally {
-    void turn.then(releaseTurn => releaseTurn());
+    // After an abort the lock is still granted, and must be released.
+    void lockAcquisition.then(releaseLock => releaseLock());
   }
 }
