@@ -2,9 +2,10 @@ import type { MediaFile } from '@/types/library';
 
 import { useAdapters } from './useAdapters';
 
-export function useThumbnailUri({
-  thumbnailPath,
-}: MediaFile): string | undefined {
+/** Returns the URI of mediaFile's artwork, or undefined when it has none. */
+export function useThumbnailUri(
+  mediaFile: MediaFile | undefined,
+): string | undefined {
   const { fileSystem } = useAdapters();
-  return thumbnailPath && fileSystem.getUri(thumbnailPath);
+  return mediaFile?.thumbnailPath && fileSystem.getUri(mediaFile.thumbnailPath);
 }

@@ -16,7 +16,6 @@ export const palette = {
   accentHalo: 'rgba(229, 9, 20, 0.08)',
   primaryText: '#FFFFFF',
   secondaryText: '#AAAAAA',
-  disabledText: '#666666',
   success: '#46D369',
   warning: '#F5B83D',
   scrim: 'rgba(0, 0, 0, 0.6)',
@@ -52,7 +51,8 @@ function buildTextStyle(
   lineHeight: number,
   color: string = palette.primaryText,
 ): TextStyle {
-  return { fontFamily, fontSize, lineHeight, color };
+  // Without textAlign, a right-to-left name would align with the opposite edge of its row.
+  return { fontFamily, fontSize, lineHeight, color, textAlign: 'left' };
 }
 
 export const typography = {

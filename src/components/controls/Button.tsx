@@ -55,7 +55,14 @@ const Button: React.FC<ButtonProps> = ({
         color={variant === 'link' ? palette.accentText : palette.primaryText}
       />
     )}
-    <Text style={[labelStyles.base, labelStyles[variant]]}>{label}</Text>
+    <Text
+      maxFontSizeMultiplier={
+        variant === 'pill' ? COMPACT_FONT_SCALE_LIMIT : undefined
+      }
+      style={[labelStyles[variant], labelStyles.base]}
+    >
+      {label}
+    </Text>
   </Touchable>
 );
 

@@ -1,36 +1,26 @@
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import Icon, { type IconName } from '@/components/graphics/Icon';
-import { controlSizes, cornerRadii } from '@/styles/tokens';
+import IconCircle, {
+  type IconCircleProps,
+} from '@/components/graphics/IconCircle';
+import { controlSizes } from '@/styles/tokens';
 
 import Touchable from './Touchable';
 
-const DEFAULT_DIAMETER = 36;
-
-interface IconButtonProps {
-  icon: IconName;
+interface IconButtonProps extends IconCircleProps {
   /** Read by screen readers. */
   label: string;
   onPress: () => void;
-  color?: string;
-  iconSize?: number;
-  /** Draws a circle of this colour behind the icon. */
-  fillColor?: string;
-  diameter?: number;
   disabled?: boolean;
 }
 
 /** An icon with a touch target of at least 44 pt. */
 const IconButton: React.FC<IconButtonProps> = ({
-  icon,
   label,
   onPress,
-  color,
-  iconSize,
-  fillColor,
-  diameter = DEFAULT_DIAMETER,
   disabled,
+  ...circleProps
 }) => (
   <Touchable
     aria-label={label}
@@ -38,14 +28,7 @@ const IconButton: React.FC<IconButtonProps> = ({
     disabled={disabled}
     style={styles.target}
   >
-    <View
-      style={[
-        styles.circle,
-        { width: diameter, height: diameter, backgroundColor: fillColor },
-      ]}
-    >
-      <Icon name={icon} size={iconSize} color={color} />
-    </View>
+    <IconCircle {...circleProps} />
   </Touchable>
 );
 
@@ -53,11 +36,6 @@ const styles = StyleSheet.create({
   target: {
     minWidth: controlSizes.touchTarget,
     minHeight: controlSizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  circle: {
-    borderRadius: cornerRadii.pill,
     alignItems: 'center',
     justifyContent: 'center',
   },

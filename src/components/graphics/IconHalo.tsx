@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { cornerRadii, palette } from '@/styles/tokens';
 
-import Icon, { type IconName } from './Icon';
+import type { IconName } from './Icon';
+import IconCircle from './IconCircle';
 
 const INNER_CIRCLE_RATIO = 0.76;
 const ICON_RATIO = 0.36;
@@ -14,22 +15,17 @@ interface IconHaloProps {
 }
 
 /** A red icon inside two translucent circles. */
-const IconHalo: React.FC<IconHaloProps> = ({ icon, diameter }) => {
-  const innerDiameter = diameter * INNER_CIRCLE_RATIO;
-  return (
-    <View style={[styles.circle, { width: diameter, height: diameter }]}>
-      <View
-        style={[styles.circle, { width: innerDiameter, height: innerDiameter }]}
-      >
-        <Icon
-          name={icon}
-          size={Math.round(diameter * ICON_RATIO)}
-          color={palette.accentText}
-        />
-      </View>
-    </View>
-  );
-};
+const IconHalo: React.FC<IconHaloProps> = ({ icon, diameter }) => (
+  <View style={[styles.circle, { width: diameter, height: diameter }]}>
+    <IconCircle
+      icon={icon}
+      color={palette.accentText}
+      iconSize={Math.round(diameter * ICON_RATIO)}
+      fillColor={palette.accentHalo}
+      diameter={diameter * INNER_CIRCLE_RATIO}
+    />
+  </View>
+);
 
 const styles = StyleSheet.create({
   circle: {

@@ -3,10 +3,9 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import type { IconName } from '@/components/graphics/Icon';
 import Thumbnail from '@/components/graphics/Thumbnail';
-import Sheet from '@/components/overlays/Sheet';
-import ListRow from '@/components/rows/ListRow';
+import ActionSheet from '@/components/overlays/ActionSheet';
 import { splitExtension } from '@/services/library/mediaPaths';
-import { palette, spacingScale, typography } from '@/styles/tokens';
+import { spacingScale, typography } from '@/styles/tokens';
 import type { MediaFile } from '@/types/library';
 import { formatBytes, joinMetadata } from '@/utils/format';
 import { getDisplayHost } from '@/utils/url';
@@ -65,7 +64,15 @@ const MediaActionSheet: React.FC<MediaActionSheetProps> = ({
   onAction,
   onClose,
 }) => (
-  <Sheet isOpen={isOpen} onClose={onClose}>
+  <ActionSheet
+    isOpen={isOpen}
+    actions={getActionRows(mediaFile).map(({ action, ...rowProps }) => ({
+      ...rowProps,
+      isDestructive: action === 'delete',
+      onPress: () => onAction(action),
+    }))}
+    onClose={onClose}
+  >
     <View style={styles.summary}>
       <Thumbnail
         uri={thumbnailUri}
@@ -75,7 +82,7 @@ const MediaActionSheet: React.FC<MediaActionSheetProps> = ({
         style={styles.thumbnail}
       />
       <View style={styles.textColumn}>
-        <Text role="heading" numberOfLines={4} style={styles.name}>
+        <Text role="heading" numberOfLines={4} style={typography.bodyStrong}>
           {mediaFile.name}
         </Text>
         <Text style={typography.metadata}>{describeFormat(mediaFile)}</Text>
@@ -86,32 +93,13 @@ const MediaActionSheet: React.FC<MediaActionSheetProps> = ({
         )}
       </View>
     </View>
-    {getActionRows(mediaFile).map(({ action, ...rowProps }) => (
-      <ListRow
-        key={action}
-        {...rowProps}
-        iconColor={palette.primaryText}
-        isDestructive={action === 'delete'}
-        onPress={() => onAction(action)}
-      />
-    ))}
-  </Sheet>
+  </ActionSheet>
 );
 
 const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacingScale.md,
-    marginHorizontal: spacingScale.gutter,
-    marginBottom: spacingScale.sm,
-    paddingBottom: spacingScale.lg,
-    borderBottomWidth: 1,
-    borderBottomColor: palette.divider,
-  },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.md },
   thumbnail: { width: THUMBNAIL_WIDTH, aspectRatio: 16 / 9 },
   textColumn: { flex: 1, gap: spacingScale.xs / 2 },
-  name: { ...typography.bodyStrong, textAlign: 'left' },
 });
 
 export default MediaActionSheet;

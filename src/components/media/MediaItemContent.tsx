@@ -2,13 +2,13 @@ import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import Thumbnail from '@/components/graphics/Thumbnail';
+import PositionBar from '@/components/player/PositionBar';
 import { iconSizes, opacities, palette, typography } from '@/styles/tokens';
 import type { MediaFile, MediaLayout } from '@/types/library';
 import { formatResolution } from '@/utils/format';
 
 import { describeMediaFile } from './describeMediaFile';
 import { itemStylesByLayout } from './itemStyles';
-import WatchProgressBar from './WatchProgressBar';
 
 interface MediaItemContentProps {
   mediaFile: MediaFile;
@@ -22,7 +22,7 @@ const MediaItemContent: React.FC<MediaItemContentProps> = ({
   layout,
   thumbnailUri,
 }) => {
-  const { id, name, kind, durationMs, isMissing } = mediaFile;
+  const { id, name, kind, durationMs, lastPositionMs, isMissing } = mediaFile;
   const itemStyles = itemStylesByLayout[layout];
   const isRow = layout === 'list';
 
@@ -40,10 +40,10 @@ const MediaItemContent: React.FC<MediaItemContentProps> = ({
           durationMs={durationMs}
           style={styles.thumbnail}
         />
-        <WatchProgressBar mediaFile={mediaFile} />
+        <PositionBar positionMs={lastPositionMs} durationMs={durationMs} />
       </View>
       <View style={itemStyles.text}>
-        <Text numberOfLines={isRow ? 2 : 1} style={styles.name}>
+        <Text numberOfLines={isRow ? 2 : 1} style={typography.cardTitle}>
           {name}
         </Text>
         <Text
@@ -60,7 +60,6 @@ const MediaItemContent: React.FC<MediaItemContentProps> = ({
 const styles = StyleSheet.create({
   thumbnail: { flex: 1, borderRadius: 0 },
   missingArtwork: { opacity: opacities.disabled },
-  name: { ...typography.cardTitle, textAlign: 'left' },
   details: { ...typography.metadata, ...typography.tabular },
   missingDetails: { color: palette.warning },
 });

@@ -78,10 +78,7 @@ export function useFileOverlays(
       targetFiles,
       getThumbnailUri: ({ thumbnailPath }) =>
         thumbnailPath && fileSystem.getUri(thumbnailPath),
-      onAction(action) {
-        closeOverlay();
-        handlersByAction[action]();
-      },
+      onAction: action => handlersByAction[action](),
       onRename(name) {
         const errorMessage = dispatch(renameMediaFile(targetFile, name));
         if (errorMessage === undefined) {

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.cardSurface,
   },
   artwork: { width: controlSizes.touchTarget, aspectRatio: 1 },
-  name: { ...typography.cardTitle, flex: 1, textAlign: 'left' },
+  name: { ...typography.cardTitle, flex: 1 },
 });
 
 export default AudioFailure;

@@ -47,7 +47,7 @@ const MiniPlayer: React.FC = () => {
           <Text
             numberOfLines={1}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-            style={styles.name}
+            style={typography.cardTitle}
           >
             {mediaFile.name}
           </Text>
@@ -87,7 +87,6 @@ const styles = StyleSheet.create({
   },
   artwork: { width: ARTWORK_SIZE, height: ARTWORK_SIZE },
   textColumn: { flex: 1 },
-  name: { ...typography.cardTitle, textAlign: 'left' },
 });
 
 export default MiniPlayer;

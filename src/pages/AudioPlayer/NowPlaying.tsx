@@ -32,7 +32,7 @@ const NowPlaying: React.FC<NowPlayingProps> = ({ mediaFile }) => {
         />
       </View>
       <View style={styles.caption}>
-        <Text numberOfLines={2} style={styles.name}>
+        <Text numberOfLines={2} style={typography.headline}>
           {mediaFile.name}
         </Text>
         {sourceHost !== '' && (
@@ -59,7 +59,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacingScale.xl,
     paddingVertical: spacingScale.sm,
   },
-  name: { ...typography.headline, textAlign: 'left' },
 });
 
 export default NowPlaying;

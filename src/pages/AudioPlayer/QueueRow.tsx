@@ -50,7 +50,7 @@ const QueueRow: React.FC<QueueRowProps> = ({ mediaFileId }) => {
     >
       <AudioArtwork mediaFile={mediaFile} style={styles.artwork} />
       <View style={styles.textColumn}>
-        <Text numberOfLines={1} style={styles.name}>
+        <Text numberOfLines={1} style={typography.cardTitle}>
           {name}
         </Text>
         <Text numberOfLines={1} style={typography.metadata}>
@@ -79,7 +79,6 @@ const styles = StyleSheet.create({
   currentRow: { backgroundColor: palette.controlFill },
   artwork: { width: ARTWORK_SIZE, height: ARTWORK_SIZE },
   textColumn: { flex: 1, gap: spacingScale.xs / 2 },
-  name: { ...typography.cardTitle, textAlign: 'left' },
 });
 
 export default QueueRow;

@@ -1,9 +1,6 @@
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import Sheet from '@/components/overlays/Sheet';
-import ListRow from '@/components/rows/ListRow';
-import { palette, spacingScale } from '@/styles/tokens';
+import ActionSheet from '@/components/overlays/ActionSheet';
 import type { Bookmark } from '@/types/bookmark';
 
 import BookmarkSummary from './BookmarkSummary';
@@ -18,7 +15,7 @@ interface BookmarkOptionsSheetProps {
   onClose: () => void;
 }
 
-/** The actions for one bookmark. Each closes the sheet. */
+/** The actions for one bookmark. */
 const BookmarkOptionsSheet: React.FC<BookmarkOptionsSheetProps> = ({
   bookmark,
   bookmarkCount,
@@ -30,50 +27,39 @@ const BookmarkOptionsSheet: React.FC<BookmarkOptionsSheetProps> = ({
 }) => {
   const { position } = bookmark;
 
-  function runAction(action: () => void): void {
-    onClose();
-    action();
-  }
-
   return (
-    <Sheet isOpen={isOpen} onClose={onClose}>
-      <View style={styles.header}>
-        <BookmarkSummary bookmark={bookmark} />
-      </View>
-      <ListRow
-        icon="pencil-outline"
-        label="Edit"
-        onPress={() => runAction(() => onEdit(bookmark))}
-      />
-      <ListRow
-        icon="arrow-up"
-        label="Move up"
-        disabled={position === 0}
-        onPress={() => runAction(() => onMove(position, position - 1))}
-      />
-      <ListRow
-        icon="arrow-down"
-        label="Move down"
-        disabled={position === bookmarkCount - 1}
-        onPress={() => runAction(() => onMove(position, position + 1))}
-      />
-      <ListRow
-        icon="trash-can-outline"
-        label="Delete"
-        isDestructive
-        onPress={() => runAction(() => onDelete(bookmark))}
-      />
-    </Sheet>
+    <ActionSheet
+      isOpen={isOpen}
+      actions={[
+        {
+          icon: 'pencil-outline',
+          label: 'Edit',
+          onPress: () => onEdit(bookmark),
+        },
+        {
+          icon: 'arrow-up',
+          label: 'Move up',
+          disabled: position === 0,
+          onPress: () => onMove(position, position - 1),
+        },
+        {
+          icon: 'arrow-down',
+          label: 'Move down',
+          disabled: position === bookmarkCount - 1,
+          onPress: () => onMove(position, position + 1),
+        },
+        {
+          icon: 'trash-can-outline',
+          label: 'Delete',
+          isDestructive: true,
+          onPress: () => onDelete(bookmark),
+        },
+      ]}
+      onClose={onClose}
+    >
+      <BookmarkSummary bookmark={bookmark} />
+    </ActionSheet>
   );
 };
-
-const styles = StyleSheet.create({
-  header: {
-    marginBottom: spacingScale.xs,
-    paddingHorizontal: spacingScale.gutter,
-    borderBottomWidth: 1,
-    borderBottomColor: palette.divider,
-  },
-});
 
 export default BookmarkOptionsSheet;

@@ -94,7 +94,11 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: cornerRadii.card,
     borderBottomRightRadius: cornerRadii.card,
   },
-  summary: { flex: 1, paddingLeft: spacingScale.lg },
+  summary: {
+    flex: 1,
+    paddingVertical: spacingScale.md,
+    paddingLeft: spacingScale.lg,
+  },
   dragHandle: {
     width: controlSizes.touchTarget,
     alignItems: 'center',

@@ -17,7 +17,7 @@ const BookmarkSummary: React.FC<BookmarkSummaryProps> = ({ bookmark }) => (
   <View style={styles.row}>
     <BookmarkTile bookmark={bookmark} size={TILE_SIZE} />
     <View style={styles.textColumn}>
-      <Text numberOfLines={1} style={styles.title}>
+      <Text numberOfLines={1} style={typography.bodyStrong}>
         {bookmark.title}
       </Text>
       <Text numberOfLines={1} style={typography.metadata}>
@@ -28,14 +28,8 @@ const BookmarkSummary: React.FC<BookmarkSummaryProps> = ({ bookmark }) => (
 );
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacingScale.md,
-    paddingVertical: spacingScale.md,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.md },
   textColumn: { flex: 1 },
-  title: { ...typography.bodyStrong, textAlign: 'left' },
 });
 
 export default BookmarkSummary;

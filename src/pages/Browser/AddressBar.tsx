@@ -4,6 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import IconButton from '@/components/controls/IconButton';
 import Touchable from '@/components/controls/Touchable';
 import Icon from '@/components/graphics/Icon';
+import ProgressBar from '@/components/status/ProgressBar';
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
 import {
   selectCommittedUrl,
@@ -24,9 +25,10 @@ import {
 import { getDisplayHost } from '@/utils/url';
 
 import AdBlockShield from './AdBlockShield';
-import LoadProgressBar from './LoadProgressBar';
 import PageMenu from './PageMenu';
 
+/** Shown from the start, so that a slow server still gives feedback. */
+const MIN_LOAD_FRACTION = 0.08;
 const ICONS_BY_SECURITY = {
   secure: { name: 'lock', color: palette.secondaryText },
   insecure: { name: 'alert-outline', color: palette.warning },
@@ -83,7 +85,13 @@ const AddressBar: React.FC<AddressBarProps> = ({ onEdit, onStop }) => {
         />
       </View>
       <PageMenu />
-      {isLoading && <LoadProgressBar progress={loadProgress} />}
+      {isLoading && (
+        <ProgressBar
+          label="Loading page"
+          fraction={Math.max(loadProgress, MIN_LOAD_FRACTION)}
+          style={styles.progress}
+        />
+      )}
     </View>
   );
 };
@@ -113,6 +121,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacingScale.lg,
     paddingRight: spacingScale.sm,
   },
+  progress: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   host: { ...typography.description, flex: 1, color: palette.primaryText },
 });
 

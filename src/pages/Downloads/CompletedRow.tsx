@@ -2,12 +2,12 @@ import React, { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Touchable from '@/components/controls/Touchable';
-import Icon from '@/components/graphics/Icon';
+import IconCircle from '@/components/graphics/IconCircle';
 import { useAppSelector } from '@/hooks/redux';
-import { useAdapters } from '@/hooks/useAdapters';
 import { useOpenMediaFile } from '@/hooks/useOpenMediaFile';
+import { useThumbnailUri } from '@/hooks/useThumbnailUri';
 import { selectVisibleMediaFileById } from '@/store/library/selectors';
-import { cornerRadii, iconSizes, palette, spacingScale } from '@/styles/tokens';
+import { iconSizes, palette, spacingScale } from '@/styles/tokens';
 import type { DownloadTask } from '@/types/download';
 import {
   formatBytes,
@@ -19,19 +19,17 @@ import {
 import StatusLine from './StatusLine';
 import TaskCard from './TaskCard';
 
-const PLAY_CIRCLE_DIAMETER = 36;
-
 interface CompletedRowProps {
   task: DownloadTask;
 }
 
 /** The whole card opens the file. */
 const CompletedRow: React.FC<CompletedRowProps> = ({ task }) => {
-  const { fileSystem } = useAdapters();
   const openMediaFile = useOpenMediaFile();
   const mediaFile = useAppSelector(state =>
     selectVisibleMediaFileById(state, task.mediaFileId ?? ''),
   );
+  const thumbnailUri = useThumbnailUri(mediaFile);
   if (!mediaFile) {
     return null;
   }
@@ -44,12 +42,14 @@ const CompletedRow: React.FC<CompletedRowProps> = ({ task }) => {
       <TaskCard
         task={task}
         title={mediaFile.name}
-        thumbnailUri={
-          mediaFile.thumbnailPath && fileSystem.getUri(mediaFile.thumbnailPath)
-        }
+        thumbnailUri={thumbnailUri}
         actions={
           <View style={styles.playCircle}>
-            <Icon name="play" size={iconSizes.md} />
+            <IconCircle
+              icon="play"
+              iconSize={iconSizes.md}
+              fillColor={palette.controlFill}
+            />
           </View>
         }
       >
@@ -68,15 +68,7 @@ const CompletedRow: React.FC<CompletedRowProps> = ({ task }) => {
 };
 
 const styles = StyleSheet.create({
-  playCircle: {
-    width: PLAY_CIRCLE_DIAMETER,
-    height: PLAY_CIRCLE_DIAMETER,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginEnd: spacingScale.md,
-    borderRadius: cornerRadii.pill,
-    backgroundColor: palette.controlFill,
-  },
+  playCircle: { marginEnd: spacingScale.md },
 });
 
 export default memo(CompletedRow);

@@ -3,10 +3,10 @@ import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import Touchable from '@/components/controls/Touchable';
-import Icon from '@/components/graphics/Icon';
+import IconCircle from '@/components/graphics/IconCircle';
 import Thumbnail from '@/components/graphics/Thumbnail';
 import type { MediaItemCallbacks } from '@/components/media/MediaItem';
-import WatchProgressBar from '@/components/media/WatchProgressBar';
+import PositionBar from '@/components/player/PositionBar';
 import {
   cornerRadii,
   iconSizes,
@@ -61,7 +61,7 @@ const ContinueWatchingCard: React.FC<ContinueWatchingCardProps> = ({
         style={styles.overlay}
       >
         <View style={styles.textColumn}>
-          <Text numberOfLines={1} style={styles.name}>
+          <Text numberOfLines={1} style={typography.cardTitle}>
             {name}
           </Text>
           {durationMs > 0 && (
@@ -70,15 +70,15 @@ const ContinueWatchingCard: React.FC<ContinueWatchingCardProps> = ({
             </Text>
           )}
         </View>
-        <View style={styles.playButton}>
-          <Icon
-            name="play"
-            size={iconSizes.md}
-            color={palette.pageBackground}
-          />
-        </View>
+        <IconCircle
+          icon="play"
+          color={palette.pageBackground}
+          iconSize={iconSizes.md}
+          fillColor={palette.primaryText}
+          diameter={PLAY_BUTTON_DIAMETER}
+        />
       </LinearGradient>
-      <WatchProgressBar mediaFile={mediaFile} />
+      <PositionBar positionMs={lastPositionMs} durationMs={durationMs} />
     </Touchable>
   );
 };
@@ -98,19 +98,10 @@ const styles = StyleSheet.create({
     padding: spacingScale.md,
   },
   textColumn: { flex: 1 },
-  name: { ...typography.cardTitle, textAlign: 'left' },
   timeLeft: {
     ...typography.metadata,
     ...typography.tabular,
     color: palette.primaryText,
-  },
-  playButton: {
-    width: PLAY_BUTTON_DIAMETER,
-    height: PLAY_BUTTON_DIAMETER,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: cornerRadii.pill,
-    backgroundColor: palette.primaryText,
   },
 });
 

@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginHorizontal: -spacingScale.md,
   },
-  title: { ...typography.section, flex: 1, textAlign: 'left' },
+  title: { ...typography.section, flex: 1 },
 });
 
 export default TitleBar;

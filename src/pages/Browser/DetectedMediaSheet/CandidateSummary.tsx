@@ -46,7 +46,6 @@ const styles = StyleSheet.create({
   title: {
     ...typography.cardTitle,
     fontSize: typography.description.fontSize,
-    textAlign: 'left',
   },
 });
 

@@ -2,23 +2,24 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { palette } from '@/styles/tokens';
-import type { MediaFile } from '@/types/library';
 import { clampNumber } from '@/utils/clampNumber';
 
-const BAR_HEIGHT = 4;
+const BAR_HEIGHT = 3;
 
-interface WatchProgressBarProps {
-  mediaFile: MediaFile;
+interface PositionBarProps {
+  positionMs: number;
+  durationMs: number;
 }
 
-/** The played part of a file, along the bottom edge of its artwork. */
-const WatchProgressBar: React.FC<WatchProgressBarProps> = ({
-  mediaFile: { lastPositionMs, durationMs },
+/** The played part of a file, along the bottom edge of the parent. */
+const PositionBar: React.FC<PositionBarProps> = ({
+  positionMs,
+  durationMs,
 }) => {
-  if (lastPositionMs === 0 || durationMs === 0) {
+  if (positionMs === 0 || durationMs === 0) {
     return null;
   }
-  const percentage = clampNumber((100 * lastPositionMs) / durationMs, 0, 100);
+  const percentage = clampNumber((100 * positionMs) / durationMs, 0, 100);
   return (
     <View style={styles.track}>
       <View style={[styles.fill, { width: `${percentage}%` }]} />
@@ -37,4 +38,4 @@ const styles = StyleSheet.create({
   fill: { height: BAR_HEIGHT, backgroundColor: palette.accentFill },
 });
 
-export default WatchProgressBar;
+export default PositionBar;
