@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import React, { useEffect, useState } from 'react';
 import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
@@ -35,6 +36,12 @@ const RuntimeGate: React.FC<RuntimeGateProps> = ({ getRuntime }) => {
     getRuntime().then(setRuntime, showBoundary);
   }, [getRuntime, showBoundary]);
 
+  useEffect(() => {
+    if (runtime) {
+      SplashScreen.hide();
+    }
+  }, [runtime]);
+
   return runtime ? (
     <Provider store={runtime.store}>
       <AppNavigation />
@@ -44,6 +51,7 @@ const RuntimeGate: React.FC<RuntimeGateProps> = ({ getRuntime }) => {
 
 /** Starts the runtime at once, so that downloads also run when the system launches no screen. */
 export function createApp(adapters: Adapters): ReelkeepApp {
+  void SplashScreen.preventAutoHideAsync();
   let runtimePromise = startRuntime(adapters);
   const getRuntime = (): Promise<Runtime> => runtimePromise;
 
@@ -60,6 +68,7 @@ export function createApp(adapters: Adapters): ReelkeepApp {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <ErrorBoundary
               FallbackComponent={FailurePage}
+              onError={() => SplashScreen.hide()}
               onReset={restartFailedRuntime}
             >
               <AdaptersContext value={adapters}>

@@ -1,8 +1,8 @@
 import React, { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Toast, { type ToastContent } from '@/components/overlays/Toast';
+import { useAnnouncement } from '@/components/status/useAnnouncement';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { controlSizes } from '@/styles/tokens';
 
@@ -36,8 +36,9 @@ const ToastHost: React.FC<ToastHostProps> = ({
     ? tabBarHeight + toolbarHeight
     : 0;
 
+  useAnnouncement(content.message);
+
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(content.message);
     const needsLongDuration =
       content.action !== undefined || content.tone === 'error';
     const timer = setTimeout(

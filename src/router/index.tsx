@@ -5,6 +5,7 @@ import {
 import React, { useCallback, useState } from 'react';
 import { PaperProvider } from 'react-native-paper';
 
+import ModalHost from '@/components/overlays/ModalHost';
 import type { ToastContent } from '@/components/overlays/Toast';
 import { ToastContext } from '@/hooks/useToast';
 import LockerGuard from '@/pages/Locker/LockerGuard';
@@ -37,7 +38,9 @@ const AppNavigation: React.FC = () => {
       <ToastContext value={setToast}>
         <LockerGuard>
           <PaperProvider theme={paperTheme}>
-            <MemoizedRootNavigator />
+            <ModalHost>
+              <MemoizedRootNavigator />
+            </ModalHost>
             <StateWriteAlert />
             {toast && (
               <ToastHost

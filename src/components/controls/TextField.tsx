@@ -2,6 +2,7 @@ import React from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
+import { useAnnouncement } from '@/components/status/useAnnouncement';
 import {
   cornerRadii,
   palette,
@@ -19,31 +20,35 @@ const TextField: React.FC<TextFieldProps> = ({
   label,
   errorMessage,
   ...inputProps
-}) => (
-  <View style={styles.field}>
-    <Text aria-hidden style={typography.caption}>
-      {label}
-    </Text>
-    <TextInput
-      mode="outlined"
-      accessibilityLabel={label}
-      error={errorMessage !== undefined}
-      keyboardAppearance="dark"
-      outlineColor={palette.inactiveTrack}
-      activeOutlineColor={palette.secondaryText}
-      selectionColor={palette.accentFill}
-      cursorColor={palette.accentText}
-      outlineStyle={styles.outline}
-      style={styles.input}
-      {...inputProps}
-    />
-    {errorMessage !== undefined && (
-      <Text role="alert" aria-live="polite" style={styles.error}>
-        {errorMessage}
+}) => {
+  useAnnouncement(errorMessage);
+
+  return (
+    <View style={styles.field}>
+      <Text aria-hidden style={typography.caption}>
+        {label}
       </Text>
-    )}
-  </View>
-);
+      <TextInput
+        mode="outlined"
+        accessibilityLabel={label}
+        error={errorMessage !== undefined}
+        keyboardAppearance="dark"
+        outlineColor={palette.inactiveTrack}
+        activeOutlineColor={palette.secondaryText}
+        selectionColor={palette.accentFill}
+        cursorColor={palette.accentText}
+        outlineStyle={styles.outline}
+        style={styles.input}
+        {...inputProps}
+      />
+      {errorMessage !== undefined && (
+        <Text role="alert" style={styles.error}>
+          {errorMessage}
+        </Text>
+      )}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   field: { gap: spacingScale.xs },

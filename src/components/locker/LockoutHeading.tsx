@@ -1,6 +1,7 @@
 import React, { useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
+import { useAnnouncement } from '@/components/status/useAnnouncement';
 import { fontFamilies, palette, typography } from '@/styles/tokens';
 import { formatDuration } from '@/utils/format';
 
@@ -25,7 +26,7 @@ const LockoutHeading: React.FC<LockoutHeadingProps> = ({ lockoutUntil }) => {
     formatTimeUntil(lockoutUntil),
   );
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(TITLE), []);
+  useAnnouncement(TITLE);
 
   useEffect(() => {
     const timer = setInterval(

@@ -1,8 +1,9 @@
-import React, { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, Text, View } from 'react-native';
+import React from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 
 import type { IconName } from '@/components/graphics/Icon';
 import IconHalo from '@/components/graphics/IconHalo';
+import { useAnnouncement } from '@/components/status/useAnnouncement';
 import { palette, spacingScale, typography } from '@/styles/tokens';
 
 import { usePinPadSizes } from './usePinPadSizes';
@@ -24,11 +25,7 @@ const PromptHeading: React.FC<PromptHeadingProps> = ({
 }) => {
   const { haloDiameter, gap } = usePinPadSizes();
 
-  useEffect(() => {
-    if (errorMessage !== undefined) {
-      AccessibilityInfo.announceForAccessibility(errorMessage);
-    }
-  }, [errorMessage]);
+  useAnnouncement(errorMessage);
 
   return (
     <View style={styles.heading}>

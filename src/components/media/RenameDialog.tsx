@@ -1,7 +1,7 @@
 import React, { useState } from 'react';
 
-import TextField from '@/components/controls/TextField';
 import ActionDialog from '@/components/overlays/ActionDialog';
+import DialogTextField from '@/components/overlays/DialogTextField';
 
 interface RenameDialogProps {
   initialName: string;
@@ -38,9 +38,9 @@ const RenameDialog: React.FC<RenameDialogProps> = ({
       onConfirm={handleSubmit}
       onCancel={onCancel}
     >
-      <TextField
+      <DialogTextField
         label="Name"
-        value={name}
+        initialText={initialName}
         errorMessage={errorMessage}
         autoFocus
         selectTextOnFocus

@@ -6,7 +6,7 @@ import {
   Text,
   View,
 } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 
 import Button from '@/components/controls/Button';
 import {
@@ -15,6 +15,8 @@ import {
   spacingScale,
   typography,
 } from '@/styles/tokens';
+
+import ModalPortal from './ModalPortal';
 
 const MAX_DIALOG_WIDTH = 400;
 
@@ -47,7 +49,7 @@ const ActionDialog: React.FC<ActionDialogProps> = ({
   isLoading,
   children,
 }) => (
-  <Portal>
+  <ModalPortal>
     <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
       <View role="dialog" aria-label={title} style={styles.visibleArea}>
         <Dialog
@@ -91,7 +93,7 @@ const ActionDialog: React.FC<ActionDialogProps> = ({
         </Dialog>
       </View>
     </KeyboardAvoidingView>
-  </Portal>
+  </ModalPortal>
 );
 
 const styles = StyleSheet.create({

@@ -1,8 +1,8 @@
 import React, { useEffect, useState } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { motionDurationsMs } from '@/styles/tokens';
 
+import ModalPortal from './ModalPortal';
 import SheetSurface, { type SheetProps } from './SheetSurface';
 
 /**
@@ -28,9 +28,9 @@ const Sheet: React.FC<SheetProps> = props => {
   }, [isOpen, isMounted]);
 
   return isMounted ? (
-    <Portal>
+    <ModalPortal>
       <SheetSurface {...props} />
-    </Portal>
+    </ModalPortal>
   ) : null;
 };
 

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import React, { useEffect, useRef } from 'react';
-import { Keyboard, Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -50,7 +50,6 @@ const SheetSurface: React.FC<SheetProps> = ({
 
   useEffect(() => {
     if (isOpen) {
-      Keyboard.dismiss();
       sheetRef.current?.expand();
     } else {
       sheetRef.current?.close();

@@ -4,6 +4,7 @@ import { Portal, Snackbar } from 'react-native-paper';
 
 import Button from '@/components/controls/Button';
 import Icon from '@/components/graphics/Icon';
+import { useKeyboardHeight } from '@/components/layout/useKeyboardHeight';
 import {
   controlSizes,
   cornerRadii,
@@ -36,7 +37,7 @@ interface ToastProps extends ToastContent {
   onDismiss: () => void;
 }
 
-/** A snackbar above every sheet and dialog. It shows for as long as it is mounted. */
+/** A snackbar above the keyboard and every sheet and dialog. It shows for as long as it is mounted. */
 const Toast: React.FC<ToastProps> = ({
   message,
   tone,
@@ -44,6 +45,8 @@ const Toast: React.FC<ToastProps> = ({
   bottomOffset,
   onDismiss,
 }) => {
+  const bottom = Math.max(bottomOffset, useKeyboardHeight());
+
   function handleActionPress(): void {
     onDismiss();
     action?.onPress();
@@ -55,7 +58,7 @@ const Toast: React.FC<ToastProps> = ({
         visible
         duration={Infinity}
         onDismiss={onDismiss}
-        wrapperStyle={[styles.wrapper, { bottom: bottomOffset }]}
+        wrapperStyle={[styles.wrapper, { bottom }]}
         style={styles.surface}
       >
         <View style={styles.row}>

@@ -35,13 +35,16 @@ const NoticeCard: React.FC<NoticeCardProps> = ({
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: spacingScale.md,
     padding: spacingScale.md,
     borderRadius: cornerRadii.card,
     backgroundColor: palette.cardSurface,
   },
-  message: { ...typography.caption, flex: 1 },
+  // With large text, the basis moves the actions to a second line.
+  message: { ...typography.caption, flexGrow: 1, flexBasis: '45%' },
 });
 
 export default NoticeCard;

@@ -3,10 +3,11 @@ import { ScrollView, StyleSheet, Text, View } from 'react-native';
 
 import type { IconName } from '@/components/graphics/Icon';
 import IconHalo from '@/components/graphics/IconHalo';
+import { useKeyboardHeight } from '@/components/layout/useKeyboardHeight';
 import { spacingScale, typography } from '@/styles/tokens';
 
 const HALO_DIAMETER = 116;
-const MAX_TEXT_WIDTH = 300;
+const MAX_TEXT_WIDTH = 272;
 
 interface StatusMessageProps {
   icon: IconName;
@@ -25,23 +26,25 @@ const StatusMessage: React.FC<StatusMessageProps> = ({
   message,
   bottomInset = 0,
   children,
-}) => (
-  <ScrollView
-    alwaysBounceVertical={false}
-    keyboardShouldPersistTaps="handled"
-    contentContainerStyle={[
-      styles.content,
-      { paddingBottom: bottomInset + spacingScale.xl },
-    ]}
-  >
-    <IconHalo icon={icon} diameter={HALO_DIAMETER} />
-    <Text role="heading" style={styles.title}>
-      {title}
-    </Text>
-    <Text style={styles.message}>{message}</Text>
-    <View style={styles.actions}>{children}</View>
-  </ScrollView>
-);
+}) => {
+  const paddingBottom =
+    Math.max(bottomInset, useKeyboardHeight()) + spacingScale.xl;
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      <IconHalo icon={icon} diameter={HALO_DIAMETER} />
+      <Text role="heading" style={styles.title}>
+        {title}
+      </Text>
+      <Text style={styles.message}>{message}</Text>
+      <View style={styles.actions}>{children}</View>
+    </ScrollView>
+  );
+};
 
 const styles = StyleSheet.create({
   content: {

@@ -2,6 +2,7 @@ import React, { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import BackButtonHandler from '@/components/controls/BackButtonHandler';
 import Page from '@/components/layout/Page';
 import { usePlaybackFailure } from '@/hooks/usePlaybackFailure';
 import { usePlayerMediaFile } from '@/hooks/usePlayerMediaFile';
@@ -34,6 +35,9 @@ const AudioPlayerPage: React.FC = () => {
 
   return (
     <Page>
+      {isQueueOpen && (
+        <BackButtonHandler onPress={() => setIsQueueOpen(false)} />
+      )}
       <ArtworkBackdrop mediaFile={mediaFile} />
       <AudioHeader
         isQueueOpen={isQueueOpen}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import React, { useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Button from '@/components/controls/Button';
 import IconButton from '@/components/controls/IconButton';
@@ -19,6 +20,7 @@ import BookmarkOptionsSheet from './BookmarkOptionsSheet';
 const BookmarksPage: React.FC = () => {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const { bottom } = useSafeAreaInsets();
   const bookmarks = useAppSelector(selectBookmarks);
   const { openAddDialog, openEditDialog, deleteBookmark, dialog } =
     useBookmarkActions();
@@ -54,6 +56,7 @@ const BookmarksPage: React.FC = () => {
           icon="bookmark-multiple"
           title="No bookmarks yet"
           message="Tap the star on any page to keep it here."
+          bottomInset={bottom}
         >
           <Button label="Add a bookmark" onPress={openAddDialog} />
         </StatusMessage>
