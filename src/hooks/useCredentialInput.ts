@@ -42,7 +42,7 @@ export function useCredentialInput(
   const wrongMessage = `Wrong ${credentialName}.`;
   const errorMessages: Partial<Record<InputStatus, string>> = {
     wrong: lockoutUntil ? wrongMessage : `${wrongMessage} ${attemptsMessage}`,
-    failed: `Could not check the ${credentialName}. Try again.`,
+    failed: `The ${credentialName} could not be checked. Try again.`,
   };
   return {
     value,

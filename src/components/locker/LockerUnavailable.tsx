@@ -16,7 +16,7 @@ const LockerUnavailable: React.FC<LockerUnavailableProps> = ({
   <StatusMessage
     icon="lock-alert"
     title="Locker unavailable"
-    message="This phone's secure storage could not be read, so your files stay locked. Try again, or restart the phone."
+    message="This phone’s secure storage could not be read, so your files stay locked. Try again, or restart the phone."
     bottomInset={bottomInset}
   >
     <Button label="Try again" icon="refresh" onPress={onRetry} />

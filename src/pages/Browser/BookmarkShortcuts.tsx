@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     width: `${100 / COLUMN_COUNT}%`,
     alignItems: 'center',
     gap: spacingScale.sm,
-    paddingHorizontal: spacingScale.xs,
+    paddingHorizontal: spacingScale.xs / 2,
     paddingBottom: spacingScale.sm,
   },
   title: { ...typography.metadata, color: palette.primaryText },

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useAppDispatch } from '@/hooks/redux';
 import { useToast } from '@/hooks/useToast';
 import { getVariantLabel } from '@/services/downloads/getVariantLabel';
+import { BLOCKER_LABELS } from '@/services/downloads/text/progressText';
 import {
   downloadFromPage,
   type PageDownloadOutcome,
@@ -14,8 +15,8 @@ import { playHaptic } from '@/utils/haptics';
 const MESSAGES_BY_OUTCOME: Record<PageDownloadOutcome, string> = {
   started: 'Download started',
   started_private: 'Saving to Locker',
-  offline: 'Waiting for a connection',
-  wifi: 'Waiting for Wi-Fi',
+  offline: BLOCKER_LABELS.offline,
+  wifi: BLOCKER_LABELS.wifi,
   suspension: 'Download queued',
   no_space: 'Not enough space',
 };

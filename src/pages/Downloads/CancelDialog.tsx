@@ -28,7 +28,7 @@ const CancelDialog: React.FC<CancelDialogProps> = ({ taskId, onClose }) => {
     isCancellable && (
       <ActionDialog
         title="Cancel this download?"
-        message={`“${getTaskTitle(task)}” will stop, and the part already downloaded will be deleted.`}
+        message={`The download of “${getTaskTitle(task)}” will stop, and the part already saved will be deleted.`}
         confirmLabel="Cancel download"
         onConfirm={() => dispatch(cancelDownload(taskId))}
         cancelLabel="Keep"

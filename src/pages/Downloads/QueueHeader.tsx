@@ -12,7 +12,7 @@ import {
   pauseAllDownloads,
   resumeAllDownloads,
 } from '@/store/downloads/taskThunks';
-import { spacingScale } from '@/styles/tokens';
+import { controlSizes, spacingScale } from '@/styles/tokens';
 
 import QueueSummary from './QueueSummary';
 
@@ -62,11 +62,13 @@ const QueueHeader: React.FC = () => {
 
 const styles = StyleSheet.create({
   summary: {
+    // The link's height is reserved, so that pausing a task does not move its row.
+    minHeight: controlSizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacingScale.md,
     paddingHorizontal: spacingScale.gutter,
-    paddingBottom: spacingScale.xs,
+    marginTop: -spacingScale.xs,
   },
 });
 

@@ -30,7 +30,7 @@ const QueueNotices: React.FC = () => {
         <NoticeCard
           icon="wifi-off"
           iconColor={palette.warning}
-          message="You’re offline. Downloads continue when the connection is back."
+          message="No connection. Downloads continue when you are back online."
         />
       )}
       {isDenied && (

@@ -97,7 +97,6 @@ const TaskList: React.FC<TaskListProps> = ({ bottomInset }) => {
 
 const styles = StyleSheet.create({
   content: {
-    paddingTop: spacingScale.sm,
     paddingHorizontal: spacingScale.gutter,
   },
 });

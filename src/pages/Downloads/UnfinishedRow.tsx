@@ -34,7 +34,8 @@ function describeProgress(
     const status = `${Math.floor(mergeFraction * 100)}%`;
     return { isActive, fraction: mergeFraction, amount: 'Merging', status };
   }
-  const activeStatus = liveProgress ? formatSpeed(speedBps) : 'Starting';
+  const activeStatus =
+    liveProgress && speedBps > 0 ? formatSpeed(speedBps) : 'Waiting';
   return {
     isActive,
     fraction: bytesTotal ? bytesReceived / bytesTotal : undefined,
