@@ -5,6 +5,7 @@ import { createApp } from '@/index';
 import { createPreviewAdapters } from './adapters/preview';
 import { loadPreviewFileSystem } from './adapters/preview/fileSystem';
 import { isWideWindow, renderPhoneFrame } from './frame/phoneFrame';
+import './frame/phoneFrame.css';
 import './frame/preview.css';
 
 async function startPreviewApp(): Promise<void> {
