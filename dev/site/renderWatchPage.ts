@@ -8,7 +8,7 @@ function renderPlayer({
   heights,
   hasSubtitles,
 }: DemoItem): string {
-  const attributes = `controls playsinline preload="metadata" poster="/clips/${slug}.jpg"`;
+  const attributes = `playsinline preload="metadata" poster="/clips/${slug}.jpg" onplay="this.controls = true"`;
   switch (delivery) {
     case 'mp4':
       return `<video ${attributes}>
@@ -20,7 +20,7 @@ function renderPlayer({
     case 'dash':
       return `<video ${attributes} data-directory="/clips/${slug}"></video><script src="/dashPlayer.js"></script>`;
     case 'audio':
-      return `<img src="/clips/${slug}.jpg" alt=""><audio controls preload="metadata" src="/clips/${slug}.m4a"></audio>`;
+      return `<img src="/clips/${slug}.jpg" alt=""><audio preload="metadata" onplay="this.controls = true" src="/clips/${slug}.m4a"></audio>`;
   }
 }
 
@@ -52,7 +52,10 @@ export function renderWatchPage(item: DemoItem): string {
   </head>
   <body>
     <header><a href="/">Field Notes</a></header>
-    <figure>${renderPlayer(item)}</figure>
+    <figure>
+    ${renderPlayer(item)}
+    <button aria-label="Play" onclick="document.querySelector('video, audio').play()"></button>
+  </figure>
     <main>
       <h1>${item.title}</h1>
       <p>${item.summary}</p>

@@ -23,7 +23,7 @@ const IFRAME_STYLE = { flex: 1, minHeight: 0, border: 0, background: 'white' };
 
 /** What previewBridge.js posts. */
 interface BridgeEvent {
-  type: 'commit' | 'load' | 'link' | 'message';
+  type: 'commit' | 'load' | 'link' | 'popUp' | 'message';
   value: string;
 }
 
@@ -80,6 +80,8 @@ const IframeWebView: React.FC<BrowserWebViewProps> = ({
         handlers.onStatusChange({ title: value, loadProgress: 1 });
       } else if (data.type === 'message') {
         handlers.onMessage(value, entry.url);
+      } else if (data.type === 'popUp') {
+        handlers.onPopUpRequest(value);
       } else if (
         handlers.onNavigationRequest({ url: value, isTopFrame: true })
       ) {

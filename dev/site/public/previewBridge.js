@@ -12,6 +12,7 @@ if (window.parent !== window && window.name !== '') {
         JSON.stringify({ ...JSON.parse(data), isTopFrame: true }),
       ),
   };
+  window.open = url => postEvent('popUp', new URL(url, location.href).href);
   window.addEventListener('DOMContentLoaded', () =>
     postEvent('load', document.title),
   );

@@ -29,7 +29,31 @@ h1 {
   font-size: 22px;
 }
 figure {
+  position: relative;
   margin: 0;
+}
+
+figure button {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  border: 0;
+  background: radial-gradient(circle, #0009 30px, #0000 31px);
+  cursor: pointer;
+}
+
+figure button::after {
+  content: '';
+  display: block;
+  width: 26px;
+  height: 24px;
+  margin: auto;
+  background: #fff;
+  clip-path: polygon(20% 0, 100% 50%, 20% 100%);
+}
+
+[controls] ~ button {
+  display: none;
 }
 video,
 audio,
