@@ -1,18 +1,14 @@
 import { buildPageMessage } from '@dev/testing/buildPageMessage';
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { buildBookmarkState } from '../support/bookmarks';
-import {
-  downloadVariant,
-  enterAddress,
-  getWebPage,
-  openVideoPage,
-} from '../support/browser';
+import { enterAddress, getWebPage, openVideoPage } from '../support/browser';
 import {
   openPreview,
   pressButton,
   setPhoneCondition,
 } from '../support/preview';
+import { test } from './phoneTest';
 import { saveScreenshot } from './saveScreenshot';
 
 const SITE_TITLES = [
@@ -28,6 +24,12 @@ const UNUSUAL_TITLES = [
   '🎬 Family 👨‍👩‍👧 holiday',
   'شروق الشمس فوق الممر الجبلي',
 ];
+const STREAM_REPORT = {
+  origin: 'element',
+  title: 'A night under the aurora',
+  thumbnailUrl: '/clips/aurora.jpg',
+  sources: [{ url: '/clips/aurora/master.m3u8', format: 'hls' }],
+};
 const LIVE_PLAYLIST =
   '#EXTM3U\n#EXT-X-TARGETDURATION:2\n#EXT-X-MEDIA-SEQUENCE:9\n#EXTINF:2,\n360-0.m2t\n';
 
@@ -91,11 +93,22 @@ test('open page', async ({ page }) => {
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Download, 1 found');
   await saveScreenshot(page, 'browser-sheet');
-  await pressButton(page, 'Close');
-  await downloadVariant(page, '720p');
+  await postPageEvents(page, [{ type: 'media', report: STREAM_REPORT }]);
+  await expect(page.getByLabel('Download 360p')).toHaveCount(2);
+  await saveScreenshot(page, 'browser-sheet-stream');
+  await pressButton(page, 'Download 720p');
   await saveScreenshot(page, 'browser-download-started');
   await pressButton(page, 'Page menu');
   await saveScreenshot(page, 'browser-menu');
+});
+
+test('blocked pop-up', async ({ page }) => {
+  await openPreview(page);
+  await openVideoPage(page, 'radio');
+  await getWebPage(page)
+    .locator('body')
+    .evaluate(() => window.open('/watch/dunes'));
+  await saveScreenshot(page, 'browser-pop-up');
 });
 
 test('loading and failing pages', async ({ page }) => {

@@ -1,7 +1,8 @@
 import { createRateLimiter } from '@dev/site/writeBody';
 import { buildPaddedMp4 } from '@dev/testing/buildPaddedMp4';
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
+import { downloadVariant, openVideoPage } from '../support/browser';
 import { buildDownloadsState, startMediaServer } from '../support/downloads';
 import { buildLibrarySeed } from '../support/library';
 import {
@@ -10,8 +11,15 @@ import {
   pressButton,
   setPhoneCondition,
 } from '../support/preview';
+import { test } from './phoneTest';
 import { saveScreenshot } from './saveScreenshot';
 
+const REMOTE_FILES = [
+  { sizeBytes: 24e6, bytesPerSecond: 300_000 },
+  { sizeBytes: 38e6, bytesPerSecond: 240_000 },
+  { sizeBytes: 46e6, bytesPerSecond: 160_000 },
+];
+const PRIVATE = { slug: 'radio', isPrivate: true };
 const PAUSED = { bytesReceived: 88e6, bytesTotal: 196e6 };
 const EXPIRED = {
   state: 'failed',
@@ -19,25 +27,42 @@ const EXPIRED = {
   errorReason: 'link_expired',
 };
 
-let server;
+let servers;
 
+// Chromium opens six connections to one origin, so each running download needs its own server.
 test.beforeAll(async () => {
-  // The path is the size in MB.
-  server = await startMediaServer(({ path }) => ({
-    body: buildPaddedMp4(Number(path.slice(1)) * 1e6),
-    rateLimiter: createRateLimiter(250_000),
-  }));
+  servers = await Promise.all(
+    REMOTE_FILES.map(({ sizeBytes, bytesPerSecond }) =>
+      startMediaServer(() => ({
+        body: buildPaddedMp4(sizeBytes),
+        rateLimiter: createRateLimiter(bytesPerSecond),
+      })),
+    ),
+  );
 });
-test.afterAll(() => server.close());
 
-async function openDownloads(page, tasks, completedFile = { slug: 'sailing' }) {
+test.afterAll(() => Promise.all(servers.map(server => server.close())));
+
+async function openDownloads(
+  page,
+  tasks,
+  {
+    completedName = 'Sailing home',
+    notificationPermission = 'unrequested',
+  } = {},
+) {
   const { files, state } = buildLibrarySeed([
-    { id: 'saved', ...completedFile },
+    { id: 'first', slug: 'sailing', name: completedName, sizeBytes: 318e6 },
+    { id: 'second', slug: 'glacier', sizeBytes: 142e6 },
   ]);
-  const downloads = buildDownloadsState([
-    ...tasks,
-    { id: 'saved', state: 'completed', mediaFileId: 'saved' },
-  ]);
+  const downloads = {
+    ...buildDownloadsState([
+      ...tasks,
+      { id: 'first', state: 'completed', mediaFileId: 'first' },
+      { id: 'second', state: 'completed', mediaFileId: 'second' },
+    ]),
+    notificationPermission,
+  };
   await openPreview(page, { files, state: { ...state, downloads } });
   await openTab(page, 'Downloads');
 }
@@ -50,11 +75,11 @@ test('empty', async ({ page }) => {
 
 test('running, cancelling and offline', async ({ page }) => {
   await openDownloads(page, [
-    { slug: 'sunrise', state: 'queued', sourceUrl: `${server.origin}/32` },
-    { slug: 'aurora', state: 'queued', sourceUrl: `${server.origin}/68` },
+    { slug: 'sunrise', state: 'queued', sourceUrl: servers[0].origin },
+    { slug: 'aurora', state: 'queued', sourceUrl: servers[1].origin },
+    { ...PRIVATE, state: 'queued', sourceUrl: servers[2].origin },
     { slug: 'forest', ...PAUSED },
-    { isPrivate: true, state: 'queued', sourceUrl: `${server.origin}/146` },
-    { slug: 'planet', state: 'queued', sourceUrl: `${server.origin}/90` },
+    { slug: 'planet', state: 'queued' },
   ]);
   await expect(page.getByText(/^\d\d[\d.]* \/ 32 MB/)).toBeVisible();
   await saveScreenshot(page, 'downloads');
@@ -74,7 +99,7 @@ test('failed', async ({ page }) => {
       shortfallBytes: 1.2e9,
     },
     { slug: 'dunes', ...EXPIRED },
-    { isPrivate: true, ...EXPIRED },
+    { ...PRIVATE, ...EXPIRED },
     { slug: 'planet', state: 'cancelled' },
   ]);
   await saveScreenshot(page, 'downloads-failed');
@@ -98,7 +123,32 @@ test('long, emoji and right-to-left titles', async ({ page }) => {
         ...PAUSED,
       },
     ],
-    { slug: 'sailing', name: longName },
+    { completedName: longName },
   );
   await saveScreenshot(page, 'downloads-titles');
+});
+
+test('waiting for Wi-Fi, with notifications denied', async ({ page }) => {
+  await openDownloads(page, [{ slug: 'aurora' }, { slug: 'dunes' }], {
+    notificationPermission: 'denied',
+  });
+  await setPhoneCondition(page, 'isOnMobileData', true);
+  await openTab(page, 'Settings');
+  await page.getByRole('switch', { name: 'Wi-Fi only' }).click();
+  await openTab(page, 'Downloads');
+  await pressButton(page, 'Resume all');
+  await saveScreenshot(page, 'downloads-wifi');
+});
+
+test('merging', async ({ page }) => {
+  await openPreview(page);
+  // The row keeps its merging state until the thumbnail is written.
+  await page.evaluate(() => {
+    OffscreenCanvas.prototype.convertToBlob = () => new Promise(() => {});
+  });
+  await openVideoPage(page, 'aurora');
+  await downloadVariant(page);
+  await pressButton(page, 'View');
+  await page.getByText('Merging').waitFor();
+  await saveScreenshot(page, 'downloads-merging');
 });

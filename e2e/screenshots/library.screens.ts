@@ -1,5 +1,4 @@
 import { getDemoClipPath } from '@dev/testing/readDemoClip';
-import { test } from '@playwright/test';
 
 import { buildLibrarySeed, pickFiles, runFileAction } from '../support/library';
 import { setUpPin } from '../support/locker';
@@ -9,6 +8,7 @@ import {
   pressButton,
   setPhoneCondition,
 } from '../support/preview';
+import { test } from './phoneTest';
 import { saveScreenshot } from './saveScreenshot';
 
 const MINUTE_MS = 60_000;
@@ -101,9 +101,10 @@ test('filled Library', async ({ page }) => {
   await pressButton(page, 'Sort by date');
   await saveScreenshot(page, 'library-sort');
   await pressButton(page, 'Close');
-  await pressButton(page, 'Show as list');
   await setPhoneCondition(page, 'isOffline', true);
-  await saveScreenshot(page, 'library-list-offline');
+  await saveScreenshot(page, 'library-offline');
+  await pressButton(page, 'Show as list');
+  await saveScreenshot(page, 'library-list');
   await page.getByLabel('Search your Library').fill('the');
   await saveScreenshot(page, 'library-search');
   await page.getByLabel('Search your Library').fill('volcano');
@@ -166,4 +167,15 @@ test('open Locker', async ({ page }) => {
   await pressButton(page, 'Select all');
   await pressButton(page, 'Move out');
   await saveScreenshot(page, 'locker-files-empty');
+});
+
+test('the failure page', async ({ page }) => {
+  await openPreview(page, buildLibrarySeed([{}]));
+  await page.evaluate(() => {
+    URL.createObjectURL = () => {
+      throw new Error('injected failure in createObjectURL');
+    };
+  });
+  await openTab(page, 'Library');
+  await saveScreenshot(page, 'failure-page');
 });

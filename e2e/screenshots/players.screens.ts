@@ -1,5 +1,4 @@
 import { getDemoClipPath } from '@dev/testing/readDemoClip';
-import { test } from '@playwright/test';
 import fs from 'node:fs';
 
 import { buildLibrarySeed } from '../support/library';
@@ -13,6 +12,7 @@ import {
   swipeHalf,
 } from '../support/players';
 import { openPreview, pressButton } from '../support/preview';
+import { test } from './phoneTest';
 import { saveScreenshot } from './saveScreenshot';
 
 const VIDEO_NAME = 'Sunrise over the high pass';
@@ -23,13 +23,8 @@ const LONG_NAME = '🌄 The long way over the pass, and back again '
 const ARABIC_NAME = 'شروق الشمس فوق الممر الجبلي';
 const SUBTITLES = fs.readFileSync(getDemoClipPath('sunrise.vtt'));
 
-async function rotateViewport(page) {
-  const { width, height } = page.viewportSize();
-  await page.setViewportSize({ width: height, height: width });
-}
-
 for (const orientation of ['portrait', 'landscape']) {
-  test(`Video Player in ${orientation}`, async ({ page }) => {
+  test(`Video Player in ${orientation}`, async ({ page, rotatePhone }) => {
     const saveState = state =>
       saveScreenshot(page, `video-${orientation}-${state}`);
     let seed = buildLibrarySeed([{ slug: 'sunrise' }]);
@@ -39,12 +34,17 @@ for (const orientation of ['portrait', 'landscape']) {
     await openPreview(page, seed);
     await playLibraryFile(page, VIDEO_NAME);
     if (orientation === 'landscape') {
-      await rotateViewport(page);
+      await rotatePhone();
     }
     await pauseVideo(page);
     await seekToFraction(page, 0.55);
     await pressButton(page, 'Play');
     await saveState('playing');
+    await pauseVideo(page);
+    await pressButton(page, 'Fit');
+    await seekToFraction(page, 0.5);
+    await pressButton(page, 'Play');
+    await saveState('fill');
     await pauseVideo(page);
 
     await pressButton(page, 'Speed 1×');
@@ -57,8 +57,7 @@ for (const orientation of ['portrait', 'landscape']) {
     await saveState('remove-subtitles');
     await pressButton(page, 'Cancel');
     await page.getByRole('radio', { name: LONG_NAME }).click();
-    await pressButton(page, 'Fit');
-    await saveState('fill');
+    await saveState('long-track-name');
 
     await pressButton(page, 'Lock controls');
     await saveState('locked');

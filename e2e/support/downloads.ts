@@ -1,5 +1,5 @@
-import { DEMO_ITEMS } from '@dev/site/catalog';
 import { PREVIEW_PORT } from '@dev/previewPort';
+import { DEMO_ITEMS } from '@dev/site/catalog';
 import { startFaultServer } from '@dev/site/faultServer';
 import { buildDownloadTask } from '@dev/testing/buildDownloadTask';
 
@@ -22,7 +22,12 @@ export function startMediaServer(getReply) {
 /** Builds a task with the title and artwork of the demo item slug. */
 function buildDemoTask({ slug = 'sunrise', ...overrides }) {
   const { title } = DEMO_ITEMS.find(item => item.slug === slug);
-  const task = buildDownloadTask({ fileName: title, ...overrides });
+  const task = buildDownloadTask({
+    fileName: title,
+    pageUrl: `https://fieldnotes.example/watch/${slug}`,
+    sourceUrl: `https://fieldnotes.example/clips/${slug}.mp4`,
+    ...overrides,
+  });
   task.source.thumbnailUrl = `http://localhost:${PREVIEW_PORT + 1}/clips/${slug}.jpg`;
   return task;
 }
