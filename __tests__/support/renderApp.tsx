@@ -34,7 +34,8 @@ export async function renderApp(adapters = createTestAdapters()) {
 }
 
 export async function openTab(name) {
-  await act(async () => fireEvent.press(screen.getAllByLabelText(name).at(-1)));
+  const tab = screen.getAllByLabelText(new RegExp(`^${name}(, |$)`)).at(-1);
+  await act(async () => fireEvent.press(tab));
 }
 
 /** Waits for a button named name, and presses the topmost one. */

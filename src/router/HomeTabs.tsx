@@ -110,6 +110,10 @@ const HomeTabs: React.FC = () => {
             'download-circle-outline',
           ),
           tabBarBadge: formatBadge(activeTaskCount),
+          tabBarAccessibilityLabel:
+            activeTaskCount > 0
+              ? `Downloads, ${activeTaskCount} active`
+              : 'Downloads',
         }}
       />
       <Tab.Screen

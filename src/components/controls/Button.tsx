@@ -9,6 +9,7 @@ import {
 
 import Icon, { type IconName } from '@/components/graphics/Icon';
 import {
+  COMPACT_FONT_SCALE_LIMIT,
   controlSizes,
   cornerRadii,
   iconSizes,
