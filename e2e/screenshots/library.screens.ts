@@ -93,6 +93,10 @@ test('empty Library and import', async ({ page }) => {
   await saveScreenshot(page, 'library-delete-original');
   await pressButton(page, 'Keep');
   await saveScreenshot(page, 'library-original-kept');
+
+  await page.goto('/?scanDelayMs=60000');
+  await openTab(page, 'Library');
+  await saveScreenshot(page, 'library-loading');
 });
 
 test('filled Library', async ({ page }) => {

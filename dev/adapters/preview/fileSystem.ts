@@ -6,6 +6,11 @@ import {
   type MemoryFileSystem,
 } from '../memory/fileSystem';
 
+/** The query parameter scanDelayMs slows the scan at launch, which shows the Library's loading state. */
+const SCAN_DELAY_MS = Number(
+  new URLSearchParams(location.search).get('scanDelayMs'),
+);
+
 const database = createStore('reelkeep-preview', 'files');
 
 /** Loads an in-memory file system that mirrors its files to IndexedDB, so they survive a reload. */
@@ -46,11 +51,16 @@ export async function loadPreviewFileSystem(): Promise<MemoryFileSystem> {
     return objectUrl;
   }
 
+  async function listNamesAsync(path: string): Promise<string[]> {
+    await new Promise(resolve => setTimeout(resolve, SCAN_DELAY_MS));
+    return fileSystem.listNamesAsync(path);
+  }
+
   for (const [path, content] of await entries<string, Uint8Array>(database)) {
     fileSystem.createDirectory(getParentPath(path));
     fileSystem.writeFile(path, content);
   }
   changedPaths.clear();
 
-  return { ...fileSystem, getUri };
+  return { ...fileSystem, getUri, listNamesAsync };
 }
