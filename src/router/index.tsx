@@ -26,6 +26,8 @@ const AppNavigation: React.FC = () => {
 
   function handleRouteChange(): void {
     setRouteName(navigationRef.getCurrentRoute()?.name ?? '');
+    // A toast's action belongs to the screen that showed it.
+    setToast(current => (current?.action ? undefined : current));
   }
 
   return (
