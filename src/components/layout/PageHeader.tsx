@@ -20,6 +20,7 @@ const PageHeader: React.FC<PageHeaderProps> = ({ title, children }) => (
     <Text
       role="heading"
       numberOfLines={1}
+      adjustsFontSizeToFit
       maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
       style={styles.title}
     >

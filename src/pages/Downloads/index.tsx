@@ -25,7 +25,7 @@ const DownloadsPage: React.FC = () => {
         <StatusMessage
           icon="download"
           title="No downloads yet"
-          message="Open a video in the Browser and tap Download."
+          message="Open a video in the Browser, then tap Download to save it."
           bottomInset={bottomInset}
         >
           <Button
