@@ -36,7 +36,7 @@ export function getVideoProperty(page, name) {
   return page.locator('video').evaluate((video, key) => video[key], name);
 }
 
-/** Returns a point on the "left" or "right" half of the picture that no control covers. */
+/** Returns a point on the "left" or "right" half of the screen that no control covers. */
 export function getZonePoint(page, half) {
   const { width, height } = page.viewportSize();
   return [width * (half === 'left' ? 0.2 : 0.8), height * 0.62];

@@ -23,7 +23,7 @@ export function useAdBanner(placement: AdPlacement): AdSlotProps {
   const { adProvider } = useAdapters();
   const isFocused = useIsFocused();
   const isEnabled = useAppSelector(selectAreAdsAllowed) && isFocused;
-  // The previous banner stays until the next answer, so the list does not jump on each visit.
+  // The previous banner stays until the next response, which avoids a layout shift on each focus.
   const [banner, setBanner] = useState<AdBanner>();
 
   useEffect(() => {

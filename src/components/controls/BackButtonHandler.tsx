@@ -6,7 +6,7 @@ interface BackButtonHandlerProps {
   onPress: () => void;
 }
 
-/** Consumes Android's back button while mounted. The most recently mounted handler wins. */
+/** Consumes Android's back button while mounted. The most recently mounted handler has priority. */
 const BackButtonHandler: React.FC<BackButtonHandlerProps> = ({ onPress }) => {
   const handlePress = useEffectEvent(onPress);
 

@@ -12,7 +12,7 @@ import { spacingScale } from '@/styles/tokens';
 /** The space above a focused input that keeps its label in view. */
 const LABEL_HEIGHT = spacingScale.xxl;
 
-/** The fields of a PinStepPage. It scrolls the focused one clear of the keyboard. */
+/** The fields of a PinStepPage. It scrolls the focused field above the keyboard. */
 const PinStepForm: React.FC<React.PropsWithChildren> = ({ children }) => {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);

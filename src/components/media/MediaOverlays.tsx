@@ -15,7 +15,7 @@ export interface MediaOverlaysProps {
   targetFiles: MediaFile[];
   getThumbnailUri: (mediaFile: MediaFile) => string | undefined;
   onAction: (action: MediaAction) => void;
-  /** Returns the message to show for a name that is refused. */
+  /** Returns the message to show for an invalid name. */
   onRename: (name: string) => string | undefined;
   onRenameInput: () => void;
   onDelete: () => void;

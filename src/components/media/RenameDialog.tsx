@@ -5,7 +5,7 @@ import DialogTextField from '@/components/overlays/DialogTextField';
 
 interface RenameDialogProps {
   initialName: string;
-  /** Returns the message to show for a name that is refused. */
+  /** Returns the message to show for an invalid name. */
   onSubmit: (name: string) => string | undefined;
   onInput: () => void;
   onCancel: () => void;

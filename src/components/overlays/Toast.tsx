@@ -25,7 +25,7 @@ const ICONS_BY_TONE = {
 } as const;
 
 export interface ToastContent {
-  /** Never names a media file: a toast can outlive the open Locker. */
+  /** Never names a media file: a toast can still be visible after the Locker closes. */
   message: string;
   tone?: keyof typeof ICONS_BY_TONE;
   action?: { label: string; onPress: () => void };

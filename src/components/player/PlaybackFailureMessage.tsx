@@ -26,7 +26,7 @@ export interface PlaybackFailureMessageProps {
   onRetry: () => void;
 }
 
-/** Says why a file does not play, and offers to delete it after a confirmation. */
+/** Shows why a file does not play, and offers to delete it after a confirmation. */
 const PlaybackFailureMessage: React.FC<PlaybackFailureMessageProps> = ({
   failure,
   mediaFile,

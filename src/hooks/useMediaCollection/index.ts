@@ -59,7 +59,7 @@ export function useMediaCollection(
 
   function handleMove(ids: string[]): void {
     selection.endSelection();
-    // The search text would remain as a trace of a locked file's name.
+    // searchText could otherwise reveal a locked file's name.
     query.controls.onSearchTextChange('');
     void moveFiles(ids, !locked);
   }

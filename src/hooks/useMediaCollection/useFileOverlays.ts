@@ -24,11 +24,11 @@ interface FileHandlers {
 interface FileOverlays {
   overlayProps: MediaOverlaysProps;
   showOverlay: (name: OverlayName, ids: string[]) => void;
-  /** Calls operation if the file is on the disk, and otherwise says that it is missing. */
+  /** Calls operation if the file is on the disk, and otherwise opens the "missing" dialog. */
   runIfPresent: (mediaFile: MediaFile, operation: () => void) => void;
 }
 
-/** Holds the open sheet or dialog, which vanishes when its file leaves mediaFiles. */
+/** Holds the open sheet or dialog, which unmounts when its file is removed from mediaFiles. */
 export function useFileOverlays(
   mediaFiles: MediaFile[],
   { onMove, onDelete }: FileHandlers,

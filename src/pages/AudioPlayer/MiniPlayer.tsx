@@ -24,7 +24,7 @@ import MiniPlayerStatus from './MiniPlayerStatus';
 
 const ARTWORK_SIZE = 40;
 
-/** The audio session in brief, above the tab bar. */
+/** A compact view of the audio session, above the tab bar. */
 const MiniPlayer: React.FC = () => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();

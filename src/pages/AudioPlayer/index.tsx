@@ -58,6 +58,7 @@ const AudioPlayerPage: React.FC = () => {
 };
 
 const styles = StyleSheet.create({
+  // The body takes 90% of the free height, and the controls 10%.
   body: { flex: 9 },
   controls: {
     flexGrow: 1,

@@ -24,7 +24,7 @@ const BookmarksPage: React.FC = () => {
   const bookmarks = useAppSelector(selectBookmarks);
   const { openAddDialog, openEditDialog, deleteBookmark, dialog } =
     useBookmarkActions();
-  // The bookmark outlives isOpen, so that the sheet keeps its content while it slides out.
+  // bookmark stays set after isOpen turns false, so the sheet has content during its exit animation.
   const [options, setOptions] = useState<{
     bookmark: Bookmark;
     isOpen: boolean;

@@ -24,7 +24,7 @@ import { playHaptic } from '@/utils/haptics';
 
 const BADGE_DIAMETER = 20;
 
-/** Below this window width in pt, the toolbar has no room for the icon. */
+/** Below this window width in pt, the icon does not fit in the toolbar. */
 const MIN_WIDTH_FOR_ICON = 360;
 
 interface DownloadButtonProps {

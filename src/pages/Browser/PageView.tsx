@@ -36,7 +36,7 @@ interface PageViewProps {
   onMediaLink: () => void;
 }
 
-/** The web view, connected to the store. A problem's message covers it, so that the page survives. */
+/** The web view, connected to the store. A problem's message covers it, so that the page stays loaded. */
 const PageView: React.FC<PageViewProps> = ({
   webViewRef,
   request,

@@ -24,7 +24,7 @@ const BrowserPage: React.FC = () => {
     dispatch(browserFocusChanged(isFocused));
   }, [dispatch, isFocused]);
 
-  // The store outlives the screens when Android destroys the activity during a download.
+  // Android can destroy the activity during a download, which unmounts the screens but keeps the store.
   useEffect(
     () => () => {
       dispatch(pageClosed());

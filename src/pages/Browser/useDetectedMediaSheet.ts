@@ -13,7 +13,7 @@ interface DetectedMediaSheetState {
   sheetProps: DetectedMediaSheetProps;
 }
 
-/** Holds the sheet's state, which outlasts a visit to PIN Setup. */
+/** Holds the sheet's state, which is retained while PIN Setup is open. */
 export function useDetectedMediaSheet(): DetectedMediaSheetState {
   const navigation = useNavigation();
   const startDownload = useStartDownload();

@@ -13,7 +13,7 @@ interface FailureFooterProps {
   task: DownloadTask;
 }
 
-/** Says why a task failed, and offers its page where a new link or another quality may help. */
+/** Shows why a task failed, and offers its page where a new link or another quality may help. */
 const FailureFooter: React.FC<FailureFooterProps> = ({ task }) => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();

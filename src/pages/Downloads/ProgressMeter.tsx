@@ -6,7 +6,7 @@ import { spacingScale, typography } from '@/styles/tokens';
 
 import { useTextWidth } from './useTextWidth';
 
-/** Below this width, changing digits would wrap and unwrap the labels, and the row would jump. */
+/** Below this width in pt, changing digits would rewrap the labels and change the row's height. */
 const STACKED_TEXT_WIDTH = 350;
 
 export interface ProgressMeterProps {

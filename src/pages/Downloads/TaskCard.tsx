@@ -16,7 +16,7 @@ import { useTextWidth } from './useTextWidth';
 
 const THUMBNAIL_SIZE = { width: 80, height: 56 };
 const COMPACT_THUMBNAIL_SIZE = { width: 48, height: 48 };
-/** Below this width, the text needs the thumbnail's room. */
+/** Below this text width in pt, the row uses COMPACT_THUMBNAIL_SIZE. */
 const COMPACT_TEXT_WIDTH = 380;
 const CARD_PADDING = 10;
 

@@ -15,7 +15,7 @@ interface GestureLayerProps {
   onGestureStart: () => void;
 }
 
-/** The two halves of the screen. Each level's indicator shows on the other half, clear of the finger. */
+/** The two halves of the screen. Each level's indicator is on the opposite half, so the finger does not cover it. */
 const GestureLayer: React.FC<GestureLayerProps> = zoneProps => {
   const { brightnessControl, volumeControl } = useAdapters();
   const brightness = useLevelControl(brightnessControl);

@@ -19,7 +19,7 @@ interface LockButtonProps {
   onPress: () => void;
 }
 
-/** The padlock: at mid-left in landscape, and below the title in portrait, clear of the skip button. */
+/** Locks the controls. It is at mid-left in landscape; in portrait that would overlap the skip button. */
 const LockButton: React.FC<LockButtonProps> = ({ isLocked, onPress }) => {
   const { isLandscape, height, topInset, sideInset } = usePlayerLayout();
   const paddingTop = isLandscape

@@ -21,7 +21,7 @@ interface SubtitleLayerProps {
   isAboveControls: boolean;
 }
 
-/** The current cue: below the picture where there is room, and otherwise over its lower edge. */
+/** The current cue: below the video frame when it fits there, and otherwise over the frame's lower edge. */
 const SubtitleLayer: React.FC<SubtitleLayerProps> = ({
   mediaFile: { width, height },
   fillsScreen,

@@ -27,7 +27,7 @@ interface VideoPlayerContentProps {
   mediaFile: MediaFile;
 }
 
-/** The picture, with the gesture, subtitle and control layers above it. */
+/** The video surface, with the gesture, subtitle and control layers above it. */
 const VideoPlayerContent: React.FC<VideoPlayerContentProps> = ({
   mediaFile,
 }) => {

@@ -33,7 +33,7 @@ export function useLevelControl(control: LevelControl): AdjustableLevel {
     setPercent(Math.round(levelRef.current * 100));
   }, []);
 
-  // Some Android phones refuse the read under adaptive brightness; the last level then stands.
+  // getLevel rejects on some Android phones under adaptive brightness; levelRef then keeps its value.
   const refreshLevel = useCallback(() => {
     latestRead.current = control.getLevel().then(storeLevel, () => {});
   }, [control, storeLevel]);

@@ -32,7 +32,7 @@ interface NoMediaMessageProps {
   onClose: () => void;
 }
 
-/** Says why the open page has no candidate. */
+/** Shows why the open page has no candidate. */
 const NoMediaMessage: React.FC<NoMediaMessageProps> = ({ onClose }) => {
   const emptyReason = useAppSelector(selectEmptyReason);
   const isProbing = useAppSelector(selectIsProbing);

@@ -22,7 +22,7 @@ export interface DetectedMediaSheetProps {
   onClose: () => void;
 }
 
-/** Lists the media found on the open page, or says why there is none. */
+/** Lists the media found on the open page, or shows why there is none. */
 const DetectedMediaSheet: React.FC<DetectedMediaSheetProps> = ({
   isOpen,
   quality,
