@@ -237,3 +237,38 @@ describe('a stream of 40 stalled segments on iOS', () => {
     expect(downloadSegment).toHaveBeenCalledTimes(40);
   });
 });
+
+describe('HTTP 403 for a last DASH segment that a rounded duration implies', () => {
+  const MANIFEST = `<MPD type="static" mediaPresentationDuration="PT2.5S"><Period>
+    <AdaptationSet mimeType="video/mp2t"><Representation id="0">
+      <SegmentTemplate media="$Number$.ts" duration="2" startNumber="0"/>
+    </Representation></AdaptationSet>
+  </Period></MPD>`;
+
+  function downloadRoundedStream({ expiresAfterFirstSegment }) {
+    let isExpired = false;
+    return downloadFrom(({ path }) => {
+      if (isExpired || path === '/1.ts') {
+        return { status: 403 };
+      }
+      isExpired = expiresAfterFirstSegment && path === '/0.ts';
+      return { body: path === '/0.ts' ? SEGMENTS[0] : MANIFEST };
+    });
+  }
+
+  test('completes while the first segment is still served', async () => {
+    const task = await downloadRoundedStream({
+      expiresAfterFirstSegment: false,
+    });
+
+    expect(getDurationSeconds(task)).toBe(2);
+  });
+
+  test('fails when the first segment is now refused too', async () => {
+    const task = await downloadRoundedStream({
+      expiresAfterFirstSegment: true,
+    });
+
+    expect(task.errorReason).toBe('link_expired');
+  });
+});

@@ -4,6 +4,9 @@ export const PAUSE_MEDIA_MESSAGE = 'reelkeep:pause-media';
 /** Starts every serialised PageMessage, whose first field is documentId. */
 export const PAGE_MESSAGE_PREFIX = '{"documentId":';
 
+/** How long the page script collects events before it posts them. */
+export const FLUSH_INTERVAL_MS = 150;
+
 // The page script stays within these limits, and the app enforces them.
 export const MAX_MESSAGE_LENGTH = 2 * 1024 * 1024;
 export const MAX_EVENTS_PER_MESSAGE = 100;

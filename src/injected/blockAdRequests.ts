@@ -13,7 +13,7 @@ let blockedDomains = new Set<string>();
 let blockedRequestCount = 0;
 
 /** Returns whether target is on a blocked host, and reports it if so. */
-function checkBlocked(target: unknown): boolean {
+function reportIfBlocked(target: unknown): boolean {
   const url = target instanceof Request ? target.url : String(target);
   const host = parseHttpUrl(url, document.baseURI)?.hostname;
   if (!host || !findListedDomain(host, blockedDomains)) {
@@ -32,7 +32,7 @@ function dispatchLoadError(element: Element): void {
 
 function blockScriptRequests(): void {
   wrapMethod(window, 'fetch', (callNative, _, [resource]) =>
-    checkBlocked(resource)
+    reportIfBlocked(resource)
       ? Promise.reject(new TypeError('Failed to fetch'))
       : callNative(),
   );
@@ -40,14 +40,14 @@ function blockScriptRequests(): void {
     XMLHttpRequest.prototype,
     'open',
     (callNative, _, [method, url, ...options]) =>
-      checkBlocked(url)
+      reportIfBlocked(url)
         ? callNative([method, UNREACHABLE_URL, ...options])
         : callNative(),
   );
   wrapMethod(
     Navigator.prototype,
     'sendBeacon',
-    (callNative, _, [url]) => checkBlocked(url) || callNative(),
+    (callNative, _, [url]) => reportIfBlocked(url) || callNative(),
   );
 }
 
@@ -61,14 +61,14 @@ function blockSourceAssignments(): void {
   ];
   for (const { prototype } of elementClasses) {
     wrapSetter(prototype, 'src', (callNative, element, [url]) =>
-      checkBlocked(url) ? dispatchLoadError(element) : callNative(),
+      reportIfBlocked(url) ? dispatchLoadError(element) : callNative(),
     );
   }
   wrapMethod(
     Element.prototype,
     'setAttribute',
     (callNative, element, [name, url]) =>
-      name === 'src' && checkBlocked(url)
+      name === 'src' && reportIfBlocked(url)
         ? dispatchLoadError(element)
         : callNative(),
   );
@@ -79,7 +79,7 @@ export function blockParsedElement(element: Element): void {
   if (
     blockedDomains.size > 0 &&
     element.hasAttribute('src') &&
-    checkBlocked(element.getAttribute('src'))
+    reportIfBlocked(element.getAttribute('src'))
   ) {
     element.removeAttribute('src');
     dispatchLoadError(element);

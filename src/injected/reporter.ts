@@ -1,4 +1,5 @@
 import {
+  FLUSH_INTERVAL_MS,
   MAX_EVENTS_PER_MESSAGE,
   MAX_MESSAGE_LENGTH,
   MAX_SOURCES_PER_REPORT,
@@ -10,7 +11,6 @@ import { createId } from '@/utils/createId';
 import { setBoundedEntry } from './setBoundedEntry';
 import { suppressErrors } from './wrapNative';
 
-const FLUSH_INTERVAL_MS = 150;
 const MAX_RETAINED_EVENT_COUNT = 1000;
 /** Leaves room for the message's other fields. */
 const MAX_EVENTS_LENGTH = MAX_MESSAGE_LENGTH - 2 * MAX_URL_LENGTH;

@@ -4,7 +4,7 @@ import type { ByteRange } from './http';
 export interface Segment {
   url: string;
   byteRange?: ByteRange;
-  /** True when HTTP 404 for this segment does not fail the download. */
+  /** True when the download is complete even if the server lacks this segment. */
   isOptional?: boolean;
 }
 

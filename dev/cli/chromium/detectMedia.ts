@@ -1,11 +1,14 @@
 import type { Page } from '@playwright/test';
 import { setTimeout } from 'node:timers/promises';
 
+import { FLUSH_INTERVAL_MS } from '@/constants/pageScript';
 import { selectIsProbing } from '@/store/detection/selectors';
 import { reportMediaLink } from '@/store/detection/thunks';
 import type { RootStore } from '@/store/types';
 
 const OBSERVATION_MS = 3000;
+/** Ends the wait on a page whose parser or script never yields. */
+const RENDERER_TIMEOUT_MS = 15_000;
 const POLL_INTERVAL_MS = 50;
 /** Ends the wait on a page that never stops announcing media. */
 const PROBE_TIMEOUT_MS = 60_000;
@@ -20,7 +23,7 @@ export async function loadPage(
     const response = await page.goto(url, { waitUntil: 'commit' });
     // A page whose parser stalls is observed as it is.
     await page
-      .waitForLoadState('domcontentloaded', { timeout: OBSERVATION_MS })
+      .waitForLoadState('domcontentloaded', { timeout: RENDERER_TIMEOUT_MS })
       .catch(() => {});
     if (!response?.headers()['content-type']?.includes('html')) {
       await store.dispatch(reportMediaLink({ url: page.url() }));
@@ -33,6 +36,18 @@ export async function loadPage(
   }
 }
 
+/** A busy renderer can be behind this process. Its timers run in order, so this one follows the page script's. */
+async function waitForPendingMessages(page: Page): Promise<void> {
+  const pageTimer = page.evaluate(
+    `new Promise(resolve => setTimeout(resolve, ${FLUSH_INTERVAL_MS}))`,
+  );
+  await Promise.race([
+    // A navigation rejects the evaluation.
+    pageTimer.catch(() => {}),
+    setTimeout(RENDERER_TIMEOUT_MS, undefined, { ref: false }),
+  ]);
+}
+
 /** Resolves once the page at url has run for OBSERVATION_MS and its sources are probed. */
 export async function detectMedia(
   page: Page,
@@ -41,6 +56,7 @@ export async function detectMedia(
 ): Promise<void> {
   await loadPage(page, store, url);
   await setTimeout(OBSERVATION_MS);
+  await waitForPendingMessages(page);
   const deadlineMs = Date.now() + PROBE_TIMEOUT_MS;
   while (selectIsProbing(store.getState()) && Date.now() < deadlineMs) {
     await setTimeout(POLL_INTERVAL_MS);

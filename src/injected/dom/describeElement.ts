@@ -22,8 +22,8 @@ function listSubtitles(element: HTMLMediaElement): SubtitleSource[] {
     .slice(0, MAX_SUBTITLES_PER_REPORT);
 }
 
-function describeSource(address: string, contentType = ''): ReportedSource[] {
-  const url = resolveUrl(address);
+function describeSource(rawUrl: string, contentType = ''): ReportedSource[] {
+  const url = resolveUrl(rawUrl);
   return url
     ? [{ url, format: getContentTypeFormat(contentType) ?? getUrlFormat(url) }]
     : [];

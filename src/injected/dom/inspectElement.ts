@@ -28,9 +28,9 @@ export function inspectScript(script: Element): void {
 }
 
 function inspectLink(link: Element): void {
-  const address = link.getAttribute('href') ?? '';
-  const format = getUrlFormat(address);
-  const url = format && resolveUrl(address);
+  const rawUrl = link.getAttribute('href') ?? '';
+  const format = getUrlFormat(rawUrl);
+  const url = format && resolveUrl(rawUrl);
   if (url) {
     const text = normalizeText(link.textContent);
     const title =

@@ -12,7 +12,7 @@ const observedRoots = new WeakSet<Node>();
 const pendingScripts = new Set<Element>();
 const inspectElementSafely = suppressErrors(inspectElement);
 
-/** True while the parser may still append to script, which would make each scan but the last a waste. */
+/** True while script is the last node of a loading document, so that the parser may still append to it. */
 function isScriptIncomplete(script: Element): boolean {
   let node: Node | null = script;
   while (node && !node.nextSibling) {

@@ -44,7 +44,8 @@ export function buildObjectItems(
     ({ key }) => fields.length === 1 || !hasKeyRole(key, 'soundtrack'),
   );
 
-  const quality = fields.some(({ key }) => typeof object[key] === 'string')
+  const hasOwnUrl = fields.some(({ key }) => typeof object[key] === 'string');
+  const quality = hasOwnUrl
     ? QUALITY_ROLES.flatMap(role => listFields(object, role))[0]
     : undefined;
   const objectIds = listFields(object, 'id');

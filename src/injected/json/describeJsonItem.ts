@@ -4,13 +4,15 @@ import type { SubtitleSource } from '@/types/candidate';
 import type { MediaDescription } from '@/types/pageMessage';
 
 import { normalizeText, unescapeHtml } from '../pageText';
-import { isJsonContainer, type JsonObject, listFields } from './jsonFields';
+import { type JsonObject, listFields } from './jsonFields';
 import { hasKeyRole, isRenditionLabel, type KeyRole } from './jsonKeys';
+import { type Field, listNearbyFields } from './listNearbyFields';
 import { parseJsonUrl } from './parseSource';
 
-const MAX_FIELD_COUNT = 400;
-const MAX_PATH_LENGTH = 4;
+/** A value such as "main_video" is not a title. */
 const IDENTIFIER = /^[a-z]+(_[a-z]+)+$/;
+/** Players also use WebVTT for chapters and seek-bar images. */
+const NON_SUBTITLE_TRACK = /thumb|chapter|sprite|storyboard|metadata/i;
 const ISO_DURATION = /^PT(?:(\d+)H)?(?:(\d+)M)?(?:([\d.]+)S)?$/;
 /** X appends a short link to the text of each post that has media. */
 const TRAILING_LINK = / ?https?:\/\/\S+$/;
@@ -18,43 +20,6 @@ const TRAILING_LINK = / ?https?:\/\/\S+$/;
 export interface JsonDescription extends MediaDescription {
   /** A description or alternative text, which stands in for a missing title. */
   summary?: string;
-}
-
-interface Field {
-  /** The keys that lead to value, without array indexes. */
-  path: string[];
-  value: unknown;
-  owner: JsonObject;
-}
-
-/** Lists the fields in and below object, nearest first, except under excludedKeys. */
-function listNearbyFields(
-  object: JsonObject,
-  excludedKeys: Set<string>,
-): Field[] {
-  const fields: Field[] = [{ path: [], value: object, owner: object }];
-  for (const { path, value: owner } of fields) {
-    if (isJsonContainer(owner) && path.length < MAX_PATH_LENGTH) {
-      for (const key of Object.keys(owner).slice(
-        0,
-        MAX_FIELD_COUNT - fields.length,
-      )) {
-        const isExcluded =
-          (owner === object && excludedKeys.has(key)) ||
-          hasKeyRole(key, 'otherSubject') ||
-          hasKeyRole(key, 'otherItem') ||
-          hasKeyRole(key, 'ignored');
-        if (!isExcluded) {
-          fields.push({
-            path: Array.isArray(owner) ? path : [...path, key],
-            value: owner[key],
-            owner,
-          });
-        }
-      }
-    }
-  }
-  return fields.filter(({ value }) => value && !isJsonContainer(value));
 }
 
 /** Matches "title", "video.title", and "caption.text" at any depth. */
@@ -68,6 +33,7 @@ function isTitleField({ path, value }: Field, role: KeyRole): boolean {
   );
 }
 
+/** Returns the first usable text: that of a direct field before a nested one, then in the order of roles. */
 function findText(fields: Field[], roles: KeyRole[]): string | undefined {
   const ownFields = fields.filter(({ path }) =>
     roles.some(role => hasKeyRole(path[0], role)),
@@ -121,33 +87,31 @@ function findDurationMs(fields: Field[]): number | undefined {
   );
 }
 
+function parseSubtitleField(
+  { path, value, owner }: Field,
+  baseUrl: string,
+): SubtitleSource | undefined {
+  const isSubtitleFile =
+    typeof value === 'string' &&
+    ['vtt', 'srt'].includes(getUrlExtension(value)) &&
+    !NON_SUBTITLE_TRACK.test(`${path} ${owner.kind}`);
+  const url = isSubtitleFile && parseJsonUrl(value, baseUrl);
+  if (!url) {
+    return undefined;
+  }
+  const label =
+    listFields(owner, 'label')[0] ?? listFields(owner, 'language')[0];
+  return { url, label: normalizeText(label) ?? 'Subtitles' };
+}
+
 function findSubtitles(
   fields: Field[],
   baseUrl: string,
 ): SubtitleSource[] | undefined {
-  const subtitles = fields.flatMap(({ path, value, owner }) => {
-    const isSubtitleFile =
-      typeof value === 'string' && /^(vtt|srt)$/.test(getUrlExtension(value));
-    // Players also use WebVTT for chapters and seek-bar images.
-    const url =
-      isSubtitleFile &&
-      !/thumb|chapter|sprite|storyboard|metadata/i.test(
-        `${path} ${owner.kind}`,
-      ) &&
-      parseJsonUrl(value, baseUrl);
-    return url
-      ? {
-          url,
-          label:
-            normalizeText(
-              listFields(owner, 'label')[0] ?? listFields(owner, 'language')[0],
-            ) ?? 'Subtitles',
-        }
-      : [];
-  });
-  return subtitles.length > 0
-    ? subtitles.slice(0, MAX_SUBTITLES_PER_REPORT)
-    : undefined;
+  const subtitles = fields
+    .flatMap(field => parseSubtitleField(field, baseUrl) ?? [])
+    .slice(0, MAX_SUBTITLES_PER_REPORT);
+  return subtitles.length > 0 ? subtitles : undefined;
 }
 
 /** Reads what object says about the media under its mediaKeys. */

@@ -38,6 +38,7 @@ export function groupFieldItems(
     return groupListItems(allItems, objectKey);
   }
 
+  // An item under a key such as "related", or with another title than the object's, is a separate video.
   const parts = fields
     .filter(
       ({ key }) =>

@@ -28,17 +28,20 @@ function getPathStem({ sources: [{ url, manifestText }] }: JsonItem): string {
   );
 }
 
-/** True when the members of the list at key carry the marks of separate videos. */
+/** True when the members of the list at key are separate videos. */
 function areFeedItems(items: JsonItem[], key: string): boolean {
-  const isFeedKey = hasKeyRole(key, 'feed');
-  const areLabelled = items.every(item => item.quality);
+  // Encodings can also have ids, or be listed under "videos", so two weak indicators are required.
+  const weakIndicators = [
+    hasKeyRole(key, 'feed'),
+    items.some(item => !item.quality),
+    hasDistinctIds(items),
+  ];
   return (
     hasKeyRole(key, 'otherItem') ||
     hasConflict(items, 'title') ||
     hasConflict(items, 'thumbnailUrl') ||
     items.some(item => item.hasEncodingList) ||
-    // Encodings can have ids too, and a list of them can be named "videos": one mark is not enough.
-    [isFeedKey, !areLabelled, hasDistinctIds(items)].filter(Boolean).length > 1
+    weakIndicators.filter(Boolean).length >= 2
   );
 }
 

@@ -22,7 +22,7 @@ const KEY_PATTERNS = {
   nonMedia:
     /(^|_)(page|embed|share|permalink|canonical|license|tracking|beacon|profile|avatar|sprites?|storyboards?)(_|$)/,
   /** The URL of the enclosing object, whose key says what it is. */
-  address: /^(urls?|uri|src|file|href|link|source|url_list|base_url)$/,
+  genericUrl: /^(urls?|uri|src|file|href|link|source|url_list|base_url)$/,
   /** Copies that are offered only when the video has no other. */
   fallback:
     /^download_addr$|^(?!.*(no|without|un)_?watermark).*watermark|(^|_)(preview|teaser|hover|scrubber|thumb|thumbnail|animated|wm)s?(_|$)/,

@@ -2,9 +2,22 @@ import { parseJson } from '@/utils/parseJson';
 
 import type { JsonObject } from './jsonFields';
 
-/** A string, a comment, a word or a punctuator. Closing delimiters are optional, so no match is retried. */
-const TOKEN =
-  /"[^"\\\n]*(?:\\.[^"\\\n]*)*"?|'[^'\\\n]*(?:\\.[^'\\\n]*)*'?|`[^`]*`?|\/\/.*|\/\*[^]*?(?:\*\/|$)|[\w$.]+|[{}[\]:,;(]/g;
+/** Closing delimiters are optional, so that unterminated input cannot cause backtracking. */
+const TOKEN_PATTERNS = {
+  doubleQuotedString: /"[^"\\\n]*(?:\\.[^"\\\n]*)*"?/,
+  singleQuotedString: /'[^'\\\n]*(?:\\.[^'\\\n]*)*'?/,
+  templateString: /`[^`]*`?/,
+  lineComment: /\/\/.*/,
+  blockComment: /\/\*[^]*?(?:\*\/|$)/,
+  word: /[\w$.]+/,
+  punctuator: /[{}[\]:,;(]/,
+};
+const TOKEN = new RegExp(
+  Object.values(TOKEN_PATTERNS)
+    .map(pattern => pattern.source)
+    .join('|'),
+  'g',
+);
 
 /** The JSON forms of what a single-quoted string writes differently. */
 const SINGLE_QUOTE_ESCAPES: Partial<Record<string, string>> = {

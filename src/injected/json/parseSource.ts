@@ -14,7 +14,9 @@ import { type JsonObject, listFields } from './jsonFields';
 import { CONTENT_TYPE_KEYS, hasKeyRole } from './jsonKeys';
 
 const URL_START = /^(https?:\/|\.{0,2})\//i;
+const RELATIVE_FILE_URL = /^[\w/.%-]+\.\w{3,4}(\?|$)/;
 const RELATIVE_MEDIA_URL = /^[\w/.%-]+\.(mp4|webm|m4a|mp3|m3u8|mpd)(\?|$)/;
+/** The percent-encoded start of an MPD, a playlist or a URL. */
 const ENCODED_START = /^(%3C|%23EXTM3U|https?%3A)/i;
 /** Extensions of server programs, which can answer with media. */
 const HANDLER_EXTENSION = /^(php|aspx?|ashx|jsp|cgi|\d*)$/;
@@ -42,13 +44,14 @@ export function parseJsonUrl(
   text: string,
   baseUrl: string,
 ): string | undefined {
-  return URL_START.test(text) || /^[\w/.%-]+\.\w{3,4}(\?|$)/.test(text)
+  return URL_START.test(text) || RELATIVE_FILE_URL.test(text)
     ? resolveUrl(unescapeHtml(text), baseUrl)
     : undefined;
 }
 
 function decodeText(text: string): string {
   if (ENCODED_START.test(text)) {
+    // Form encoding writes a space as "+" instead of "%20".
     return decodePercentEncoding(
       text.includes('%20') ? text : text.replace(/\+/g, ' '),
     );
@@ -58,12 +61,12 @@ function decodeText(text: string): string {
 
 /** True when the keys suggest that an extensionless URL is media. A probe then decides. */
 function isMediaLocation({ key, parentKey, owner }: JsonLocation): boolean {
-  const isAddress = hasKeyRole(key, 'address');
-  const namingKey = isAddress ? parentKey : key;
+  const isGenericKey = hasKeyRole(key, 'genericUrl');
+  const namingKey = isGenericKey ? parentKey : key;
   const isSuggested =
     hasKeyRole(namingKey, 'media') ||
     getDeclaredFormat(owner) !== undefined ||
-    (isAddress && listFields(owner, 'bitrate').length > 0);
+    (isGenericKey && listFields(owner, 'bitrate').length > 0);
   return (
     isSuggested &&
     !hasKeyRole(namingKey, 'thumbnail') &&
@@ -81,7 +84,7 @@ function parseUrlSource(
     URL_START.test(text) ||
     (RELATIVE_MEDIA_URL.test(text) &&
       (text.includes('/') ||
-        hasKeyRole(location.key, 'address') ||
+        hasKeyRole(location.key, 'genericUrl') ||
         isMediaLocation(location)));
   if (!isUrl) {
     return undefined;

@@ -1,5 +1,5 @@
-import { parseJson } from '@/utils/parseJson';
 import type { MediaReport } from '@/types/pageMessage';
+import { parseJson } from '@/utils/parseJson';
 
 import { parseScriptLiterals } from './parseScriptLiterals';
 import { scanJsonValue } from './scanJsonValue';
@@ -11,7 +11,7 @@ const MAX_LITERAL_COUNT = 5000;
 const MEDIA_HINT =
   /mp[34d]|m3u|m4[av]|webm|\.mov|\.mkv|mpeg|video|audio|play|stream|hls|dash|manifest|progressive|rendition|variant|sources|bitrate|media_?url/i;
 
-/** A quick test that lets most text skip parsing. */
+/** A prefilter: text without a match holds no media and is not parsed. */
 export function hasMediaHint(text: string): boolean {
   return MEDIA_HINT.test(text);
 }

@@ -1,5 +1,5 @@
-import { parseJson } from '@/utils/parseJson';
 import type { MediaReport } from '@/types/pageMessage';
+import { parseJson } from '@/utils/parseJson';
 import { removeDuplicates } from '@/utils/removeDuplicates';
 
 import { buildObjectItems } from './buildObjectItems';
@@ -13,7 +13,7 @@ import { type JsonLocation, parseSource } from './parseSource';
 const MAX_DEPTH = 80;
 const MAX_SOURCE_COUNT = 1000;
 const MAX_REPORT_COUNT = 200;
-/** Rules out most text in one step: all but URLs, manifests and nested JSON. */
+/** Matches the start of a URL, a manifest or nested JSON. Any other string is skipped. */
 const RELEVANT_TEXT_START = /^(\s*[<#{[]|[/.%&]|http|[\w%-]+[/.]\w)/i;
 const IMAGE_URL = /^[h/][^?]*\.(jpe?g|png|webp|gif|svg|avif|heic)(\?|$)/;
 const NESTED_JSON_START = /^\s*(\{\s*"|\[\s*[{["])/;
@@ -117,28 +117,29 @@ function scanValue(
     : NO_ITEMS;
 }
 
-/** Returns one report for each video or audio item in a parsed JSON value. */
+function toMediaReport(item: JsonItem): MediaReport {
+  const { origin, itemIds, thumbnailUrl, durationMs, subtitles } = item;
+  return {
+    origin,
+    itemIds,
+    thumbnailUrl,
+    durationMs,
+    subtitles,
+    title: item.title ?? item.summary,
+    sources: removeDuplicates(
+      item.sources,
+      source => source.manifestText ?? source.url,
+    ),
+  };
+}
+
+/**
+ * Returns one report for each video or audio item in a parsed JSON value. The scan is bottom-up:
+ * each media URL starts as an item, and each enclosing array or object either merges its items,
+ * as encodings of one video, or marks them complete, as separate videos.
+ */
 export function scanJsonValue(value: unknown, baseUrl: string): MediaReport[] {
-  return scanValue(value, { key: '', parentKey: '', owner: {} }, 0, {
-    baseUrl,
-    sourceCount: 0,
-  })
-    .slice(0, MAX_REPORT_COUNT)
-    .map(
-      ({
-        isComplete,
-        hasEncodingList,
-        quality,
-        summary,
-        sources,
-        ...report
-      }) => ({
-        ...report,
-        title: report.title ?? summary,
-        sources: removeDuplicates(
-          sources,
-          source => source.manifestText ?? source.url,
-        ),
-      }),
-    );
+  const rootLocation = { key: '', parentKey: '', owner: {} };
+  const items = scanValue(value, rootLocation, 0, { baseUrl, sourceCount: 0 });
+  return items.slice(0, MAX_REPORT_COUNT).map(toMediaReport);
 }

@@ -8,7 +8,7 @@ import { getGroupField, hasOnlyOrigin, hasOrigin } from './groupFields';
 import { listGroupVariants } from './listGroupVariants';
 import { listUnprobedSources } from './offerableGroups';
 
-/** A request that follows an unprobed manifest may prove to be its child playlist or track. */
+/** Hides each request that follows an unprobed manifest: it may be that manifest's child playlist or track. */
 function removePossibleMembers(
   groups: MediaGroup[],
   { reports, probeResults }: PageFindings,
@@ -32,16 +32,18 @@ function removePossibleMembers(
 
 /** The page's own image shows its main video, not a linked file or one video among several. */
 function canUsePageThumbnail(group: MediaGroup, groups: MediaGroup[]): boolean {
-  return !groups.some(
+  const competingGroups = groups.filter(
     other =>
       other !== group &&
       other.reports[0].pageUrl === group.reports[0].pageUrl &&
-      !getGroupField(other, 'thumbnailUrl') &&
-      (hasOnlyOrigin(group, 'link') || !hasOnlyOrigin(other, 'link')),
+      !getGroupField(other, 'thumbnailUrl'),
   );
+  return hasOnlyOrigin(group, 'link')
+    ? competingGroups.length === 0
+    : competingGroups.every(other => hasOnlyOrigin(other, 'link'));
 }
 
-/** A feed requests a stream on the page before the one that plays it. */
+/** A feed prefetches a stream under the previous post's URL, so a stream in a player takes the current URL. */
 function getGroupPageUrl(group: MediaGroup, { pageUrl }: PageFindings): string {
   const { reports, players } = group;
   return players.length > 0 && !hasOrigin(group, 'element')

@@ -29,7 +29,14 @@ function groupSources(findings: PageFindings): MediaGroup[] {
   });
 }
 
-/** Returns one group for each video or audio item of the page, the most relevant first. */
+/**
+ * Returns one group for each video or audio item of the page, the most relevant first:
+ * 1. clusterReports joins the reports that share a resource.
+ * 2. createSourceFilter drops the sources that are not whole media.
+ * 3. splitByDuration separates different videos within a cluster.
+ * 4. mergeDuplicateGroups joins the copies of a video that share no resource.
+ * 5. createPlayerMatcher assigns each media element to a group, for rankGroups to sort by.
+ */
 export function buildMediaGroups(findings: PageFindings): MediaGroup[] {
   const groups = mergeDuplicateGroups(groupSources(findings));
   const findPlayerGroup = createPlayerMatcher(groups, findings.probeResults);

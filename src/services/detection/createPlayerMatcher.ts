@@ -38,9 +38,9 @@ function findNearestStreams(
       0,
     ),
   }));
-  const originLength = segmentUrl.split('/', 3).join('/').length;
+  const minLength = `${new URL(segmentUrl).origin}/`.length;
   const maxLength = Math.max(
-    originLength + 1,
+    minLength,
     ...streams.map(stream => stream.prefixLength),
   );
   return streams

@@ -50,20 +50,11 @@ function listUnverifiedVariants(sources: DetectedSource[]): SourceVariant[] {
   return keepPreferred(sources, isOriginal).flatMap(source => {
     const { url, manifestText, format, width, height, bitrate } = source;
     const isAudioOnly = isAudioFormat(format);
-    return format
-      ? {
-          source,
-          variant: {
-            url,
-            manifestText,
-            format,
-            width,
-            height,
-            bitrate,
-            isAudioOnly,
-          },
-        }
-      : [];
+    if (!format) {
+      return [];
+    }
+    const variant = { url, manifestText, format, width, height, bitrate };
+    return { source, variant: { ...variant, isAudioOnly } };
   });
 }
 

@@ -3,6 +3,7 @@ import type {
   EmptyReason,
   MediaGroup,
   PageFindings,
+  ProbeResult,
   ProbeResults,
 } from '@/types/detection';
 import { removeDuplicates } from '@/utils/removeDuplicates';
@@ -10,21 +11,28 @@ import { removeDuplicates } from '@/utils/removeDuplicates';
 /** Bounds the sheet and, with it, the data that probes use on a long feed. */
 export const MAX_CANDIDATE_COUNT = 30;
 
+/** A recording without a duration in its header also plays as endless, but a probe finds its size. */
+function isPlayedAsLive(
+  { players, durationMs }: MediaGroup,
+  results: (ProbeResult | undefined)[],
+): boolean {
+  const isProbed = !results.includes(undefined);
+  const hasSize = results.some(
+    result => result?.status === 'media' && result.variants[0].sizeBytes,
+  );
+  return (
+    players.some(player => player.isLive) && isProbed && !durationMs && !hasSize
+  );
+}
+
 function isGroupRefused(
-  { sources, players, durationMs }: MediaGroup,
+  group: MediaGroup,
   probeResults: ProbeResults,
 ): boolean {
-  const results = sources.map(source => probeResults[source.id]);
-  // A recording without a duration in its header also plays as endless, but it has a size.
-  const isFinite =
-    durationMs ||
-    results.some(
-      result => result?.status === 'media' && result.variants[0].sizeBytes,
-    );
-  const isProbed = !results.includes(undefined);
+  const results = group.sources.map(source => probeResults[source.id]);
   return (
-    players.some(player => player.isProtected) ||
-    (players.some(player => player.isLive) && isProbed && !isFinite) ||
+    group.players.some(player => player.isProtected) ||
+    isPlayedAsLive(group, results) ||
     results.every(
       result => result?.status === 'protected' || result?.status === 'live',
     )

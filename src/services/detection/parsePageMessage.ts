@@ -14,14 +14,14 @@ import { parseJson } from '@/utils/parseJson';
 import { parseHttpUrl } from '@/utils/url';
 
 /** An invalid value is dropped, so that a bad poster URL does not discard its video. */
-function makeLenient<Value>(
+function createLenientSchema<Value>(
   schema: z.ZodType<Value>,
 ): z.ZodOptional<z.ZodType<Value | undefined>> {
   return schema.optional().catch(undefined).optional();
 }
 
 /** Checks the length before any item, then drops the invalid items. */
-function makeList<Item>(
+function createListSchema<Item>(
   schema: z.ZodType<Item>,
   maxLength: number,
 ): z.ZodType<Item[]> {
@@ -40,17 +40,17 @@ const httpUrlSchema = z
   .transform(text => parseHttpUrl(text)?.href)
   .pipe(z.string());
 const textSchema = z.string().min(1).max(MAX_TEXT_LENGTH);
-const quantitySchema = makeLenient(z.int().positive());
+const quantitySchema = createLenientSchema(z.int().positive());
 
 const detailsSchema = z.object({
-  title: makeLenient(textSchema),
-  thumbnailUrl: makeLenient(httpUrlSchema),
+  title: createLenientSchema(textSchema),
+  thumbnailUrl: createLenientSchema(httpUrlSchema),
 });
 
 const descriptionSchema = detailsSchema.extend({
   durationMs: quantitySchema,
-  subtitles: makeLenient(
-    makeList(
+  subtitles: createLenientSchema(
+    createListSchema(
       z.object({ url: httpUrlSchema, label: textSchema }),
       MAX_SUBTITLES_PER_REPORT,
     ),
@@ -60,7 +60,9 @@ const descriptionSchema = detailsSchema.extend({
 const sourceSchema = z.object({
   url: httpUrlSchema,
   manifestText: z.string().min(1).optional(),
-  format: makeLenient(z.enum(['mp4', 'webm', 'm4a', 'mp3', 'hls', 'dash'])),
+  format: createLenientSchema(
+    z.enum(['mp4', 'webm', 'm4a', 'mp3', 'hls', 'dash']),
+  ),
   width: quantitySchema,
   height: quantitySchema,
   bitrate: quantitySchema,
@@ -77,14 +79,16 @@ const reportSchema = descriptionSchema.extend({
     'network',
     'link',
   ]),
-  sources: makeList(sourceSchema, MAX_SOURCES_PER_REPORT),
-  itemIds: makeLenient(makeList(textSchema, MAX_ITEM_IDS_PER_REPORT)),
-  playerId: makeLenient(textSchema),
+  sources: createListSchema(sourceSchema, MAX_SOURCES_PER_REPORT),
+  itemIds: createLenientSchema(
+    createListSchema(textSchema, MAX_ITEM_IDS_PER_REPORT),
+  ),
+  playerId: createLenientSchema(textSchema),
 });
 
 const playerSchema = descriptionSchema.extend({
   id: textSchema,
-  requestUrl: makeLenient(httpUrlSchema),
+  requestUrl: createLenientSchema(httpUrlSchema),
   isPlaying: z.boolean(),
   hasPlayed: z.boolean(),
   isAudible: z.boolean(),
@@ -105,8 +109,8 @@ const messageSchema = z.object({
   isTopFrame: z.boolean(),
   frameUrl: httpUrlSchema,
   // Sent as a header value, so only printable ASCII is accepted.
-  userAgent: makeLenient(textSchema.regex(/^[ -~]+$/)),
-  events: makeList(eventSchema, MAX_EVENTS_PER_MESSAGE),
+  userAgent: createLenientSchema(textSchema.regex(/^[ -~]+$/)),
+  events: createListSchema(eventSchema, MAX_EVENTS_PER_MESSAGE),
 });
 
 /** Validates data, which any page can post. Returns undefined unless it is a PageMessage. */

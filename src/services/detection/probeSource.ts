@@ -8,7 +8,7 @@ import type {
 
 import { fetchByteRange } from '../http/fetchByteRange';
 import { fetchText } from '../http/fetchText';
-import { HttpStatusError } from '../http/HttpStatusError';
+import { hasHttpStatus } from '../http/HttpStatusError';
 import { isManifestFormat } from '../media/mediaFormat';
 import {
   decodeSignature,
@@ -28,8 +28,7 @@ const MISSING_STATUSES = [404, 410];
 type ProbeAdapters = HttpAdapters & Pick<DeviceAdapters, 'platform'>;
 
 function describeError(error: unknown): ProbeRejection {
-  const isMissing =
-    error instanceof HttpStatusError && MISSING_STATUSES.includes(error.status);
+  const isMissing = hasHttpStatus(error, MISSING_STATUSES);
   return {
     status: isMissing || error instanceof AdHostError ? 'unusable' : 'failed',
   };
@@ -44,7 +43,7 @@ async function identifySource(
   }
   const fetchRange: RangeFetcher = byteRange =>
     context.fetchRange(source.url, byteRange);
-  // A URL without a format is often a page, which its first bytes are enough to rule out.
+  // A URL without a format is often an HTML page, which SIGNATURE_LENGTH bytes identify.
   const length = source.format ? PROBE_CHUNK_BYTES : SIGNATURE_LENGTH;
   let response = await fetchRange({ offset: 0, length });
   if (getManifestFormat(decodeSignature(response.bytes))) {

@@ -11,23 +11,31 @@ function getRelevanceScores(
 ): (number | boolean)[] {
   const { reports, players } = group;
   const activePlayers = players.filter(player => player.isPlaying);
-  return [
-    group.sources.some(source => source.id === openedSourceId),
-    activePlayers.length > 0,
-    activePlayers.some(player => player.isAudible),
-    Math.max(0, ...activePlayers.map(player => player.visibleArea)),
-    reports.some(({ itemIds }) => itemIds?.some(id => pageUrlParts.has(id))),
-    players.some(player => player.hasPlayed && player.visibleArea > 0),
-    reports.some(report => report.pageUrl === pageUrl),
-    group.sources.some(
+  const scores = {
+    isOpenedLink: group.sources.some(source => source.id === openedSourceId),
+    isPlaying: activePlayers.length > 0,
+    isAudible: activePlayers.some(player => player.isAudible),
+    playingArea: Math.max(
+      0,
+      ...activePlayers.map(player => player.visibleArea),
+    ),
+    hasIdInPageUrl: reports.some(({ itemIds }) =>
+      itemIds?.some(id => pageUrlParts.has(id)),
+    ),
+    hasPlayedInView: players.some(
+      player => player.hasPlayed && player.visibleArea > 0,
+    ),
+    isFromCurrentUrl: reports.some(report => report.pageUrl === pageUrl),
+    hasReachableOriginal: group.sources.some(
       ({ id, isFallback }) =>
         !isFallback && probeResults[id]?.status !== 'failed',
     ),
-    hasOrigin(group, 'json_ld', 'open_graph'),
-    Math.max(0, ...players.map(player => player.visibleArea)),
-    hasOrigin(group, 'element', 'network'),
-    !hasOnlyOrigin(group, 'link'),
-  ];
+    isInPageMetadata: hasOrigin(group, 'json_ld', 'open_graph'),
+    visibleArea: Math.max(0, ...players.map(player => player.visibleArea)),
+    isLoadedByPage: hasOrigin(group, 'element', 'network'),
+    isEmbedded: !hasOnlyOrigin(group, 'link'),
+  };
+  return Object.values(scores);
 }
 
 /** Sorts groups for the sheet. Groups of equal relevance stay in the page's order. */

@@ -75,12 +75,13 @@ function addPlayers(
     .slice(-MAX_PLAYER_COUNT);
 }
 
+/** Keeps the most relevant and the newest reports, with their probe results. */
 function evictReports(findings: PageFindings): PageFindings {
   const keptReports = new Set([
     ...buildMediaGroups(findings)
       .flatMap(group => group.reports)
       .slice(0, RETAINED_REPORT_COUNT),
-    ...findings.reports.slice(RETAINED_REPORT_COUNT - MAX_REPORT_COUNT),
+    ...findings.reports.slice(-(MAX_REPORT_COUNT - RETAINED_REPORT_COUNT)),
   ]);
   const reports = findings.reports.filter(report => keptReports.has(report));
   const probeResults = Object.fromEntries(

@@ -1,6 +1,6 @@
 import type { DownloadFailure } from '@/types/download';
 
-import { HttpStatusError } from '../http/HttpStatusError';
+import { hasHttpStatus, HttpStatusError } from '../http/HttpStatusError';
 import { ResponseTooLargeError } from '../http/ResponseTooLargeError';
 import { UnsupportedStreamError } from '../streams/UnsupportedStreamError';
 import { DownloadError } from './errors';
@@ -11,10 +11,7 @@ const DISK_FULL_PATTERN = /ENOSPC|EDQUOT|EFBIG|No space left/i;
 const FULL_DISK_FREE_BYTES = 1_000_000;
 
 export function isLinkExpired(error: unknown): boolean {
-  return (
-    error instanceof HttpStatusError &&
-    EXPIRED_LINK_STATUSES.includes(error.status)
-  );
+  return hasHttpStatus(error, EXPIRED_LINK_STATUSES);
 }
 
 /** Classifies error, given the free bytes on the disk when it was thrown. */

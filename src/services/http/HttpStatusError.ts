@@ -10,3 +10,7 @@ export class HttpStatusError extends Error {
     this.retryAfterMs = retryAfterMs;
   }
 }
+
+export function hasHttpStatus(error: unknown, statuses: number[]): boolean {
+  return error instanceof HttpStatusError && statuses.includes(error.status);
+}

@@ -2,7 +2,7 @@ import type { HttpAdapters } from '@/types/adapters/downloads';
 import type { ByteRange } from '@/types/http';
 
 import { type FetchOptions, fetchResponse } from './fetchResponse';
-import { HttpStatusError } from './HttpStatusError';
+import { hasHttpStatus } from './HttpStatusError';
 import { readBody } from './readBody';
 import { buildRangeHeader, IDENTITY_ENCODING_HEADER } from './requestHeaders';
 import { getContentLength, getContentRange } from './responseHeaders';
@@ -66,10 +66,7 @@ export async function fetchByteRange(
       ...buildRangeHeader(byteRange),
     });
   } catch (error) {
-    if (
-      error instanceof HttpStatusError &&
-      RANGE_REFUSAL_STATUSES.includes(error.status)
-    ) {
+    if (hasHttpStatus(error, RANGE_REFUSAL_STATUSES)) {
       return fetchWithHeaders(IDENTITY_ENCODING_HEADER);
     }
     throw error;

@@ -1,6 +1,6 @@
 import { UnsupportedStreamError } from './UnsupportedStreamError';
 
-/** Downloaded bytes that are not the complete media that the manifest promised. */
+/** Downloaded bytes that are not the complete media that the manifest describes. */
 export class DamagedSegmentError extends UnsupportedStreamError {
   /** The files to download again. */
   readonly paths: string[];

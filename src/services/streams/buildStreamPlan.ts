@@ -16,8 +16,10 @@ function findPresentation(
     return offered[0];
   }
   const { videoId, audioId } = streamSelection;
+  const hasVideo = videoId !== undefined;
   const candidates = offered.filter(
-    candidate => candidate.height === height && !candidate.video === !videoId,
+    candidate =>
+      candidate.height === height && Boolean(candidate.video) === hasVideo,
   );
   // A server that generates the manifest per request can change its ids and bitrates.
   const presentation =

@@ -15,7 +15,6 @@ export interface StreamDetails {
   variants: Variant[];
   /** False only when the manifest's codecs show that there is no sound. */
   hasAudio: boolean;
-  subtitleLabels: string[];
   /** Child playlists and track files, which must not be offered alone. */
   memberUrls: string[];
 }
@@ -51,7 +50,7 @@ async function describeManifest(
   { platform }: StreamContext,
 ): Promise<StreamDetails> {
   const offered = selectPresentations(manifest.listPresentations(), platform);
-  const { video, audio, subtitles } = offered[0];
+  const { video, audio } = offered[0];
   const { segments, durationSeconds } = await (video ?? audio)!.loadSegments();
 
   return {
@@ -64,7 +63,6 @@ async function describeManifest(
       ...describePresentation(presentation, durationSeconds),
     })),
     hasAudio: offered.some(presentation => presentation.audio),
-    subtitleLabels: subtitles.map(({ label }) => label),
     memberUrls: [
       ...new Set([...manifest.memberUrls, ...listTrackFileUrls(segments)]),
     ],

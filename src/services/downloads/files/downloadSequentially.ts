@@ -1,4 +1,4 @@
-import { HttpStatusError } from '@/services/http/HttpStatusError';
+import { hasHttpStatus } from '@/services/http/HttpStatusError';
 
 import {
   isProbeNeeded,
@@ -19,18 +19,14 @@ interface SequentialJob {
    * "never": every transfer starts at offset 0.
    */
   resumeMode: 'always' | 'when_stored' | 'never';
-  /** True when HTTP 404 means that there is nothing to download. */
-  isOptional?: boolean;
-}
-
-function hasStatus(error: unknown, status: number): boolean {
-  return error instanceof HttpStatusError && error.status === status;
+  /** Resolves to true when error means that there is nothing to download. */
+  isAbsenceError?(error: unknown): Promise<boolean>;
 }
 
 /** Downloads file to dataPath over one connection. Resolves to the offset at which it first resumed, if it did. */
 export async function downloadSequentially(
   session: DownloadSession,
-  { file, paths, resumeMode, isOptional }: SequentialJob,
+  { file, paths, resumeMode, isAbsenceError }: SequentialJob,
 ): Promise<number | undefined> {
   const {
     adapters: { fileSystem },
@@ -40,7 +36,7 @@ export async function downloadSequentially(
 
   async function attemptTransfer(previousError: unknown): Promise<void> {
     // 416 answers a resume at or beyond the end of the file.
-    if (resumeMode === 'never' || hasStatus(previousError, 416)) {
+    if (resumeMode === 'never' || hasHttpStatus(previousError, [416])) {
       fileSystem.deletePath(paths.dataPath);
     }
     const offset = fileSystem.getFileSize(paths.dataPath) ?? 0;
@@ -65,8 +61,8 @@ export async function downloadSequentially(
   }
 
   await runRequest(session, file.finalUrl ?? file.url, previousError =>
-    attemptTransfer(previousError).catch(error => {
-      if (!isOptional || !hasStatus(error, 404)) {
+    attemptTransfer(previousError).catch(async error => {
+      if (!(await isAbsenceError?.(error))) {
         throw error;
       }
       fileSystem.deletePath(paths.dataPath);

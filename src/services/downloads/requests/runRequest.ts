@@ -1,4 +1,7 @@
-import { HttpStatusError } from '@/services/http/HttpStatusError';
+import {
+  hasHttpStatus,
+  HttpStatusError,
+} from '@/services/http/HttpStatusError';
 import { raceWithAbort } from '@/utils/abort';
 import { waitForDelay } from '@/utils/waitForDelay';
 
@@ -13,9 +16,7 @@ const THROTTLE_DELAY_MS = 250;
 const MAX_RETRY_AFTER_MS = 120_000;
 
 export function isThrottleError(error: unknown): boolean {
-  return (
-    error instanceof HttpStatusError && THROTTLE_STATUSES.includes(error.status)
-  );
+  return hasHttpStatus(error, THROTTLE_STATUSES);
 }
 
 function isRetryable({ adapters }: DownloadSession, error: unknown): boolean {

@@ -1,3 +1,4 @@
+import { hasHttpStatus } from '@/services/http/HttpStatusError';
 import type { Segment } from '@/types/downloadPlan';
 import type { ByteRange } from '@/types/http';
 
@@ -8,7 +9,7 @@ import { downloadSequentially } from '../files/downloadSequentially';
 import { assertNotTextDocument } from '../mediaAssertions';
 import { downloadRanges } from '../ranges/downloadRanges';
 import { openRangeDownload } from '../ranges/rangeDownload';
-import { probeRemoteFile } from '../requests/remoteFile';
+import { probeRange, probeRemoteFile } from '../requests/remoteFile';
 import type { DownloadSession } from '../session';
 import { commitFile, getWorkPaths, type WorkPaths } from '../workPaths';
 
@@ -16,6 +17,8 @@ export interface SegmentJob extends Segment {
   path: string;
   /** True when the segment is a whole audio or video track, which may have gigabytes. */
   isWholeTrack: boolean;
+  /** The URL of the first segment of the same track. */
+  firstSegmentUrl: string;
 }
 
 /** By URL, the path of each file that was downloaded whole because its server ignores Range. */
@@ -57,10 +60,35 @@ async function downloadExtent(
   await appendByteRange(session, await wholeFile, extent, paths.dataPath);
 }
 
+/** Amazon S3 answers 403 for an absent file. An expired link, in contrast, also refuses firstSegmentUrl. */
+async function isSegmentAbsent(
+  session: DownloadSession,
+  error: unknown,
+  firstSegmentUrl: string,
+): Promise<boolean> {
+  if (hasHttpStatus(error, [403])) {
+    // Rejects when the link has expired.
+    await probeRange(
+      session,
+      { url: firstSegmentUrl },
+      { offset: 0, length: 1 },
+    );
+    return true;
+  }
+  return hasHttpStatus(error, [404]);
+}
+
 /** Downloads job to its path. An optional segment that the server lacks leaves no file. */
 export async function downloadSegment(
   session: DownloadSession,
-  { url, byteRange, isOptional, isWholeTrack, path }: SegmentJob,
+  {
+    url,
+    byteRange,
+    isOptional,
+    isWholeTrack,
+    firstSegmentUrl,
+    path,
+  }: SegmentJob,
   wholeFiles: WholeFileCache,
 ): Promise<void> {
   if (isWholeTrack && !byteRange) {
@@ -82,7 +110,9 @@ export async function downloadSegment(
       file: { url },
       paths,
       resumeMode: 'when_stored',
-      isOptional,
+      isAbsenceError: isOptional
+        ? error => isSegmentAbsent(session, error, firstSegmentUrl)
+        : undefined,
     });
   }
 

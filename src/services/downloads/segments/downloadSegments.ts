@@ -34,6 +34,7 @@ export function listPlannedSegments(
     segments.map((segment, segmentIndex) => ({
       ...segment,
       path: getSegmentPath(directory, trackIndex, segmentIndex),
+      firstSegmentUrl: segments[0].url,
       isSubtitle: role === 'subtitles',
       isWholeTrack: role !== 'subtitles' && segments.length === 1,
     })),

@@ -9,7 +9,7 @@ import { UnsupportedStreamError } from '../UnsupportedStreamError';
 const COUNT_EPSILON = 1e-6;
 const MAX_TIMELINE_GAP_SECONDS = 0.5;
 
-/** A SegmentTimeline with every start time and repeat count stated. */
+/** A SegmentTimeline whose entries all state t (start time), d (segment duration) and r (repeat count). */
 type Timeline = Required<TimelineEntry>[];
 
 export function countSegments(timeline: Timeline): number {

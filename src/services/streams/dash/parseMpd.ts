@@ -12,6 +12,7 @@ import { UnsupportedStreamError } from '../UnsupportedStreamError';
 const STRUCTURAL_ELEMENT =
   /<(Period|AdaptationSet|Representation|BaseURL|EventStream)\b/g;
 const MAX_STRUCTURAL_ELEMENT_COUNT = 5000;
+/** The format tag of a template such as "$Number%0100d$". */
 const OVERSIZED_NUMBER_FORMAT = /%0\d{3,}d\$/;
 
 export interface Mpd {

@@ -14,6 +14,7 @@ import { UnsupportedStreamError } from '../UnsupportedStreamError';
 const USED_TAG =
   /^#EXT(M3U|INF|-X-(BYTERANGE|DEFINE|DISCONTINUITY|ENDLIST|GAP|I-FRAMES-ONLY|KEY|MAP|MEDIA|PLAYLIST-TYPE|SESSION-KEY|STREAM-INF|TARGETDURATION))(:|$)/;
 const RENDITION_TAG = /^#EXT-X-(MEDIA|STREAM-INF):/;
+/** A URI and the used tags that can precede it. */
 const MAX_LINES_PER_ENTRY = 8;
 
 /** A private-use character that replaces "'", which hls-parser reads as a quotation mark. */

@@ -19,35 +19,42 @@ interface ContainerStart {
   offset: number;
 }
 
-function detectAtStart(head: Uint8Array): ContainerStart | undefined {
-  const container = identifyFragment(head) ?? identifyContainer(head);
+function detectAtStart(leadingBytes: Uint8Array): ContainerStart | undefined {
+  const container =
+    identifyFragment(leadingBytes) ?? identifyContainer(leadingBytes);
   if (container === 'mp4' || container === 'webm') {
     return { container, offset: 0 };
   }
-  const offset = measureId3Tags(head);
+  const offset = measureId3Tags(leadingBytes);
   const hasFrameSync =
-    (readUint(head, offset, 2) & AUDIO_SYNC_WORD) === AUDIO_SYNC_WORD;
+    (readUint(leadingBytes, offset, 2) & AUDIO_SYNC_WORD) === AUDIO_SYNC_WORD;
   return hasFrameSync ? { container: 'packedAudio', offset } : undefined;
 }
 
-function detectAtAnyOffset(head: Uint8Array): ContainerStart | undefined {
-  const packetOffset = findFirstPacket(head);
+function detectAtAnyOffset(
+  leadingBytes: Uint8Array,
+): ContainerStart | undefined {
+  const packetOffset = findFirstPacket(leadingBytes);
   if (packetOffset >= 0) {
     return { container: 'mpegTs', offset: packetOffset };
   }
   // A box starts with its size, whose first byte is 0 where text would have a character.
   const boxOffset = MP4_SIGNATURE_BOXES.map(
-    type => findAscii(head, type) - BOX_SIZE_LENGTH,
-  ).find(offset => head[offset] === 0);
+    type => findAscii(leadingBytes, type) - BOX_SIZE_LENGTH,
+  ).find(offset => leadingBytes[offset] === 0);
   return boxOffset ? { container: 'mp4', offset: boxOffset } : undefined;
 }
 
 /** Finds the media in a segment's first bytes, also after the image header that some hosts prepend. */
-export function detectContainer(head: Uint8Array): ContainerStart | undefined {
-  return detectAtStart(head) ?? detectAtAnyOffset(head);
+export function detectContainer(
+  leadingBytes: Uint8Array,
+): ContainerStart | undefined {
+  return detectAtStart(leadingBytes) ?? detectAtAnyOffset(leadingBytes);
 }
 
-/** Returns whether head is packed AC-3 or E-AC-3, which mediabunny cannot demux. */
-export function isPackedAc3(head: Uint8Array): boolean {
-  return readUint(head, measureId3Tags(head), 2) === AC3_SYNC_WORD;
+/** Returns whether leadingBytes is packed AC-3 or E-AC-3, which mediabunny cannot demux. */
+export function isPackedAc3(leadingBytes: Uint8Array): boolean {
+  return (
+    readUint(leadingBytes, measureId3Tags(leadingBytes), 2) === AC3_SYNC_WORD
+  );
 }

@@ -11,20 +11,20 @@ import { isStructureComplete } from './isStructureComplete';
 import type { SegmentFile } from './segmentFile';
 
 /** The second length is read only when the media starts late, as after a whole image. */
-const HEAD_LENGTHS = [8192, 1_048_576];
+const LEADING_BYTE_COUNTS = [8192, 1_048_576];
 
 interface DownloadedSegment extends StreamSegment {
   path: string;
   sizeBytes: number;
 }
 
-/** Returns the first result of parse on ever longer heads of the file from offset. */
-function parseHead<Result>(
+/** Returns the first result of parse on LEADING_BYTE_COUNTS bytes from offset. */
+function parseLeadingBytes<Result>(
   handle: FileHandle,
   offset: number,
-  parse: (head: Uint8Array) => Result | undefined,
+  parse: (leadingBytes: Uint8Array) => Result | undefined,
 ): Result | undefined {
-  for (const length of HEAD_LENGTHS) {
+  for (const length of LEADING_BYTE_COUNTS) {
     const result = parse(handle.readBytes(offset, length));
     if (result) {
       return result;
@@ -45,7 +45,7 @@ function inspectTransportStream(
   if (endsWithinPacket) {
     return undefined;
   }
-  const program = parseHead(handle, file.offset, parseProgram);
+  const program = parseLeadingBytes(handle, file.offset, parseProgram);
   return {
     ...file,
     length,
@@ -60,9 +60,9 @@ async function inspectOpenSegment(
   segment: DownloadedSegment,
   context: MergeContext,
 ): Promise<SegmentFile | undefined> {
-  const start = parseHead(handle, 0, detectContainer);
+  const start = parseLeadingBytes(handle, 0, detectContainer);
   if (!start) {
-    if (parseHead(handle, 0, isPackedAc3)) {
+    if (parseLeadingBytes(handle, 0, isPackedAc3)) {
       throw new UnsupportedStreamError('unsupported_codec', 'packed AC-3');
     }
     return undefined;

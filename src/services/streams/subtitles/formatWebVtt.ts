@@ -8,7 +8,7 @@ function formatCueTime(timeMs: number): string {
   const hours = String(Math.floor(timeMs / MS_PER_HOUR)).padStart(2, '0');
   const minutesToMilliseconds = new Date(timeMs % MS_PER_HOUR)
     .toISOString()
-    .slice(14, 23);
+    .slice('1970-01-01T00:'.length, -'Z'.length);
   return `${hours}:${minutesToMilliseconds}`;
 }
 

@@ -1,7 +1,7 @@
 import type { SubtitleCue } from '@/types/subtitle';
 
 /** Covers the rounding of each segment's timestamp map. */
-const MAX_SEAM_MS = 2;
+const MAX_CUE_GAP_MS = 2;
 
 /** Joins the copies or parts of a cue that spans several segments. Returns cues ordered by startMs. */
 export function joinRepeatedCues(cues: SubtitleCue[]): SubtitleCue[] {
@@ -11,7 +11,7 @@ export function joinRepeatedCues(cues: SubtitleCue[]): SubtitleCue[] {
     (first, second) => first.startMs - second.startMs,
   )) {
     const latest = latestByText.get(cue.text);
-    if (latest && cue.startMs <= latest.endMs + MAX_SEAM_MS) {
+    if (latest && cue.startMs <= latest.endMs + MAX_CUE_GAP_MS) {
       latest.endMs = Math.max(latest.endMs, cue.endMs);
     } else {
       const copy = { ...cue };
