@@ -5,7 +5,7 @@ import {
 } from '@exodus/bytes/encoding.js';
 import { detect } from 'chardet';
 
-const SAMPLE_BYTES = 8 * 1024;
+const SAMPLE_BYTES = 4 * 1024;
 
 /** Lines with a byte above 0x7F, or with the NUL of a UTF-16 code unit. */
 const NON_ASCII_LINES = /^(?=.*(?:[\x80-\xff]|\0[^\0])).*[\r\n]?/gm;

@@ -1,6 +1,6 @@
 import { selectIsOnline } from '../device/selectors';
 import { observeStore } from '../observeStore';
-import type { RootState, StartController } from '../types';
+import type { StartController } from '../types';
 import { pauseNetworkFailures, resumeTasks } from './taskThunks';
 
 /** Lets a connection that has just returned become usable. */
