@@ -1,3 +1,6 @@
+// Must load before mediabunny, which reads the global TextDecoder once.
+import './textDecoderPolyfill';
+
 import type { Adapters } from '@/types/adapters';
 
 import { createNativeAdAdapters } from './ads';
