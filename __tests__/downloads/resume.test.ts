@@ -9,6 +9,7 @@ import {
 import {
   FILES,
   hashBody,
+  SMALL_FILE,
   startApp,
   startServer,
   sumSentBytes,
@@ -87,4 +88,28 @@ describe.each(FILES)('a %s file that has partly arrived', (_size, body) => {
 
     expect(app.adapters.fileSystem.listNames('temp/downloads')).toEqual([]);
   });
+});
+
+test('restarts a file without a validator that was replaced between two kills', async () => {
+  const reply = {
+    body: SMALL_FILE,
+    interruption: { kind: 'stall', afterBytes: 200_000 },
+  };
+  const replacement = SMALL_FILE.subarray(0, SMALL_FILE.length).fill(
+    1,
+    50_000,
+    150_000,
+  );
+  const server = await startServer(() => reply);
+  const firstApp = await startApp();
+  const id = firstApp.enqueueUrl(server.url);
+  await waitUntil(() => firstApp.getTempBytes() >= 200_000);
+  reply.body = replacement;
+  reply.interruption.afterBytes = 600_000;
+  const secondApp = await firstApp.killAndRelaunch();
+  await waitUntil(() => secondApp.getTempBytes() >= 800_000);
+
+  const thirdApp = await secondApp.killAndRelaunch();
+
+  expect((await thirdApp.waitForResult(id)).hash).toBe(hashBody(replacement));
 });

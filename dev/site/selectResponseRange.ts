@@ -1,4 +1,4 @@
-export interface ResponseRange {
+interface ResponseRange {
   status: 200 | 206 | 416;
   /** Names are in lower case. */
   headers: Record<string, string>;

@@ -8,7 +8,7 @@ import { createMemoryDeviceAdapters } from '../memory/device';
 import { createNodeFileSystem } from './fileSystem';
 import { createNodeHttpClient } from './httpClient';
 
-export type NodeAdapters = Omit<MemoryAdapters, 'fileSystem'> & {
+type NodeAdapters = Omit<MemoryAdapters, 'fileSystem'> & {
   fileSystem: FileSystem;
 };
 

@@ -12,28 +12,32 @@ import { isLinkExpired } from '../toDownloadFailure';
 // is joined from several responses is therefore compared with samples fetched after the last.
 
 const SAMPLE_BYTE_COUNT = 1024;
-/** Two samples of each, and the file's two ends, take one request on each of 8 connections. */
-const SAMPLED_RESPONSE_COUNT = 3;
+/**
+ * Where samples end within the three oldest responses: if any response came from a replaced file,
+ * the oldest did. After a kill, the first stands for every response that had been appended, so it
+ * is sampled towards its start. With the file's two ends, that is one request on each of 8 connections.
+ */
+const SAMPLE_FRACTIONS_BY_RESPONSE = [[1, 1 / 2, 1 / 8, 1 / 32], [1], [1]];
 
 export interface FileSample {
   offset: number;
   bytes: Uint8Array;
 }
 
-/** Selects both ends of the file and, without a strong ETag, the middle and end of the oldest responses. */
+/** Selects both ends of the file and, without a strong ETag, parts of the oldest responseRanges. */
 function listSampleRanges(
   file: ProbedFile,
   sizeBytes: number,
   responseRanges: ByteRange[],
 ): ByteRange[] {
-  // If any response came from a replaced file, the oldest did.
   const responseEndOffsets = responseRanges
     .filter(range => range.length > 0)
-    .slice(0, file.hasStrongEtag ? 0 : SAMPLED_RESPONSE_COUNT)
-    .flatMap(({ offset, length }) => [
-      offset + Math.floor(length / 2),
-      offset + length,
-    ]);
+    .slice(0, file.hasStrongEtag ? 0 : SAMPLE_FRACTIONS_BY_RESPONSE.length)
+    .flatMap(({ offset, length }, index) =>
+      SAMPLE_FRACTIONS_BY_RESPONSE[index].map(
+        fraction => offset + Math.floor(length * fraction),
+      ),
+    );
   const length = Math.min(SAMPLE_BYTE_COUNT, sizeBytes);
   const offsets = [length, sizeBytes, ...responseEndOffsets].map(endOffset =>
     Math.max(0, endOffset - length),
