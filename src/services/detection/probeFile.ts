@@ -8,7 +8,7 @@ import type {
 
 import type { ByteRangeResponse } from '../http/fetchByteRange';
 import { createMemoryReader } from '../media/byteReader';
-import { isContainerPlayable } from '../media/codecSupport';
+import { isFilePlayable } from '../media/codecSupport';
 import {
   getContentTypeFormat,
   getExtensionFormat,
@@ -116,7 +116,7 @@ export async function probeFile(
   if (
     !format ||
     (isWholeFile && isInitializationSegment(bytes)) ||
-    !isContainerPlayable(details?.extension ?? format, platform)
+    !isFilePlayable(details ?? { extension: format }, platform)
   ) {
     return { status: 'unusable' };
   }

@@ -12,13 +12,14 @@ const AAC_CODEC = /^mp4a\.40\.(?!34)/;
 /** High 10, High 4:2:2 and High 4:4:4, which few hardware decoders implement. */
 const H264_PROFESSIONAL_PROFILE = /^avc[13]\.(6e|7a|f4)/;
 
+/** Each pattern matches RFC 6381 codec strings, and mediabunny's names of video codecs. */
 const DECODERS: Record<PhonePlatform, { all: RegExp; some: RegExp }> = {
   android: {
-    all: /^(avc|h264|hvc1|hev1|vp0?9|mp4a|aac|mp3|opus|flac)/,
-    some: /^(av01|vp0?8|ac-3|ec-3|vorbis)/,
+    all: /^(avc|h264|hevc|hvc1|hev1|vp0?9|mp4a|aac|mp3|opus|flac)/,
+    some: /^(av0?1|vp0?8|ac-3|ec-3|vorbis)/,
   },
   ios: {
-    all: /^(avc|h264|hvc1|hev1|mp4a|aac|mp3|ac-3|ec-3|flac)/,
+    all: /^(avc|h264|hevc|hvc1|hev1|mp4a|aac|mp3|ac-3|ec-3|flac)/,
     some: /^opus/,
   },
 };
@@ -27,13 +28,6 @@ const UNPLAYABLE_EXTENSIONS: Record<PhonePlatform, string[]> = {
   android: [],
   ios: ['webm', 'mkv', 'ogg'],
 };
-
-export function isContainerPlayable(
-  extension: string,
-  platform: PhonePlatform,
-): boolean {
-  return !UNPLAYABLE_EXTENSIONS[platform].includes(extension);
-}
 
 /** Splits a CODECS or codecs attribute into its video and audio codecs. */
 export function parseCodecList(attribute = ''): string[] {
@@ -67,4 +61,14 @@ export function getCompatibilityScore(codecs: string[]): number {
   const hasH264 = codecs.some(codec => H264_CODEC.test(codec));
   const hasAac = codecs.some(codec => AAC_CODEC.test(codec));
   return (hasH264 ? 2 : 0) + (hasAac ? 1 : 0);
+}
+
+export function isFilePlayable(
+  { extension, videoCodec }: { extension: string; videoCodec?: string },
+  platform: PhonePlatform,
+): boolean {
+  return (
+    !UNPLAYABLE_EXTENSIONS[platform].includes(extension) &&
+    (!videoCodec || getCodecSupport([videoCodec], platform) !== 'none')
+  );
 }

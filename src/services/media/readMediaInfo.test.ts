@@ -23,6 +23,7 @@ describe('readMediaInfo', () => {
   it('reports the size, duration and sound of an MP4', async () => {
     expect(await readFileMediaInfo(clips, 'sunrise-360.mp4')).toEqual({
       kind: 'video',
+      videoCodec: 'avc',
       durationMs: 40_000,
       width: 640,
       height: 360,

@@ -9,6 +9,8 @@ import { EXTENSION_BY_FORMAT, queryMediaInput } from './queryMediaInput';
 export interface MediaDetails extends MediaInfo {
   /** The file extension that matches the container, without a dot. */
   extension: string;
+  /** mediabunny's name, such as "avc"; absent without video, and for a codec that it does not know. */
+  videoCodec?: string;
   hasAudio: boolean;
   isEncrypted: boolean;
 }
@@ -53,6 +55,7 @@ export function readMediaInfo(
       width: await videoTrack?.getDisplayWidth(),
       height: await videoTrack?.getDisplayHeight(),
       extension: await readExtension(input, videoTrack !== null),
+      videoCodec: (await videoTrack?.getCodec()) ?? undefined,
       hasAudio: audioTrack !== null,
       isEncrypted: encryptionFlags.includes(true),
     };

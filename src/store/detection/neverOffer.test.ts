@@ -225,3 +225,22 @@ test.each([
     ).toHaveLength(expectedCount);
   },
 );
+
+test.each([
+  ['android', 1],
+  ['ios', 0],
+])(
+  'on %s, an MP4 file with VP9 gives %i candidates',
+  async (platform, expectedCount) => {
+    const body = Buffer.from(concatenateClips('sunrise-360.mp4'));
+    body.write('vp09', body.indexOf('avc1', body.indexOf('stsd')));
+    const { postEvents, remoteFiles } = startDetection({ platform });
+    remoteFiles.serveFile(`${CDN}/vp9.mp4`, { body: new Uint8Array(body) });
+
+    const candidates = await postEvents([
+      buildMediaEvent('element', [`${CDN}/vp9.mp4`]),
+    ]);
+
+    expect(candidates).toHaveLength(expectedCount);
+  },
+);

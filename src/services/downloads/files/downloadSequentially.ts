@@ -20,7 +20,7 @@ interface SequentialJob {
    */
   resumeMode: 'always' | 'when_stored' | 'never';
   /** Resolves to true when error means that there is nothing to download. */
-  isAbsenceError?(error: unknown): Promise<boolean>;
+  isAbsenceError?(error: unknown, previousError: unknown): Promise<boolean>;
 }
 
 /** Downloads file to dataPath over one connection. Resolves to the offset at which it first resumed, if it did. */
@@ -62,7 +62,7 @@ export async function downloadSequentially(
 
   await runRequest(session, file.finalUrl ?? file.url, previousError =>
     attemptTransfer(previousError).catch(async error => {
-      if (!(await isAbsenceError?.(error))) {
+      if (!(await isAbsenceError?.(error, previousError))) {
         throw error;
       }
       fileSystem.deletePath(paths.dataPath);

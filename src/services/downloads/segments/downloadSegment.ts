@@ -60,13 +60,17 @@ async function downloadExtent(
   await appendByteRange(session, await wholeFile, extent, paths.dataPath);
 }
 
-/** Amazon S3 answers 403 for an absent file. An expired link, in contrast, also refuses firstSegmentUrl. */
+/**
+ * Amazon S3 answers 403 for an absent file. Unlike a connection limit, that status repeats,
+ * and unlike an expired link, it does not apply to firstSegmentUrl.
+ */
 async function isSegmentAbsent(
   session: DownloadSession,
-  error: unknown,
   firstSegmentUrl: string,
+  error: unknown,
+  previousError: unknown,
 ): Promise<boolean> {
-  if (hasHttpStatus(error, [403])) {
+  if (hasHttpStatus(error, [403]) && hasHttpStatus(previousError, [403])) {
     // Rejects when the link has expired.
     await probeRange(
       session,
@@ -111,7 +115,8 @@ export async function downloadSegment(
       paths,
       resumeMode: 'when_stored',
       isAbsenceError: isOptional
-        ? error => isSegmentAbsent(session, error, firstSegmentUrl)
+        ? (error, previousError) =>
+            isSegmentAbsent(session, firstSegmentUrl, error, previousError)
         : undefined,
     });
   }

@@ -1,4 +1,4 @@
-import { findAscii, readAscii, readUint } from '../../media/binary';
+import { findAscii, readUint } from '../../media/binary';
 import {
   identifyContainer,
   identifyFragment,
