@@ -27,6 +27,16 @@ test('hides the splash screen once the first screen has rendered', async () => {
   expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
 });
 
+test("limits the width of a dialog's background on iOS", async () => {
+  await renderLibrary([{ name: 'Dunes' }]);
+
+  await runFileAction('Dunes', 'Delete');
+
+  expect(screen.getByTestId('modal-surface-outer-layer')).toHaveStyle({
+    width: 400,
+  });
+});
+
 describe('the keyboard', () => {
   test('closes when a confirmation opens', async () => {
     await renderLibrary([{ name: 'Dunes' }]);

@@ -17,8 +17,7 @@ import {
 } from '@/styles/tokens';
 
 import ModalPortal from './ModalPortal';
-
-const MAX_DIALOG_WIDTH = 400;
+import { useDialogSize } from './useDialogSize';
 
 /** The scrim is drawn outside Paper's Dialog, so that it also covers the area behind the keyboard. */
 const TRANSPARENT_BACKDROP_THEME = {
@@ -48,61 +47,62 @@ const ActionDialog: React.FC<ActionDialogProps> = ({
   onCancel,
   isLoading,
   children,
-}) => (
-  <ModalPortal>
-    <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-      <View role="dialog" aria-label={title} style={styles.visibleArea}>
-        <Dialog
-          visible
-          onDismiss={onCancel}
-          dismissable={!children}
-          dismissableBackButton
-          theme={TRANSPARENT_BACKDROP_THEME}
-          style={styles.dialog}
-        >
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.scrollArea}
-            contentContainerStyle={styles.content}
+}) => {
+  const size = useDialogSize();
+
+  return (
+    <ModalPortal>
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <View role="dialog" aria-label={title} style={styles.visibleArea}>
+          <Dialog
+            visible
+            onDismiss={onCancel}
+            dismissable={!children}
+            dismissableBackButton
+            theme={TRANSPARENT_BACKDROP_THEME}
+            style={[styles.dialog, size]}
           >
-            <Text role="heading" style={typography.sheetTitle}>
-              {title}
-            </Text>
-            {message !== undefined && (
-              <Text style={typography.description}>{message}</Text>
-            )}
-            {children}
-            <View style={styles.actions}>
-              {cancelLabel !== null && (
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              style={styles.scrollArea}
+              contentContainerStyle={styles.content}
+            >
+              <Text role="heading" style={typography.sheetTitle}>
+                {title}
+              </Text>
+              {message !== undefined && (
+                <Text style={typography.description}>{message}</Text>
+              )}
+              {children}
+              <View style={styles.actions}>
+                {cancelLabel !== null && (
+                  <Button
+                    variant="secondary"
+                    label={cancelLabel}
+                    onPress={onCancel}
+                    style={styles.action}
+                  />
+                )}
                 <Button
-                  variant="secondary"
-                  label={cancelLabel}
-                  onPress={onCancel}
+                  label={confirmLabel}
+                  onPress={onConfirm}
+                  isLoading={isLoading}
                   style={styles.action}
                 />
-              )}
-              <Button
-                label={confirmLabel}
-                onPress={onConfirm}
-                isLoading={isLoading}
-                style={styles.action}
-              />
-            </View>
-          </ScrollView>
-        </Dialog>
-      </View>
-    </KeyboardAvoidingView>
-  </ModalPortal>
-);
+              </View>
+            </ScrollView>
+          </Dialog>
+        </View>
+      </KeyboardAvoidingView>
+    </ModalPortal>
+  );
+};
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: palette.scrim },
   visibleArea: { flex: 1 },
   dialog: {
-    width: '88%',
-    maxWidth: MAX_DIALOG_WIDTH,
-    maxHeight: '94%',
     marginHorizontal: 0,
     marginVertical: 0,
     alignSelf: 'center',

@@ -78,12 +78,12 @@ const Toast: React.FC<ToastProps> = ({
 };
 
 const styles = StyleSheet.create({
-  wrapper: { alignItems: 'center', paddingHorizontal: spacingScale.gutter },
-  surface: {
-    width: '100%',
+  wrapper: {
     maxWidth: MAX_TOAST_WIDTH,
-    borderRadius: cornerRadii.card,
+    alignSelf: 'center',
+    paddingHorizontal: spacingScale.sm,
   },
+  surface: { borderRadius: cornerRadii.card },
   row: {
     minHeight: controlSizes.row,
     marginVertical: -SNACKBAR_CONTENT_MARGIN,
