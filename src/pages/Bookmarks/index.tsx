@@ -55,7 +55,7 @@ const BookmarksPage: React.FC = () => {
         <StatusMessage
           icon="bookmark-multiple"
           title="No bookmarks yet"
-          message="Tap the star on any page to keep it here."
+          message="Tap the star on any page to keep it here, or add its address yourself."
           bottomInset={bottom}
         >
           <Button label="Add a bookmark" onPress={openAddDialog} />
