@@ -90,26 +90,44 @@ describe.each(FILES)('a %s file that has partly arrived', (_size, body) => {
   });
 });
 
-test('restarts a file without a validator that was replaced between two kills', async () => {
-  const reply = {
-    body: SMALL_FILE,
-    interruption: { kind: 'stall', afterBytes: 200_000 },
-  };
-  const replacement = SMALL_FILE.subarray(0, SMALL_FILE.length).fill(
-    1,
-    50_000,
-    150_000,
-  );
-  const server = await startServer(() => reply);
-  const firstApp = await startApp();
-  const id = firstApp.enqueueUrl(server.url);
-  await waitUntil(() => firstApp.getTempBytes() >= 200_000);
-  reply.body = replacement;
-  reply.interruption.afterBytes = 600_000;
-  const secondApp = await firstApp.killAndRelaunch();
-  await waitUntil(() => secondApp.getTempBytes() >= 800_000);
+describe('a file without a validator that is replaced after 200 kB', () => {
+  const STALL = { kind: 'stall', afterBytes: 200_000 };
+  const replacement = SMALL_FILE.subarray(0, SMALL_FILE.length);
+  replacement.fill(1, 15_000, 150_000);
 
-  const thirdApp = await secondApp.killAndRelaunch();
+  test('is not resumed after a kill', async () => {
+    const server = await startServer(({ index }) =>
+      index < 2
+        ? { body: SMALL_FILE, interruption: STALL }
+        : { body: replacement },
+    );
+    const app = await startApp();
+    const id = app.enqueueUrl(server.url);
+    await waitUntil(() => app.getTempBytes() >= 200_000);
 
-  expect((await thirdApp.waitForResult(id)).hash).toBe(hashBody(replacement));
+    const nextApp = await app.killAndRelaunch();
+    await nextApp.waitForResult(id);
+
+    expect(server.requests.map(({ headers }) => headers.range)).not.toContain(
+      'bytes=200000-',
+    );
+  });
+
+  test('restarts when the kill follows a resume', async () => {
+    const replies = [
+      { body: SMALL_FILE },
+      { body: SMALL_FILE, interruption: { ...STALL, kind: 'close' } },
+      { body: replacement, interruption: { ...STALL, afterBytes: 600_000 } },
+    ];
+    const server = await startServer(
+      ({ index }) => replies[index] ?? { body: replacement },
+    );
+    const app = await startApp();
+    const id = app.enqueueUrl(server.url);
+    await waitUntil(() => app.getTempBytes() >= 600_000);
+
+    const nextApp = await app.killAndRelaunch();
+
+    expect((await nextApp.waitForResult(id)).hash).toBe(hashBody(replacement));
+  });
 });

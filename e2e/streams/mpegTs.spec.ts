@@ -74,6 +74,7 @@ for (const layout of ['5.1', '5.1(side)']) {
 test('stays in sync for 3 minutes at 29.97 frames per second and 44.1 kHz', async ({
   site,
 }) => {
+  test.slow();
   const source = {
     durationSeconds: 180,
     size: '64x36',

@@ -12,6 +12,7 @@ import {
   assertSamplesMatch,
   fetchSamples,
   type FileSample,
+  verifyStoredBytes,
 } from './fileSamples';
 import { isFileTruncated } from './isFileTruncated';
 
@@ -83,21 +84,16 @@ async function downloadWhole(
       ? storedBytes
       : await downloadSequentially(session, { file, paths, resumeMode });
 
-  const sizeBytes = fileSystem.getFileSize(paths.dataPath) ?? 0;
   // Without a length, a connection that closes early looks like the end of the body.
   const isComplete =
     file.sizeBytes === undefined
       ? !isFileTruncated(fileSystem, paths.dataPath)
-      : sizeBytes === file.sizeBytes;
+      : fileSystem.getFileSize(paths.dataPath) === file.sizeBytes;
   if (!isComplete) {
     throw new RestartError('file_changed');
   }
   if (firstResumeOffset) {
-    const firstResponse = { offset: 0, length: firstResumeOffset };
-    const samples = await fetchSamples(session, file, sizeBytes, [
-      firstResponse,
-    ]);
-    assertSamplesMatch(session, paths.dataPath, samples);
+    await verifyStoredBytes(session, file, paths.dataPath, firstResumeOffset);
   }
 }
 
@@ -120,6 +116,11 @@ export async function downloadFile(
       file.supportsRange &&
       (file.sizeBytes ?? 0) >= MIN_PARALLEL_BYTES;
     try {
+      // Without a validator, the version does not show a replacement since the last run.
+      const storedBytes = fileSystem.getFileSize(paths.dataPath);
+      if (storedBytes && file.supportsRange && !file.validator) {
+        await verifyStoredBytes(session, file, paths.dataPath, storedBytes);
+      }
       if (isParallel) {
         await downloadInParallel(session, file, paths);
       } else {

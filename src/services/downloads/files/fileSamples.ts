@@ -104,3 +104,16 @@ export function assertSamplesMatch(
     }
   }
 }
+
+/** Compares the bytes at path, of which the oldest response supplied firstResponseLength, with the server's. */
+export async function verifyStoredBytes(
+  session: DownloadSession,
+  file: ProbedFile,
+  path: string,
+  firstResponseLength: number,
+): Promise<void> {
+  const sizeBytes = session.adapters.fileSystem.getFileSize(path) ?? 0;
+  const responseRanges = [{ offset: 0, length: firstResponseLength }];
+  const samples = await fetchSamples(session, file, sizeBytes, responseRanges);
+  assertSamplesMatch(session, path, samples);
+}
