@@ -18,6 +18,7 @@ import { type Runtime, startRuntime } from '@/store/startRuntime';
 import { fontAssets } from '@/styles/fontAssets';
 import { palette } from '@/styles/tokens';
 import type { Adapters } from '@/types/adapters';
+import { ignoreRejection } from '@/utils/ignoreRejection';
 
 interface RuntimeGateProps {
   getRuntime: () => Promise<Runtime>;
@@ -53,6 +54,8 @@ const RuntimeGate: React.FC<RuntimeGateProps> = ({ getRuntime }) => {
 export function createApp(adapters: Adapters): ReelkeepApp {
   void SplashScreen.preventAutoHideAsync();
   let runtimePromise = startRuntime(adapters);
+  // RuntimeGate reports a failure, but it mounts only after the fonts load.
+  ignoreRejection(runtimePromise);
   const getRuntime = (): Promise<Runtime> => runtimePromise;
 
   function restartFailedRuntime(): void {
