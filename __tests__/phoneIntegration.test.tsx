@@ -1,8 +1,10 @@
+import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 import {
   AccessibilityInfo,
   BackHandler,
+  Dimensions,
   Keyboard,
   Platform,
   StyleSheet,
@@ -35,6 +37,22 @@ test("limits the width of a dialog's background on iOS", async () => {
   expect(screen.getByTestId('modal-surface-outer-layer')).toHaveStyle({
     width: 400,
   });
+});
+
+test("a rotation keeps the Library's column count", async () => {
+  await renderLibrary([{ name: 'Dunes' }]);
+  const { numColumns } = screen.UNSAFE_getByType(FlashList).props;
+  const portrait = Dimensions.get('window');
+  const landscape = {
+    ...portrait,
+    width: portrait.height,
+    height: portrait.width,
+  };
+
+  await act(async () => Dimensions.set({ window: landscape }));
+
+  expect(screen.UNSAFE_getByType(FlashList).props.numColumns).toBe(numColumns);
+  await act(async () => Dimensions.set({ window: portrait }));
 });
 
 describe('the keyboard', () => {

@@ -1,12 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import React, { useEffect, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacingScale } from '@/styles/tokens';
 import type { MediaFile, MediaLayout } from '@/types/library';
 
-import { getColumnCount, LIST_PADDING } from './itemStyles';
+import { LIST_PADDING } from './itemStyles';
 import MediaItem, { type MediaItemCallbacks } from './MediaItem';
+import { useColumnCount } from './useColumnCount';
 
 /** By default FlashList follows the first visible item, which would hide a new file above it. */
 const FIXED_CONTENT_POSITION = { disabled: true };
@@ -33,7 +34,7 @@ const MediaList: React.FC<React.PropsWithChildren<MediaListProps>> = ({
   children,
 }) => {
   const listRef = useRef<FlashListRef<MediaFile>>(null);
-  const columnCount = getColumnCount(layout, useWindowDimensions().width);
+  const columnCount = useColumnCount(layout);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

@@ -1,11 +1,12 @@
 import React from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { cornerRadii, opacities, palette, spacingScale } from '@/styles/tokens';
 import type { MediaLayout } from '@/types/library';
 
-import { getColumnCount, itemStylesByLayout, LIST_PADDING } from './itemStyles';
+import { itemStylesByLayout, LIST_PADDING } from './itemStyles';
+import { useColumnCount } from './useColumnCount';
 
 const CARD_COUNT = 8;
 const PULSE_ANIMATION = {
@@ -22,7 +23,7 @@ interface SkeletonCardsProps {
 /** Placeholders with the geometry of the items that replace them. */
 const SkeletonCards: React.FC<SkeletonCardsProps> = ({ layout }) => {
   const itemStyles = itemStylesByLayout[layout];
-  const columnCount = getColumnCount(layout, useWindowDimensions().width);
+  const columnCount = useColumnCount(layout);
   const isMotionReduced = useReducedMotion();
 
   return (

@@ -6,9 +6,7 @@ import {
   palette,
   spacingScale,
 } from '@/styles/tokens';
-import type { MediaLayout } from '@/types/library';
 
-const MAX_CARD_WIDTH = 260;
 const ROW_THUMBNAIL_WIDTH = 112;
 
 /** Half the gap between two items: each has this padding. */
@@ -16,16 +14,6 @@ const ITEM_MARGIN = spacingScale.md / 2;
 
 /** With it, the outer items align with the page's gutter. */
 export const LIST_PADDING = spacingScale.gutter - ITEM_MARGIN;
-
-/** A grid has two columns on a phone, and more in a wider window. */
-export function getColumnCount(
-  layout: MediaLayout,
-  windowWidth: number,
-): number {
-  return layout === 'list'
-    ? 1
-    : Math.max(2, Math.ceil(windowWidth / MAX_CARD_WIDTH));
-}
 
 const card = {
   flexGrow: 1,
