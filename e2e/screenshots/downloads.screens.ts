@@ -79,11 +79,11 @@ test('running, cancelling and offline', async ({ page }) => {
     { slug: 'aurora', state: 'queued', sourceUrl: servers[1].origin },
     { ...PRIVATE, state: 'queued', sourceUrl: servers[2].origin },
     { slug: 'forest', ...PAUSED },
-    { slug: 'planet', state: 'queued' },
+    { slug: 'planet', state: 'queued', sourceUrl: servers[0].origin },
   ]);
   await expect(page.getByText(/^\d\d[\d.]* \/ 24 MB/)).toBeVisible();
   await saveScreenshot(page, 'downloads');
-  await pressButton(page, 'Cancel A night under the aurora');
+  await pressButton(page, 'Cancel Morning in the old forest');
   await saveScreenshot(page, 'downloads-cancel');
   await pressButton(page, 'Keep');
   await setPhoneCondition(page, 'isOffline', true);

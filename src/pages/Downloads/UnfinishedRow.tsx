@@ -34,8 +34,9 @@ function describeProgress(
     const status = `${Math.floor(mergeFraction * 100)}%`;
     return { isActive, fraction: mergeFraction, amount: 'Merging', status };
   }
+  const idleStatus = bytesReceived === bytesTotal ? 'Saving' : 'Waiting';
   const activeStatus =
-    liveProgress && speedBps > 0 ? formatSpeed(speedBps) : 'Waiting';
+    liveProgress && speedBps > 0 ? formatSpeed(speedBps) : idleStatus;
   return {
     isActive,
     fraction: bytesTotal ? bytesReceived / bytesTotal : undefined,
