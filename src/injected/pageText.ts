@@ -1,4 +1,5 @@
 import { MAX_TEXT_LENGTH } from '@/constants/pageScript';
+import { collapseWhitespace } from '@/utils/text';
 import { parseHttpUrl } from '@/utils/url';
 
 const CHARACTER_REFERENCE =
@@ -28,7 +29,7 @@ export function unescapeHtml(text: string): string {
 export function normalizeText(
   text: string | null | undefined,
 ): string | undefined {
-  const line = (text ?? '').replace(/\s+/g, ' ').trim();
+  const line = collapseWhitespace(text ?? '');
   return (
     line.slice(0, MAX_TEXT_LENGTH).replace(/[\ud800-\udbff]$/, '') || undefined
   );

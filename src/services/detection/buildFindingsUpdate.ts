@@ -1,4 +1,5 @@
 import type { PageMessage } from '@/types/pageMessage';
+import { removeFragment } from '@/utils/url';
 
 import { isUrlBlocked } from '../adBlock/blocklist';
 import { buildDetectedReport } from './buildDetectedReport';
@@ -26,7 +27,7 @@ export function buildFindingsUpdate(
       update.players.push(event.player);
     } else if (event.type === 'media') {
       const report = buildDetectedReport(event.report, pageUrl, {
-        requestContext: { referer: frameUrl.split('#')[0], userAgent },
+        requestContext: { referer: removeFragment(frameUrl), userAgent },
         senderUrl,
       });
       if (report.sources.length > 0) {

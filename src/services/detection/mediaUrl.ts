@@ -1,3 +1,5 @@
+import { removeFragment } from '@/utils/url';
+
 import { getExtensionFormat, getUrlExtension } from '../media/mediaFormat';
 
 const BYTE_RANGE_PARAMETER =
@@ -13,7 +15,7 @@ const QUALITY_LABEL =
 
 /** Removes the fragment and the matching query parameters; all other bytes stay as they are. */
 function removeParameters(url: string, pattern: RegExp): string {
-  const [requestUrl] = url.split('#', 1);
+  const requestUrl = removeFragment(url);
   const queryIndex = requestUrl.indexOf('?');
   if (queryIndex < 0) {
     return requestUrl;
