@@ -132,7 +132,7 @@ describe('the Android manifest', () => {
     expect(service.$['android:foregroundServiceType']).toBe(expectedType);
   });
 
-  test('keeps files out of cloud backups and device transfers', () => {
+  test('excludes files from cloud backups and device transfers', () => {
     expect(manifest.application[0].$).toMatchObject({
       'android:allowBackup': 'false',
       'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',

@@ -16,7 +16,7 @@ const DESKTOP_CHROME_USER_AGENT =
   'Mozilla/5.0 (X11; Linux x86_64) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/140.0.0.0 Safari/537.36';
 
 /** Replaces the library's white loading and error views; the Browser draws its own. */
-function renderNothing(): React.ReactElement {
+function renderEmptyView(): React.ReactElement {
   return <></>;
 }
 
@@ -76,8 +76,8 @@ const NativeWebView: React.FC<BrowserWebViewProps> = ({
       // Android's native view accepts only a number.
       decelerationRate={isIos ? 'normal' : undefined}
       saveFormDataDisabled
-      renderLoading={renderNothing}
-      renderError={renderNothing}
+      renderLoading={renderEmptyView}
+      renderError={renderEmptyView}
       // Android omits isTopFrame.
       onShouldStartLoadWithRequest={({ url, isTopFrame = true }) =>
         onNavigationRequest({ url, isTopFrame })

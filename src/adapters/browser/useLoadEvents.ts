@@ -54,7 +54,7 @@ export function useLoadEvents({
   }
 
   return {
-    // An unchanged source is not sent to the native view, so every other request names the default method.
+    // An unchanged source is not sent to the native view, so an even request.id adds the default method.
     source: {
       uri: request.url,
       ...(request.id % 2 === 0 && { method: 'GET' }),

@@ -10,7 +10,7 @@ export function createNativeHttpClient(): HttpClient {
   return {
     async sendRequest({ url, headers, signal }) {
       const response = await fetch(encodeNativeUrl(url), {
-        // Keeps URLs and bodies out of the platform's disk cache, which nothing clears.
+        // Excludes URLs and bodies from the platform's disk cache, which nothing clears.
         headers: { ...headers, 'Cache-Control': 'no-store' },
         signal,
         credentials: 'omit',

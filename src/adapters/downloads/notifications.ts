@@ -9,7 +9,7 @@ const CHANNEL_ID = 'download-results';
 /** Android also lists the notifications of the foreground service and of the player. */
 const FOREIGN_ID_PREFIX = 'expo-notifications://foreign_notifications';
 
-/** The notification that stands in for a progress bar on iOS. */
+/** The id of the progress text notification on iOS, which has no progress bar. */
 export const PROGRESS_NOTIFICATION_ID = 'download-progress';
 
 export function createNativeNotifications(

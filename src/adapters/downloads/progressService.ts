@@ -31,9 +31,10 @@ const SERVICE_OPTIONS: Parameters<typeof BackgroundService.start>[1] = {
 function startService(): Promise<void> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(resolve, SERVICE_START_TIMEOUT_MS);
-    const start: Promise<void> = BackgroundService.start(() => {
+    const pendingStart: Promise<void> = BackgroundService.start(() => {
       clearTimeout(timer);
-      resolve(start);
+      // isRunning() is true only after pendingStart has resolved.
+      resolve(pendingStart);
       // The library stops the service when this promise resolves.
       return new Promise(() => {});
     }, SERVICE_OPTIONS).catch(reject);

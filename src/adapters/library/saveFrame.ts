@@ -67,7 +67,7 @@ export async function saveFrame(
     if (!frame) {
       throw new Error(`no frame at ${timeMs} ms in "${videoPath}"`);
     }
-    // Moving leaves no picture of a locked file in the cache.
+    // Moving leaves no thumbnail of a locked file in the cache.
     (await encodeJpeg(frame)).moveSync(resolveFile(outputPath));
   } finally {
     player.release();

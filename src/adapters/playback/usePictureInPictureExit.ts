@@ -6,7 +6,7 @@ import type { AppLifecycle } from '@/types/adapters/device';
 const MAX_EXPAND_DURATION_MS = 1500;
 
 /**
- * Returns the handler for the end of picture-in-picture. On Android the sound continues after the
+ * Returns the handler for the end of picture-in-picture. On Android the audio continues after the
  * window is closed, and closing differs from expanding only in that the app does not become active.
  */
 export function usePictureInPictureExit(

@@ -21,7 +21,7 @@ export interface AppLinks {
 export interface BrowserAdapters {
   clipboard: Clipboard;
   appLinks: AppLinks;
-  /** The web view's cache and site storage, which outlive any open page. */
+  /** The web view's cache and site storage, which persist after a page closes. */
   siteData: { clearSiteData(): Promise<void> };
 }
 

@@ -26,7 +26,7 @@ export interface UptimeClock {
   getUptimeMs(): Promise<number>;
 }
 
-/** Keeps the app's content out of screenshots, recordings and the app switcher. */
+/** Excludes the app's content from screenshots, recordings and the app switcher. */
 export interface ScreenProtection {
   /** Idempotent. Rejects while the app has no window. */
   setEnabled(isEnabled: boolean): Promise<void>;

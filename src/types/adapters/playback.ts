@@ -20,7 +20,7 @@ export type PlayerEvent =
   | { type: 'failed' };
 
 export interface MediaPlayer {
-  /** Plays source in place of the current one, keeping the speed and the background mode. */
+  /** Replaces the current source and plays, keeping the speed and the background mode. */
   playSource(source: PlayerSource): void;
   resumePlayback(): void;
   pausePlayback(): void;
@@ -63,7 +63,7 @@ export interface VideoSurfaceProps {
 }
 
 export interface PlaybackViews {
-  /** Fills its parent with the picture of mediaPlayer. */
+  /** Fills its parent with the video output of mediaPlayer. */
   VideoSurface: ComponentType<VideoSurfaceProps>;
   isPictureInPictureSupported(): boolean;
 }
