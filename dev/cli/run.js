@@ -1,7 +1,7 @@
 // Usage: node dev/cli/run.js <command> [arguments]
 //
 // Runs dev/cli/<command>.ts from a cached esbuild bundle, with V8's code cache. Start-up counts
-// in the download benchmarks: the bundle saves 60% of tsx's time, and the code cache 40% of the rest.
+// in the download benchmarks: the bundle saves 75% of tsx's time, and the code cache 40% of the rest.
 const fs = require('node:fs');
 const path = require('node:path');
 const vm = require('node:vm');
