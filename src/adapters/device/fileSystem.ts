@@ -3,13 +3,16 @@ import { getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileHandle, FileSystem } from '@/types/adapters/fileSystem';
 
+/** Each read of Paths.document parses a URL and creates a native object. */
+const storageRoot = Paths.document;
+
 /** Returns the expo-file-system File for a path relative to the storage root. */
 export function resolveFile(path: string): File {
-  return new File(Paths.document, path);
+  return new File(storageRoot, path);
 }
 
 function resolveDirectory(path: string): Directory {
-  return new Directory(Paths.document, path);
+  return new Directory(storageRoot, path);
 }
 
 function openFile(path: string, mode: 'read' | 'write'): FileHandle {
@@ -51,7 +54,7 @@ export function createNativeFileSystem(): FileSystem {
       return file.exists ? file.size : undefined;
     },
     measureUsedBytes: async () =>
-      (await measureDirectory(Paths.document)) +
+      (await measureDirectory(storageRoot)) +
       (await measureDirectory(Paths.cache)),
     getDiskSpace: () => ({
       freeBytes: Paths.availableDiskSpace,

@@ -16,7 +16,7 @@ jest.mock('expo/fetch', () => ({
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1 },
 }));
-jest.mock('expo-file-system', () => ({}));
+jest.mock('expo-file-system', () => ({ Paths: {} }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
