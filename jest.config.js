@@ -1,62 +1,77 @@
-const moduleNameMapper = {
-  '^@/(.*)$': '<rootDir>/src/$1',
-  '^@dev/(.*)$': '<rootDir>/dev/$1',
-};
-
-/** Packages that publish ES modules only. */
-const esModulePackages = ['@exodus/bytes', 'entities', 'pretty-bytes'];
-
-/** Name prefixes of packages whose React Native entry point needs Babel. */
-const reactNativePackages = [
-  '@expo',
-  '@gorhom',
-  '@react-native',
-  '@react-navigation',
-  '@reduxjs',
-  '@shopify/flash-list',
-  'expo',
-  'immer',
-  'mediabunny',
-  'react-error-boundary',
-  'react-native',
-  'react-redux',
-  'standard-navigation',
+const swc = ['@swc/jest', { jsc: { target: 'es2022' } }];
+const swcWithJsx = [
+  '@swc/jest',
+  {
+    jsc: {
+      target: 'es2022',
+      parser: { syntax: 'ecmascript', jsx: true },
+      transform: { react: { runtime: 'automatic' } },
+    },
+  },
 ];
 
-const buildIgnorePattern = packageNames =>
-  `/node_modules/(?!${packageNames.join('|')})`;
+/** Packages that publish ES modules. swc compiles them several times faster than Babel. */
+const esModulePackages = [
+  '@exodus/bytes',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'entities',
+  'immer',
+  'pretty-bytes',
+  'react-error-boundary',
+  'react-native-reanimated',
+  'react-redux',
+  'standard-navigation',
+].join('|');
+
+/** Name prefixes of packages that need Babel, for Flow or a plugin. Paper and SVG publish CommonJS. */
+const babelPackages = '@?expo|@gorhom|@?react-native(?!-paper|-svg)';
+
+const sharedConfig = {
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@dev/(.*)$': '<rootDir>/dev/$1',
+    '^mediabunny$': require.resolve('mediabunny'),
+  },
+  // Global lookups are slow in Jest's sandbox, and React makes several for each element.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${esModulePackages}|${babelPackages})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
 
 module.exports = {
-  testTimeout: 60_000,
+  // Jest's default leaves one core idle, which on two cores is half of the machine.
+  maxWorkers: '100%',
+  // With an empty cache, the first test of a worker also compiles React Native.
+  testTimeout: 120_000,
   projects: [
     {
+      ...sharedConfig,
       displayName: 'node',
-      testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: [
         '/node_modules/',
         '<rootDir>/src/adapters/',
         '<rootDir>/__tests__/build/',
       ],
-      moduleNameMapper,
-      transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-      transformIgnorePatterns: [buildIgnorePattern(esModulePackages)],
+      transform: { '\\.[jt]s$': swc },
     },
     {
+      ...sharedConfig,
       displayName: 'app',
       preset: 'jest-expo',
       testMatch: [
         '<rootDir>/**/*.test.tsx',
         '<rootDir>/src/adapters/**/*.test.ts',
       ],
-      moduleNameMapper,
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupAppTests.ts'],
-      transformIgnorePatterns: [
-        buildIgnorePattern([...esModulePackages, ...reactNativePackages]),
-        '/node_modules/@react-native/babel-preset/',
-      ],
+      transform: {
+        [`/node_modules/(${esModulePackages})/.+\\.js$`]: swcWithJsx,
+      },
     },
   ],
 };

@@ -1,4 +1,3 @@
-import { configure } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -24,5 +23,8 @@ setUpTests();
 // The preset ends each native animation on a real timer, which updates the tab bar outside act().
 NativeModules.NativeAnimatedModule.startAnimatingNode = () => undefined;
 
-// The first render transforms React Native's modules when Jest's cache is cold.
-configure({ asyncUtilTimeout: 10_000 });
+// The preset's performance.now is a jest.fn, which would record each of React's calls.
+performance.now = Date.now;
+
+// React captures a stack trace for each element. Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
