@@ -19,7 +19,8 @@ const esModulePackages = [
   'immer',
   'pretty-bytes',
   'react-error-boundary',
-  'react-native-reanimated',
+  // Its hooks need the worklets Babel plugin.
+  'react-native-reanimated(?!.*/hook/)',
   'react-redux',
   'standard-navigation',
 ].join('|');
@@ -71,6 +72,7 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupAppTests.ts'],
       transform: {
         [`/node_modules/(${esModulePackages})/.+\\.js$`]: swcWithJsx,
+        '^(?!.*node_modules).*/(dev|services|store|utils)/.+\\.ts$': swc,
       },
     },
   ],
