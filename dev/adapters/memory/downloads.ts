@@ -35,7 +35,8 @@ function createMemoryCookieStore(): MemoryCookieStore {
 export function createMemoryDownloadAdapters(
   device: DeviceAdapters,
 ): MemoryDownloadAdapters {
-  const { remoteFiles, httpClient, transferClient } = createMemoryNetwork();
+  const { remoteFiles, httpClient, transferClient } =
+    createMemoryNetwork(device);
   return {
     remoteFiles,
     httpClient,

@@ -1,24 +1,29 @@
+import type { DeviceAdapters } from '@/types/adapters/device';
 import type {
   HttpClient,
   HttpRequest,
   HttpResponse,
 } from '@/types/adapters/downloads';
 import { raceWithAbort, throwIfAborted } from '@/utils/abort';
+import { waitForDelay } from '@/utils/waitForDelay';
 
 import { selectResponseRange } from '../../site/selectResponseRange';
+import { createMemoryDeviceAdapters } from './device';
 
 interface RemoteFile {
   body: Uint8Array | string;
   contentType?: string;
 }
 
-/** The network of a test. A URL that is not served answers 404. */
+/** The network of a test. A URL that is not served answers 404, and offline each request rejects. */
 export interface RemoteFiles {
   serveFile(url: string, file: RemoteFile): void;
   /** Makes each file transfer stop after half of its bytes. Probes still complete. */
   holdTransfers(): void;
   /** Lets the transfers of url continue; without url, ends the hold. */
   releaseTransfers(url?: string): void;
+  /** Limits each connection of a file transfer to bytesPerSecond. */
+  throttleTransfers(bytesPerSecond: number): void;
   requests: Pick<HttpRequest, 'url' | 'headers'>[];
 }
 
@@ -29,12 +34,15 @@ interface MemoryNetwork {
   transferClient: HttpClient;
 }
 
-export function createMemoryNetwork(): MemoryNetwork {
+export function createMemoryNetwork(
+  { networkMonitor }: DeviceAdapters = createMemoryDeviceAdapters(),
+): MemoryNetwork {
   const filesByUrl = new Map<string, RemoteFile>();
   const requests: RemoteFiles['requests'] = [];
   const releasedUrls = new Set<string>();
   const releaseListeners: (() => void)[] = [];
   let isHolding = false;
+  let maxBytesPerSecond: number | undefined;
 
   async function waitForRelease({ url, signal }: HttpRequest): Promise<void> {
     while (isHolding && !releasedUrls.has(url)) {
@@ -50,6 +58,9 @@ export function createMemoryNetwork(): MemoryNetwork {
     isTransfer: boolean,
   ): Promise<HttpResponse> {
     throwIfAborted(request.signal);
+    if (!(await networkMonitor.getState()).isOnline) {
+      throw new Error(`network is offline, requesting ${request.url}`);
+    }
     requests.push({ url: request.url, headers: request.headers });
     const { body = '', contentType } = filesByUrl.get(request.url) ?? {};
     const bytes =
@@ -59,17 +70,26 @@ export function createMemoryNetwork(): MemoryNetwork {
       bytes.length,
     );
     const middle = Math.floor((start + end) / 2);
-    const chunks = [bytes.subarray(start, middle), bytes.subarray(middle, end)];
+    let offset = start;
     return {
       status: filesByUrl.has(request.url) ? status : 404,
       getHeader: name =>
         name === 'content-type' ? contentType : headers[name],
       async readChunk() {
-        if (isTransfer && chunks.length === 1) {
+        if (offset >= end) {
+          return undefined;
+        }
+        let chunk = bytes.subarray(offset, offset < middle ? middle : end);
+        if (isTransfer && offset === middle) {
           await waitForRelease(request);
         }
+        if (isTransfer && maxBytesPerSecond) {
+          chunk = chunk.subarray(0, maxBytesPerSecond);
+          await waitForDelay(1000, request.signal);
+        }
         throwIfAborted(request.signal);
-        return chunks.shift();
+        offset += chunk.length;
+        return chunk;
       },
     };
   }
@@ -83,6 +103,9 @@ export function createMemoryNetwork(): MemoryNetwork {
       holdTransfers() {
         isHolding = true;
         releasedUrls.clear();
+      },
+      throttleTransfers(bytesPerSecond) {
+        maxBytesPerSecond = bytesPerSecond;
       },
       releaseTransfers(url) {
         if (url) {
