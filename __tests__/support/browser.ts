@@ -1,8 +1,5 @@
-import fs from 'node:fs';
-import path from 'node:path';
-
-import { CLIPS_DIRECTORY } from '@dev/site/demoSite';
 import { buildVideoPageMessages } from '@dev/testing/buildVideoPageMessages';
+import { readDemoClip } from '@dev/testing/readDemoClip';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from './renderApp';
@@ -21,11 +18,13 @@ export async function enterAddress(text) {
 
 export function serveDemoClip(adapters, url, height = 360) {
   adapters.remoteFiles.serveFile(url, {
-    body: new Uint8Array(
-      fs.readFileSync(path.join(CLIPS_DIRECTORY, `sunrise-${height}.mp4`)),
-    ),
+    body: readDemoClip(`sunrise-${height}.mp4`),
     contentType: 'video/mp4',
   });
+}
+
+export function getVariantUrl(height, pageUrl = VIDEO_PAGE_URL) {
+  return `${pageUrl}-${height}.mp4`;
 }
 
 /** Opens a page whose video is offered in 720p and 360p, and waits for the badge. */
@@ -34,7 +33,7 @@ export async function openVideoPage(
   { pageUrl = VIDEO_PAGE_URL, title = 'Sunrise' } = {},
 ) {
   const sourceUrls = [720, 360].map(height => {
-    const url = `${pageUrl}-${height}.mp4`;
+    const url = getVariantUrl(height, pageUrl);
     serveDemoClip(adapters, url, height);
     return url;
   });

@@ -10,15 +10,20 @@ import {
 
 const MENU_LABEL_PREFIX = 'Actions for ';
 
+/** Adds one media file per item of overrides, and resolves to their records. */
+export function seedFiles({ adapters, store }, overrides) {
+  return act(async () => seedMediaFiles(store, adapters.fileSystem, overrides));
+}
+
 /** Renders the app on the Library tab, with one file per item of overrides. */
 export async function renderLibrary(
   overrides,
   adapters = createTestAdapters(),
 ) {
-  const { store } = await renderApp(adapters);
-  await act(async () => seedMediaFiles(store, adapters.fileSystem, overrides));
+  const app = await renderApp(adapters);
+  await seedFiles(app, overrides);
   await openTab('Library');
-  return { adapters, store };
+  return app;
 }
 
 /** Returns the names of the rendered cards, in the order in which they were mounted. */

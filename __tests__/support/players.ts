@@ -1,4 +1,3 @@
-import { seedMediaFiles } from '@dev/testing/seedMediaFiles';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import {
@@ -6,18 +5,17 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
+import { seedFiles } from './library';
 import { setUpPin } from './locker';
 import { openTab, pressButton, renderApp } from './renderApp';
 
 /** Renders the app with one file per item of overrides, and opens the first from the Library or the Locker. */
 export async function renderPlayer(overrides) {
-  const { store, adapters } = await renderApp();
-  const mediaFiles = await act(async () =>
-    seedMediaFiles(store, adapters.fileSystem, overrides),
-  );
+  const app = await renderApp();
+  const mediaFiles = await seedFiles(app, overrides);
   await (mediaFiles[0].locked ? setUpPin() : openTab('Library'));
   await pressButton(mediaFiles[0].name);
-  return { ...adapters, store, mediaFiles };
+  return { ...app.adapters, store: app.store, mediaFiles };
 }
 
 /** Swipes upwards by distance on the half that controls "Brightness" or "Volume". */

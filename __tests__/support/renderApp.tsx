@@ -11,26 +11,51 @@ import {
 
 import { createApp } from '@/index';
 
-let currentRuntime;
+let currentApp;
+
+// With fake timers, no result and no timeout of a findBy query depends on the machine's speed.
+beforeEach(() => jest.useFakeTimers());
+afterEach(closeApp);
+
+async function closeApp() {
+  cleanup();
+  await currentApp?.getRuntime().then(
+    runtime => runtime.stopRuntime(),
+    // A runtime that failed to start has nothing to stop.
+    () => undefined,
+  );
+  currentApp = undefined;
+}
 
 /** Creates every in-memory adapter, the two native views included. */
 export function createTestAdapters(options = undefined) {
+  const adapters = createMemoryAdapters(options);
+  const { derivePbkdf2Sha256 } = adapters.cryptoProvider;
+  // 100,000 iterations take 50 ms for each PIN. The tests of hashSecret cover the real count.
+  adapters.cryptoProvider.derivePbkdf2Sha256 = parameters =>
+    derivePbkdf2Sha256({ ...parameters, iterationCount: 1 });
   return {
-    ...createMemoryAdapters(options),
+    ...adapters,
     ...createMemoryBrowserViews(),
     ...createMemoryPlaybackViews(),
   };
 }
 
-/** Renders the whole app. Calling it again with the same adapters models a restart. */
+/** Renders the whole app without waiting for its startup. */
+export function launchApp(adapters) {
+  currentApp = createApp(adapters);
+  render(<currentApp.App />);
+}
+
+/** Renders the whole app after its startup. Calling it again with the same adapters models a restart. */
 export async function renderApp(adapters = createTestAdapters()) {
   await closeApp();
-  const { App, getRuntime } = createApp(adapters);
-  currentRuntime = await getRuntime();
-  await currentRuntime.startupCompletion;
-  render(<App />);
+  currentApp = createApp(adapters);
+  const { store, startupCompletion } = await currentApp.getRuntime();
+  await startupCompletion;
+  render(<currentApp.App />);
   await screen.findByLabelText('Settings');
-  return { adapters, store: currentRuntime.store };
+  return { adapters, store };
 }
 
 export async function openTab(name) {
@@ -48,10 +73,11 @@ export async function setLifecycleState({ appLifecycle }, state) {
   await act(async () => appLifecycle.setState(state));
 }
 
-async function closeApp() {
-  cleanup();
-  await currentRuntime?.stopRuntime();
-  currentRuntime = undefined;
+export async function setNetworkState({ networkMonitor }, state) {
+  await act(async () => networkMonitor.setState(state));
 }
 
-afterEach(closeApp);
+/** Runs the timers that are due within durationMs, and the promises that they resolve. */
+export async function advanceTime(durationMs) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}

@@ -1,39 +1,36 @@
-import { buildCandidate } from '@dev/testing/buildCandidate';
-import { seedMediaFiles } from '@dev/testing/seedMediaFiles';
+import { buildDownloadTask } from '@dev/testing/buildDownloadTask';
 import { seedPin } from '@dev/testing/seedPin';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { enqueueDownload } from '@/store/downloads/enqueueDownload';
+import { taskAdded } from '@/store/downloads/slice';
 import { endSession, startSession } from '@/store/playback/sessionThunks';
 
-import { enterPin } from './support/locker';
+import { OFFLINE } from '../support/downloads';
+import { seedFiles } from '../support/library';
+import { enterPin } from '../support/locker';
 import {
+  advanceTime,
   createTestAdapters,
   openTab,
   pressButton,
   renderApp,
-} from './support/renderApp';
-import { toggleSetting } from './support/settings';
+  setLifecycleState,
+  setNetworkState,
+} from '../support/renderApp';
+import { toggleSetting } from '../support/settings';
 
 /** Renders the app with files and a task, because an empty tab has no ad slot. */
 async function renderFilledApp(adapters = createTestAdapters()) {
-  const { store } = await renderApp(adapters);
-  const candidate = buildCandidate();
-  await act(async () => {
-    seedMediaFiles(store, adapters.fileSystem, [
-      { name: 'Sailing' },
-      { name: 'Radio', id: 'radio', kind: 'audio' },
-      { name: 'Diary', locked: true },
-    ]);
-    store.dispatch(
-      enqueueDownload({
-        candidate,
-        variant: candidate.variants[0],
-        isPrivate: false,
-      }),
-    );
-  });
-  return { ...adapters, store };
+  const app = await renderApp(adapters);
+  await seedFiles(app, [
+    { name: 'Sailing' },
+    { name: 'Radio', id: 'radio', kind: 'audio' },
+    { name: 'Diary', locked: true },
+  ]);
+  await act(async () =>
+    app.store.dispatch(taskAdded(buildDownloadTask({ state: 'paused' }))),
+  );
+  return { ...adapters, store: app.store };
 }
 
 function queryBanner() {
@@ -94,6 +91,7 @@ describe('the slot collapses and the files stay', () => {
   async function prepareSecondVisit(responseMode) {
     const { adProvider } = await renderFilledApp();
     await openTab('Library');
+    expect(queryBanner()).toBeOnTheScreen();
     await openTab('Browser');
     adProvider.setResponseMode(responseMode);
   }
@@ -102,8 +100,6 @@ describe('the slot collapses and the files stay', () => {
     expect(queryBanner()).toBeNull();
     expect(screen.getByText('Sailing')).toBeOnTheScreen();
   }
-
-  afterEach(() => jest.useRealTimers());
 
   test.each(['refuse', 'fail'])('when the provider %ss', async responseMode => {
     await prepareSecondVisit(responseMode);
@@ -115,11 +111,10 @@ describe('the slot collapses and the files stay', () => {
 
   test('after 3 s without an answer', async () => {
     await prepareSecondVisit('hang');
-    jest.useFakeTimers();
     await openTab('Library');
     expect(queryBanner()).toBeOnTheScreen();
 
-    await act(() => jest.advanceTimersByTimeAsync(3000));
+    await advanceTime(3000);
 
     expectCollapsedSlot();
   });
@@ -188,7 +183,7 @@ describe('no ad is requested', () => {
 
   test('offline', async () => {
     const { adProvider, networkMonitor } = await renderFilledApp();
-    act(() => networkMonitor.setState({ isOnline: false, isWifi: false }));
+    await setNetworkState({ networkMonitor }, OFFLINE);
 
     await openTab('Library');
 
@@ -199,7 +194,7 @@ describe('no ad is requested', () => {
     const { adProvider, appLifecycle, store } = await renderFilledApp();
     act(() => store.dispatch(startSession('radio')));
     await openTab('Library');
-    await act(async () => appLifecycle.setState('background'));
+    await setLifecycleState({ appLifecycle }, 'background');
 
     await act(async () => store.dispatch(endSession()));
 

@@ -1,39 +1,32 @@
-import { buildCandidate } from '@dev/testing/buildCandidate';
-import { buildVariant } from '@dev/testing/buildVariant';
 import { seedMediaFiles, seedSubtitleTrack } from '@dev/testing/seedMediaFiles';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { selectBookmarks } from '@/store/bookmarks/selectors';
 import { bookmarkAdded } from '@/store/bookmarks/slice';
 import { selectCandidates } from '@/store/detection/selectors';
-import { enqueueDownload } from '@/store/downloads/enqueueDownload';
 import { selectAllTasks } from '@/store/downloads/selectors';
 import { selectLibraryFiles } from '@/store/library/selectors';
 
 import {
   enterAddress,
   openVideoPage,
-  serveDemoClip,
   VIDEO_PAGE_URL,
 } from '../support/browser';
-import { openTab, pressButton, renderApp } from '../support/renderApp';
+import { enqueueVideo, ON_MOBILE_DATA } from '../support/downloads';
+import {
+  openTab,
+  pressButton,
+  renderApp,
+  setLifecycleState,
+  setNetworkState,
+} from '../support/renderApp';
 import { selectSettingOption, toggleSetting } from '../support/settings';
 
 /** Enqueues taskCount downloads whose transfers stop halfway. */
-async function enqueueHeldDownloads({ adapters, store }, taskCount) {
-  adapters.remoteFiles.holdTransfers();
+async function enqueueHeldDownloads(app, taskCount) {
+  app.adapters.remoteFiles.holdTransfers();
   for (let index = 0; index < taskCount; index++) {
-    const variant = buildVariant({ url: `https://cdn.example/${index}.mp4` });
-    serveDemoClip(adapters, variant.url);
-    await act(async () => {
-      store.dispatch(
-        enqueueDownload({
-          candidate: buildCandidate(),
-          variant,
-          isPrivate: false,
-        }),
-      );
-    });
+    await act(async () => enqueueVideo(app, { title: `Video ${index}` }));
   }
 }
 
@@ -44,21 +37,6 @@ function waitForTaskStates(store, expectedStates) {
     ),
   );
 }
-
-test('check 1: on a fresh install each tab is empty, with no bookmarks, files or PIN', async () => {
-  await renderApp();
-
-  for (const [tabName, expectedText] of [
-    ['Browser', 'No bookmarks yet'],
-    ['Downloads', 'No downloads yet'],
-    ['Library', 'No saved media yet — find a video in the Browser.'],
-    ['Locker', 'Set up PIN'],
-    ['Settings', 'Set PIN'],
-  ]) {
-    await openTab(tabName);
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  }
-});
 
 describe('Max parallel downloads', () => {
   test('starts a queued task when raised', async () => {
@@ -108,9 +86,7 @@ describe('Max parallel downloads', () => {
 
 test('Wi-Fi only makes a download on mobile data wait', async () => {
   const app = await renderApp();
-  act(() =>
-    app.adapters.networkMonitor.setState({ isOnline: true, isWifi: false }),
-  );
+  await setNetworkState(app.adapters, ON_MOBILE_DATA);
   await enqueueHeldDownloads(app, 1);
   await waitForTaskStates(app.store, ['running']);
 
@@ -190,7 +166,7 @@ describe('in the Video Player', () => {
     await toggleSetting('Background play');
 
     await playSubtitledVideo(app);
-    await act(async () => app.adapters.appLifecycle.setState('background'));
+    await setLifecycleState(app.adapters, 'background');
 
     expect(app.adapters.mediaPlayer.getState().isPlaying).toBe(true);
   });

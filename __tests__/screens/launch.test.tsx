@@ -1,8 +1,10 @@
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createApp } from '@/index';
-
-import { createTestAdapters, pressButton } from './support/renderApp';
+import {
+  createTestAdapters,
+  launchApp,
+  pressButton,
+} from '../support/renderApp';
 
 /** Renders the app over storage whose first access fails. */
 function renderAppWithStorageFailure() {
@@ -12,9 +14,7 @@ function renderAppWithStorageFailure() {
     .mockImplementationOnce(() => {
       throw new Error('storage unavailable');
     });
-  const { App, getRuntime } = createApp(adapters);
-  render(<App />);
-  return getRuntime;
+  launchApp(adapters);
 }
 
 // React logs each error that a boundary catches.
@@ -28,11 +28,9 @@ test('shows the failure page when storage cannot be opened', async () => {
 });
 
 test('starts the app when "Try again" succeeds', async () => {
-  const getRuntime = renderAppWithStorageFailure();
+  renderAppWithStorageFailure();
 
   await pressButton('Try again');
 
   expect(await screen.findByLabelText('Settings')).toBeVisible();
-  screen.unmount();
-  await (await getRuntime()).stopRuntime();
 });

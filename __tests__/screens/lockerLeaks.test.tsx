@@ -1,4 +1,4 @@
-import { seedMediaFiles, seedSubtitleTrack } from '@dev/testing/seedMediaFiles';
+import { seedSubtitleTrack } from '@dev/testing/seedMediaFiles';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
@@ -7,7 +7,7 @@ import {
   enterAddress,
   openVideoPage,
 } from '../support/browser';
-import { getListedNames, runFileAction } from '../support/library';
+import { getListedNames, runFileAction, seedFiles } from '../support/library';
 import { openLocker, renderAppWithPin } from '../support/locker';
 import {
   openTab,
@@ -19,24 +19,27 @@ import {
 const TITLE = 'Sentinel title';
 const PAGE_URL = 'https://sentinel.example/watch/clip';
 
-/** The id is in the paths of the media and its thumbnail, so that those count as traces too. */
+/** The id is in the paths of the media and its thumbnail, so that those also match findSentinels. */
 const SENTINEL_FILE = { id: 'sentinel', name: TITLE, sourcePageUrl: PAGE_URL };
 
-let store;
+let app;
 let adapters;
 
-const findTraces = value =>
+const findSentinels = value =>
   JSON.stringify(value).match(/sentinel[^"]*/gi) ?? [];
 
-/** Returns the text, labels and image sources of every mounted view, hidden tabs included. */
-function findScreenTraces() {
+/** Searches the text, labels, values and image sources of every mounted view, hidden tabs included. */
+function findSentinelsOnScreen() {
   const views = screen.UNSAFE_root.findAll(
     view => typeof view.type === 'string',
   );
   const strings = views
     .flatMap(view => [...view.children, ...Object.values(view.props)])
     .filter(value => typeof value === 'string');
-  return findTraces([strings, views.map(view => view.props.source)]);
+  return findSentinels([
+    strings,
+    views.map(({ props }) => [props.source, props.accessibilityValue]),
+  ]);
 }
 
 function listNotifications() {
@@ -46,9 +49,6 @@ function listNotifications() {
     backgroundWork.progressNotification,
   ];
 }
-
-const seedFiles = overrides =>
-  act(async () => seedMediaFiles(store, adapters.fileSystem, overrides));
 
 async function lockSentinelFile() {
   await openTab('Library');
@@ -66,15 +66,14 @@ async function completeDownload(options) {
   await waitFor(() => expect(adapters.notifications.delivered.size).toBe(1));
 }
 
-jest.useFakeTimers();
-
 beforeEach(async () => {
-  ({ store, adapters } = await renderAppWithPin());
+  app = await renderAppWithPin();
+  adapters = app.adapters;
 });
 
-describe('moving a file into the Locker leaves no trace', () => {
+describe('moving a file into the Locker leaks no sentinel', () => {
   async function playAudio(name) {
-    await seedFiles([
+    await seedFiles(app, [
       { ...SENTINEL_FILE, kind: 'audio' },
       { name: 'Radio', kind: 'audio' },
     ]);
@@ -84,24 +83,24 @@ describe('moving a file into the Locker leaves no trace', () => {
   }
 
   test.each([
-    ['the Library or the toast', () => seedFiles([SENTINEL_FILE])],
+    ['the Library or the toast', () => seedFiles(app, [SENTINEL_FILE])],
     [
       'Continue watching',
-      () => seedFiles([{ ...SENTINEL_FILE, lastPositionMs: 9000 }]),
+      () => seedFiles(app, [{ ...SENTINEL_FILE, lastPositionMs: 9000 }]),
     ],
     ['the mini player', () => playAudio(TITLE)],
   ])('in %s', async (_location, showFile) => {
     await showFile();
     await openTab('Library');
-    expect(findScreenTraces()).toContain(TITLE);
+    expect(findSentinelsOnScreen()).toContain(TITLE);
 
     await lockSentinelFile();
 
-    expect(findScreenTraces()).toEqual([]);
+    expect(findSentinelsOnScreen()).toEqual([]);
   });
 
   test('in search results', async () => {
-    await seedFiles([SENTINEL_FILE, { name: 'Public title' }]);
+    await seedFiles(app, [SENTINEL_FILE, { name: 'Public title' }]);
     await lockSentinelFile();
 
     await act(async () =>
@@ -111,26 +110,29 @@ describe('moving a file into the Locker leaves no trace', () => {
       ),
     );
 
-    expect(findScreenTraces()).toEqual([]);
+    expect(getListedNames()).toEqual(['Public title']);
+    expect(findSentinelsOnScreen()).toEqual([]);
   });
 
   test('in the audio queue', async () => {
     await playAudio('Radio');
+    expect(findSentinels(app.store.getState().playback)).not.toEqual([]);
     await lockSentinelFile();
 
     await pressButton('Open player: Radio');
 
-    expect(findTraces(store.getState().playback)).toEqual([]);
-    expect(findScreenTraces()).toEqual([]);
+    expect(findSentinels(app.store.getState().playback)).toEqual([]);
+    expect(findSentinelsOnScreen()).toEqual([]);
   });
 
   test('in Downloads, the Browser or the Detected Media sheet', async () => {
     await completeDownload();
     await openTab('Downloads');
+    expect(findSentinelsOnScreen()).toContain(TITLE);
 
     await lockSentinelFile();
 
-    expect(findScreenTraces()).toEqual([]);
+    expect(findSentinelsOnScreen()).toEqual([]);
   });
 
   test("in the Browser's back list", async () => {
@@ -144,15 +146,15 @@ describe('moving a file into the Locker leaves no trace', () => {
 
   test('in delivered notifications', async () => {
     await completeDownload();
-    expect(findTraces(listNotifications())).toContain(TITLE);
+    expect(findSentinels(listNotifications())).toContain(TITLE);
 
     await lockSentinelFile();
 
-    expect(findTraces(listNotifications())).toEqual([]);
+    expect(findSentinels(listNotifications())).toEqual([]);
   });
 
   test('in a name-conflict message', async () => {
-    await seedFiles([SENTINEL_FILE, { name: 'Sailing' }]);
+    await seedFiles(app, [SENTINEL_FILE, { name: 'Sailing' }]);
     await lockSentinelFile();
 
     await runFileAction('Sailing', 'Rename');
@@ -165,7 +167,7 @@ describe('moving a file into the Locker leaves no trace', () => {
   });
 
   test('in the suffix of a download with the same title', async () => {
-    await seedFiles([{ name: TITLE, locked: true }]);
+    await seedFiles(app, [{ name: TITLE, locked: true }]);
 
     await completeDownload();
     await openTab('Library');
@@ -174,14 +176,16 @@ describe('moving a file into the Locker leaves no trace', () => {
   });
 
   test('outside the hidden directory', async () => {
-    const [mediaFile] = await seedFiles([SENTINEL_FILE]);
+    const [mediaFile] = await seedFiles(app, [SENTINEL_FILE]);
     await act(async () =>
-      seedSubtitleTrack(store, adapters.fileSystem, mediaFile),
+      seedSubtitleTrack(app.store, adapters.fileSystem, mediaFile),
     );
 
     await lockSentinelFile();
 
-    expect(findTraces(adapters.fileSystem.listFilePaths('media'))).toEqual([]);
+    expect(findSentinels(adapters.fileSystem.listFilePaths('media'))).toEqual(
+      [],
+    );
     expect(adapters.fileSystem.listFilePaths()).toContain('.locker/.nomedia');
   });
 
@@ -194,33 +198,33 @@ describe('moving a file into the Locker leaves no trace', () => {
       await openTab(tabName);
     }
 
-    expect(findScreenTraces()).toEqual([]);
+    expect(findSentinelsOnScreen()).toEqual([]);
   });
 });
 
 describe('a private download', () => {
-  test('leaves no trace on screen while it runs', async () => {
+  test('leaks no sentinel on screen while it runs', async () => {
     adapters.remoteFiles.holdTransfers();
     await startDownload({ isPrivate: true });
 
-    await openTab(/^Downloads/);
+    await openTab('Downloads');
 
     expect(screen.getByText('Private download')).toBeOnTheScreen();
-    expect(findScreenTraces()).toEqual([]);
+    expect(findSentinelsOnScreen()).toEqual([]);
   });
 
   test('removes the row of a cancelled public attempt', async () => {
     adapters.remoteFiles.holdTransfers();
     await startDownload();
-    await openTab(/^Downloads/);
+    await openTab('Downloads');
     await pressButton(`Cancel ${TITLE}`);
     await pressButton('Cancel download');
     await openTab('Browser');
 
     await downloadVariant('360p', { isPrivate: true });
-    await openTab(/^Downloads/);
+    await openTab('Downloads');
 
-    expect(findScreenTraces()).toEqual([]);
+    expect(findSentinelsOnScreen()).toEqual([]);
   });
 
   test('keeps its source page out of the app switcher', async () => {
@@ -231,22 +235,22 @@ describe('a private download', () => {
     expect(adapters.screenProtection.isEnabled).toBe(true);
   });
 
-  test('leaves no trace in any notification', async () => {
+  test('leaks no sentinel in any notification', async () => {
     const showProgress = jest.spyOn(adapters.backgroundWork, 'showProgress');
 
     await completeDownload({ isPrivate: true });
 
     expect(showProgress).toHaveBeenCalled();
-    expect(findTraces([showProgress.mock.calls, listNotifications()])).toEqual(
-      [],
-    );
+    expect(
+      findSentinels([showProgress.mock.calls, listNotifications()]),
+    ).toEqual([]);
   });
 
   test('appears in the Locker and nowhere else', async () => {
     await completeDownload({ isPrivate: true });
     await openTab('Downloads');
     await openTab('Library');
-    expect(findScreenTraces()).toEqual([]);
+    expect(findSentinelsOnScreen()).toEqual([]);
 
     await openLocker();
 
@@ -256,7 +260,7 @@ describe('a private download', () => {
 
 describe.each(['video', 'audio'])('playing a locked %s file', kind => {
   beforeEach(async () => {
-    await seedFiles([
+    await seedFiles(app, [
       {
         ...SENTINEL_FILE,
         kind,
@@ -275,7 +279,7 @@ describe.each(['video', 'audio'])('playing a locked %s file', kind => {
   test('puts no thumbnail in an image cache', () => {
     const cachePolicies = screen
       .UNSAFE_getAllByType(Image)
-      .filter(image => findTraces(image.props.source).length > 0)
+      .filter(image => findSentinels(image.props.source).length > 0)
       .map(image => image.props.cachePolicy);
 
     expect(new Set(cachePolicies)).toEqual(new Set(['none']));
@@ -285,10 +289,10 @@ describe.each(['video', 'audio'])('playing a locked %s file', kind => {
     expect(adapters.adProvider.requestedPlacements).toEqual([]);
   });
 
-  test('leaves no trace after a relock', async () => {
+  test('leaks no sentinel after a relock', async () => {
     await setLifecycleState(adapters, 'background');
 
-    expect(findTraces(adapters.mediaPlayer.getState())).toEqual([]);
-    expect(findScreenTraces()).toEqual([]);
+    expect(findSentinels(adapters.mediaPlayer.getState())).toEqual([]);
+    expect(findSentinelsOnScreen()).toEqual([]);
   });
 });

@@ -5,19 +5,17 @@ import { selectAllTasks } from '@/store/downloads/selectors';
 import { settingsChanged } from '@/store/settings/slice';
 
 import {
+  downloadVariant,
   emitWebViewEvent,
   enterAddress,
+  getVariantUrl,
   openVideoPage,
   serveDemoClip,
   toggleSwitch,
   VIDEO_PAGE_URL,
-} from '../../../__tests__/support/browser';
-import { completePinSetup } from '../../../__tests__/support/locker';
-import {
-  openTab,
-  pressButton,
-  renderApp,
-} from '../../../__tests__/support/renderApp';
+} from '../support/browser';
+import { completePinSetup } from '../support/locker';
+import { openTab, pressButton, renderApp } from '../support/renderApp';
 
 const FILE_URL = 'https://files.example/trailer.mp4';
 
@@ -45,6 +43,16 @@ test('the sheet shows the resolution and size of each variant', async () => {
   );
 });
 
+test('a change of tab dismisses the toast of a started download', async () => {
+  await openVideoPage(adapters);
+  await downloadVariant('360p');
+  const toast = screen.getByText('Download started · 360p');
+
+  await openTab('Library');
+
+  expect(toast).not.toBeOnTheScreen();
+});
+
 describe('with the default quality "lowest"', () => {
   beforeEach(async () => {
     await act(async () =>
@@ -53,19 +61,14 @@ describe('with the default quality "lowest"', () => {
     await openVideoPage(adapters, { title: 'Sunrise' });
   });
 
-  test('one tap downloads the only candidate', async () => {
-    await pressButton('Download, 1 found');
-    expect(getTasks()).toMatchObject([{ variantLabel: '360p' }]);
-  });
-
   test('one tap waits for a variant that is still being probed', async () => {
-    const url = `${VIDEO_PAGE_URL}-240.mp4`;
+    const url = getVariantUrl(240);
     adapters.remoteFiles.serveFile(url, {
       body: 'x',
       contentType: 'video/mp4',
     });
     const sources = [
-      { url: `${VIDEO_PAGE_URL}-360.mp4`, format: 'mp4' },
+      { url: getVariantUrl(360), format: 'mp4' },
       { url, format: 'mp4', height: 240 },
     ];
     const message = buildPageMessage(

@@ -1,19 +1,10 @@
-import { seedMediaFiles } from '@dev/testing/seedMediaFiles';
 import { seedPin, WRONG_PIN } from '@dev/testing/seedPin';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { seedFiles } from '../support/library';
+import { enterPin, openLocker, renderAppWithPin } from '../support/locker';
 import {
-  getListedNames,
-  renderLibrary,
-  runFileAction,
-} from '../support/library';
-import {
-  enterPin,
-  openLocker,
-  renderAppWithPin,
-  setUpPin,
-} from '../support/locker';
-import {
+  advanceTime,
   createTestAdapters,
   openTab,
   pressButton,
@@ -21,56 +12,14 @@ import {
   setLifecycleState,
 } from '../support/renderApp';
 
-const advanceTime = delayMs =>
-  act(() => jest.advanceTimersByTimeAsync(delayMs));
-
 async function playLockedVideo() {
-  const { store, adapters } = await renderAppWithPin();
-  await act(async () =>
-    seedMediaFiles(store, adapters.fileSystem, [
-      { name: 'Cabin', locked: true },
-    ]),
-  );
+  const app = await renderAppWithPin();
+  await seedFiles(app, [{ name: 'Cabin', locked: true }]);
   await openLocker();
   await pressButton('Cabin');
   await screen.findByTestId('video-surface');
-  return adapters;
+  return app.adapters;
 }
-
-jest.useFakeTimers();
-
-test('check 9: a locked video leaves the Library, and the Locker asks for the PIN after the background', async () => {
-  const { adapters } = await renderLibrary([
-    { name: 'Cabin' },
-    { name: 'Sailing' },
-  ]);
-  await setUpPin('1234');
-  await openTab('Library');
-  await runFileAction('Cabin', 'Move to Locker');
-  await openLocker('1234');
-  expect(getListedNames()).toEqual(['Cabin']);
-
-  await setLifecycleState(adapters, 'background');
-  await setLifecycleState(adapters, 'active');
-
-  expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
-  await openTab('Library');
-  expect(getListedNames()).toEqual(['Sailing']);
-});
-
-test('check 10: five wrong PINs show a 30 s countdown and disable the keypad', async () => {
-  await renderAppWithPin();
-  await openTab('Locker');
-
-  for (let attemptIndex = 0; attemptIndex < 5; attemptIndex++) {
-    await enterPin(WRONG_PIN);
-  }
-
-  expect(screen.getByText('Try again in 0:30')).toBeOnTheScreen();
-  expect(
-    screen.getAllByRole('button', { name: /^\d$/, disabled: true }),
-  ).toHaveLength(10);
-});
 
 describe('Locker Unlock', () => {
   async function startLockout() {
@@ -150,6 +99,16 @@ describe('relocking', () => {
     expect(screen.getByLabelText('0 of 4 digits entered')).toBeOnTheScreen();
   });
 
+  test('60 s without a touch close the Locker', async () => {
+    await renderAppWithPin();
+    await openLocker();
+    await screen.findByText('Your Locker is empty');
+
+    await advanceTime(60_000);
+
+    expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
+  });
+
   test('a touch restarts the idle timeout', async () => {
     await renderAppWithPin();
     await openLocker();
@@ -164,7 +123,7 @@ describe('relocking', () => {
     expect(screen.getByText('Your Locker is empty')).toBeOnTheScreen();
   });
 
-  test('the background closes the player of a locked video', async () => {
+  test('entering the background closes the player of a locked video', async () => {
     const adapters = await playLockedVideo();
 
     await setLifecycleState(adapters, 'background');

@@ -1,9 +1,8 @@
-import { seedMediaFiles } from '@dev/testing/seedMediaFiles';
 import { TEST_RECOVERY } from '@dev/testing/seedPin';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { downloadVariant, openVideoPage } from '../support/browser';
-import { getListedNames } from '../support/library';
+import { getListedNames, seedFiles } from '../support/library';
 import {
   enterNewPin,
   enterPin,
@@ -41,8 +40,6 @@ async function authorizeInSettings(rowName) {
   await pressButton(rowName);
   await enterPin();
 }
-
-jest.useFakeTimers();
 
 describe('PIN Setup', () => {
   let adapters;
@@ -100,7 +97,7 @@ describe('PIN Setup', () => {
     );
   });
 
-  test('starts again after the background', async () => {
+  test('starts again after the app was in the background', async () => {
     await enterNewPin();
 
     await setLifecycleState(adapters, 'background');
@@ -121,7 +118,7 @@ describe('Settings', () => {
     expect(screen.getByText(OPEN_LOCKER_TEXT)).toBeOnTheScreen();
   });
 
-  test('Change PIN asks again after the background', async () => {
+  test('Change PIN asks again after the app was in the background', async () => {
     const { adapters } = await renderAppWithPin();
     await authorizeInSettings('Change PIN');
 
@@ -152,12 +149,8 @@ describe('Settings', () => {
   });
 
   test('Remove PIN returns the locked files to the Library after a warning', async () => {
-    const { store, adapters } = await renderAppWithPin();
-    await act(async () =>
-      seedMediaFiles(store, adapters.fileSystem, [
-        { name: 'Cabin', locked: true },
-      ]),
-    );
+    const app = await renderAppWithPin();
+    await seedFiles(app, [{ name: 'Cabin', locked: true }]);
     await authorizeInSettings('Remove PIN');
     expect(screen.getByText(/^1 file will move/)).toBeOnTheScreen();
 

@@ -1,8 +1,6 @@
 import { readDemoClip } from '@dev/testing/readDemoClip';
 import { seedPin } from '@dev/testing/seedPin';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-
-import { createApp } from '@/index';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   getListedNames,
@@ -13,6 +11,7 @@ import {
 import { completePinSetup, enterPin, openLocker } from '../support/locker';
 import {
   createTestAdapters,
+  launchApp,
   openTab,
   pressButton,
   setLifecycleState,
@@ -42,8 +41,7 @@ describe('Library', () => {
     let finishListing;
     const listing = new Promise(resolve => (finishListing = resolve));
     adapters.fileSystem.listNamesAsync = () => listing;
-    const { App, getRuntime } = createApp(adapters);
-    render(<App />);
+    launchApp(adapters);
     await screen.findByLabelText('Settings');
     await openTab('Library');
     const skeleton = screen.getByLabelText('Loading files');
@@ -51,7 +49,6 @@ describe('Library', () => {
     await act(async () => finishListing([]));
 
     expect(skeleton).not.toBeOnTheScreen();
-    await act((await getRuntime()).stopRuntime);
   });
 
   test('the Audio chip lists only audio', async () => {
@@ -119,7 +116,7 @@ describe('Library', () => {
     expect(getListedNames()).toContain('Sailing home');
   });
 
-  test('opening a missing file says so', async () => {
+  test('opening a missing file shows an error', async () => {
     const { adapters } = await renderLibrary(FILES);
     adapters.fileSystem.deletePath('media/sailing.mp4');
 

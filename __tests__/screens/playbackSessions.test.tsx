@@ -7,8 +7,6 @@ import { openTab, pressButton } from '../support/renderApp';
 
 const INCLUDING_HIDDEN = { includeHiddenElements: true };
 
-beforeEach(() => jest.useFakeTimers());
-
 describe('the Audio Player', () => {
   const AUDIO_FILES = [
     { name: 'Part 1', kind: 'audio', createdAt: '2026-01-02T00:00:00.000Z' },
@@ -96,7 +94,7 @@ describe('a locked file', () => {
   });
 
   test.each(['video', 'audio'])(
-    'loses its %s player and open sheet as soon as the Locker closes',
+    'has its %s player and open sheet unmounted when the Locker closes',
     async kind => {
       const { store } = await renderPlayer([
         { kind, name: 'Sentinel', locked: true },

@@ -11,10 +11,10 @@ import {
 } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { enqueueVideo, OFFLINE } from './support/downloads';
-import { renderLibrary, runFileAction } from './support/library';
-import { queryButton, renderPlayer } from './support/players';
-import { pressButton, renderApp } from './support/renderApp';
+import { enqueueVideo, OFFLINE } from '../support/downloads';
+import { renderLibrary, runFileAction } from '../support/library';
+import { queryButton, renderPlayer } from '../support/players';
+import { pressButton, renderApp } from '../support/renderApp';
 
 jest.mock('expo-splash-screen', () => ({
   preventAutoHideAsync: jest.fn(),

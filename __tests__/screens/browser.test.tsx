@@ -1,22 +1,21 @@
-import { seedMediaFiles } from '@dev/testing/seedMediaFiles';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { PAUSE_MEDIA_SCRIPT } from '@/services/detection/buildPageScript';
-import { settingsChanged } from '@/store/settings/slice';
 
 import {
   emitWebViewEvent,
   enterAddress,
   followLink,
   toggleSwitch,
-} from '../../../__tests__/support/browser';
+} from '../support/browser';
+import { seedFiles } from '../support/library';
 import {
   createTestAdapters,
   openTab,
   pressButton,
   renderApp,
-} from '../../../__tests__/support/renderApp';
+} from '../support/renderApp';
 
 const FIRST_URL = 'https://first.example/';
 const SECOND_URL = 'https://second.example/';
@@ -86,7 +85,7 @@ describe('navigation', () => {
   });
 });
 
-describe('problems', () => {
+describe('load failures', () => {
   test('Try again loads a page that failed', async () => {
     const { adapters } = await renderFirstPage({ outcome: 'failed' });
     await followLink(adapters, SECOND_URL);
@@ -149,18 +148,10 @@ describe('links that a page opens', () => {
   });
 });
 
-describe('the ad blocker', () => {
-  test('refuses a navigation to an ad host', async () => {
-    const { adapters } = await renderFirstPage();
-    await followLink(adapters, AD_URL);
-    expectText('Page: First');
-  });
-
-  test('stops blocking the open page as soon as it is turned off', async () => {
-    const { adapters, store } = await renderFirstPage();
-    await act(async () => store.dispatch(settingsChanged({ adBlock: false })));
-    expect(adapters.webView.requestedUrls).toContain(AD_URL);
-  });
+test('the ad blocker refuses a navigation to an ad host', async () => {
+  const { adapters } = await renderFirstPage();
+  await followLink(adapters, AD_URL);
+  expectText('Page: First');
 });
 
 describe('the menu', () => {
@@ -194,9 +185,7 @@ describe('the menu', () => {
 
 test("opening a player pauses the page's media", async () => {
   const { adapters, store } = await renderFirstPage();
-  await act(async () =>
-    seedMediaFiles(store, adapters.fileSystem, [{ name: 'Dunes' }]),
-  );
+  await seedFiles({ adapters, store }, [{ name: 'Dunes' }]);
   await openTab('Library');
   await pressButton(/^Dunes/);
   expect(adapters.webView.executedScripts).toContain(PAUSE_MEDIA_SCRIPT);
@@ -205,13 +194,9 @@ test("opening a player pauses the page's media", async () => {
 describe('bookmarks', () => {
   beforeEach(async () => {
     await renderFirstPage();
-    // The list updates itself from a timer, which would fire outside act().
-    jest.useFakeTimers();
     await pressButton('Bookmark this page');
     await pressButton('Save');
   });
-
-  afterEach(() => jest.useRealTimers());
 
   test('the filled star deletes the bookmark', async () => {
     await pressButton('Remove bookmark');
