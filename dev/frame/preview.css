@@ -39,3 +39,9 @@ html {
 #root ::selection {
   background: #e5091480;
 }
+
+/* A covered screen keeps its layout, as on a phone; with display: none, its list would lose the scroll offset. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
