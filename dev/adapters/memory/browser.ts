@@ -1,5 +1,4 @@
 import type { AppLinks, BrowserAdapters } from '@/types/adapters/browser';
-import type { DeviceAdapters } from '@/types/adapters/device';
 
 interface MemoryAppLinks extends AppLinks {
   sharedUrls: string[];
@@ -51,9 +50,7 @@ function createMemoryAppLinks(): MemoryAppLinks {
   };
 }
 
-export function createMemoryBrowserAdapters(
-  _device: DeviceAdapters,
-): MemoryBrowserAdapters {
+export function createMemoryBrowserAdapters(): MemoryBrowserAdapters {
   let clipboardText = '';
   const siteData = {
     clearCount: 0,

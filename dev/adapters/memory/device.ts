@@ -12,10 +12,14 @@ import {
 } from '../observableState';
 import { createMemoryFileSystem, type MemoryFileSystem } from './fileSystem';
 
-export interface MemoryDeviceAdapters extends DeviceAdapters {
+/** A device whose lifecycle state other fakes can set. */
+export interface ControlledDevice extends DeviceAdapters {
+  appLifecycle: ObservableState<LifecycleState>;
+}
+
+export interface MemoryDeviceAdapters extends ControlledDevice {
   fileSystem: MemoryFileSystem;
   networkMonitor: NetworkMonitor & { setState(state: NetworkState): void };
-  appLifecycle: ObservableState<LifecycleState>;
 }
 
 export interface MemoryDeviceOptions {

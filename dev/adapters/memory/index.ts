@@ -1,8 +1,7 @@
-import type { DeviceAdapters } from '@/types/adapters/device';
-
 import { createMemoryAdAdapters } from './ads';
 import { createMemoryBrowserAdapters } from './browser';
 import {
+  type ControlledDevice,
   createMemoryDeviceAdapters,
   type MemoryDeviceAdapters,
   type MemoryDeviceOptions,
@@ -23,14 +22,14 @@ type MemoryDomainAdapters = ReturnType<typeof createMemoryAdAdapters> &
 export type MemoryAdapters = MemoryDeviceAdapters & MemoryDomainAdapters;
 
 export function createMemoryDomainAdapters(
-  device: DeviceAdapters,
+  device: ControlledDevice,
 ): MemoryDomainAdapters {
   return {
     ...createMemoryAdAdapters(),
-    ...createMemoryBrowserAdapters(device),
+    ...createMemoryBrowserAdapters(),
     ...createMemoryDownloadAdapters(device),
     ...createMemoryLibraryAdapters(device),
-    ...createMemoryLockerAdapters(device),
+    ...createMemoryLockerAdapters(),
     ...createMemoryPlaybackAdapters(device),
   };
 }

@@ -1,4 +1,3 @@
-import type { DeviceAdapters } from '@/types/adapters/device';
 import type { FileSystem } from '@/types/adapters/fileSystem';
 import type {
   DocumentPicker,
@@ -6,6 +5,7 @@ import type {
   ShareSheet,
 } from '@/types/adapters/library';
 
+import type { ControlledDevice } from './device';
 import { createMemoryGallery, type MemoryGallery } from './gallery';
 import { createSystemScreen, type SystemScreen } from './systemScreen';
 
@@ -68,10 +68,11 @@ function createMemoryDocumentPicker(
   return picker;
 }
 
-export function createMemoryLibraryAdapters({
-  fileSystem,
-}: DeviceAdapters): MemoryLibraryAdapters {
-  const systemScreen = createSystemScreen();
+export function createMemoryLibraryAdapters(
+  device: ControlledDevice,
+): MemoryLibraryAdapters {
+  const { fileSystem } = device;
+  const systemScreen = createSystemScreen(device);
   return {
     frameExtractor: {
       saveFrame: async ({ timeMs, outputPath }) =>

@@ -1,6 +1,5 @@
 import { pbkdf2Sync, randomBytes } from 'node:crypto';
 
-import type { DeviceAdapters } from '@/types/adapters/device';
 import type {
   CryptoProvider,
   LockerAdapters,
@@ -79,9 +78,7 @@ function createMemoryUptimeClock(): MemoryUptimeClock {
   };
 }
 
-export function createMemoryLockerAdapters(
-  _device: DeviceAdapters,
-): MemoryLockerAdapters {
+export function createMemoryLockerAdapters(): MemoryLockerAdapters {
   return {
     secureStore: createMemorySecureStore(),
     cryptoProvider: createNodeCryptoProvider(),

@@ -1,20 +1,27 @@
+import type { ControlledDevice } from './device';
+
 /** The share sheet or a picker, which the system shows over the app. */
 export interface SystemScreen {
   /** Resolves when the screen closes: at once, unless it is held open. */
   showScreen(): Promise<void>;
   /** Keeps screens open until the returned function is called. */
   holdOpen(): () => void;
-  isOpen(): boolean;
 }
 
-export function createSystemScreen(): SystemScreen {
+/** On Android the app is in the background while a system screen is open. */
+export function createSystemScreen({
+  platform,
+  appLifecycle,
+}: ControlledDevice): SystemScreen {
   let closure = Promise.resolve();
-  let isOpen = false;
   return {
     async showScreen() {
-      isOpen = true;
+      if (platform === 'ios') {
+        return closure;
+      }
+      appLifecycle.setState('background');
       await closure;
-      isOpen = false;
+      appLifecycle.setState('active');
     },
     holdOpen() {
       let closeScreen = (): void => {};
@@ -23,6 +30,5 @@ export function createSystemScreen(): SystemScreen {
       });
       return closeScreen;
     },
-    isOpen: () => isOpen,
   };
 }

@@ -1,14 +1,11 @@
 import type { BrowserAdapters, BrowserViews } from '@/types/adapters/browser';
-import type { DeviceAdapters } from '@/types/adapters/device';
 
 import { createMemoryBrowserAdapters } from '../memory/browser';
 import IframeWebView from './IframeWebView';
 
-export function createPreviewBrowserAdapters(
-  device: DeviceAdapters,
-): BrowserAdapters & BrowserViews {
+export function createPreviewBrowserAdapters(): BrowserAdapters & BrowserViews {
   return {
-    ...createMemoryBrowserAdapters(device),
+    ...createMemoryBrowserAdapters(),
     BrowserWebView: IframeWebView,
     clipboard: {
       readText: () => navigator.clipboard.readText().catch(() => ''),

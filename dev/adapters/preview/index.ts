@@ -14,7 +14,7 @@ export function createPreviewAdapters(fileSystem: MemoryFileSystem): Adapters {
   return {
     ...device,
     ...createMemoryAdAdapters(),
-    ...createPreviewBrowserAdapters(device),
+    ...createPreviewBrowserAdapters(),
     ...createPreviewDownloadAdapters(device),
     ...createPreviewLibraryAdapters(device),
     ...createPreviewLockerAdapters(device),
