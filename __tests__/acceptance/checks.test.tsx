@@ -11,6 +11,12 @@ import {
   getVariantUrl,
   openVideoPage,
 } from '../support/browser';
+import { openTab, pressButton, selectOption } from '../support/controls';
+import {
+  advanceTime,
+  setLifecycleState,
+  setNetworkState,
+} from '../support/device';
 import { getTaskStates, OFFLINE, ON_WIFI } from '../support/downloads';
 import {
   getListedNames,
@@ -23,15 +29,8 @@ import {
   renderAppWithPin,
   setUpPin,
 } from '../support/locker';
-import { selectOption, swipeZone } from '../support/players';
-import {
-  advanceTime,
-  openTab,
-  pressButton,
-  renderApp,
-  setLifecycleState,
-  setNetworkState,
-} from '../support/renderApp';
+import { swipeZone } from '../support/players';
+import { renderApp } from '../support/renderApp';
 import { selectSettingOption } from '../support/settings';
 
 const PAGE_URL = 'https://notes.example/today?page=2';

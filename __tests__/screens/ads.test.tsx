@@ -5,18 +5,16 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { taskAdded } from '@/store/downloads/slice';
 import { endSession, startSession } from '@/store/playback/sessionThunks';
 
+import { openTab, pressButton } from '../support/controls';
+import {
+  advanceTime,
+  setLifecycleState,
+  setNetworkState,
+} from '../support/device';
 import { OFFLINE } from '../support/downloads';
 import { seedFiles } from '../support/library';
 import { enterPin } from '../support/locker';
-import {
-  advanceTime,
-  createTestAdapters,
-  openTab,
-  pressButton,
-  renderApp,
-  setLifecycleState,
-  setNetworkState,
-} from '../support/renderApp';
+import { createTestAdapters, renderApp } from '../support/renderApp';
 import { toggleSetting } from '../support/settings';
 
 /** Renders the app with files and a task, because an empty tab has no ad slot. */

@@ -3,19 +3,10 @@ import { BackHandler, Platform } from 'react-native';
 
 import { PAUSE_MEDIA_SCRIPT } from '@/services/detection/buildPageScript';
 
-import {
-  emitWebViewEvent,
-  enterAddress,
-  followLink,
-  toggleSwitch,
-} from '../support/browser';
+import { emitWebViewEvent, enterAddress, followLink } from '../support/browser';
+import { openTab, pressButton, toggleSwitch } from '../support/controls';
 import { seedFiles } from '../support/library';
-import {
-  createTestAdapters,
-  openTab,
-  pressButton,
-  renderApp,
-} from '../support/renderApp';
+import { createTestAdapters, renderApp } from '../support/renderApp';
 
 const FIRST_URL = 'https://first.example/';
 const SECOND_URL = 'https://second.example/';

@@ -11,11 +11,11 @@ import {
   getVariantUrl,
   openVideoPage,
   serveDemoClip,
-  toggleSwitch,
   VIDEO_PAGE_URL,
 } from '../support/browser';
+import { openTab, pressButton, toggleSwitch } from '../support/controls';
 import { completePinSetup } from '../support/locker';
-import { openTab, pressButton, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 
 const FILE_URL = 'https://files.example/trailer.mp4';
 

@@ -7,13 +7,10 @@ import { selectLibraryFiles } from '@/store/library/selectors';
 import { selectPageUrl } from '@/store/browser/selectors';
 import { settingsChanged } from '@/store/settings/slice';
 
+import { openTab, pressButton } from '../support/controls';
+import { advanceTime } from '../support/device';
 import { enqueueVideo, getTaskStates } from '../support/downloads';
-import {
-  advanceTime,
-  openTab,
-  pressButton,
-  renderApp,
-} from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 
 // Each render of a row calls getTaskTitle with its task.
 jest.mock('@/services/downloads/text/progressText', () => {
@@ -52,6 +49,14 @@ async function openWithTasks(overridesList) {
   );
   return app;
 }
+
+test('a running task that receives no bytes shows "Waiting"', async () => {
+  await openWithVideos(['Sunrise']);
+
+  await advanceTime(15_000);
+
+  expect(screen.getByText('Waiting')).toBeOnTheScreen();
+});
 
 test('a banner explains a denied notification permission while the download runs', async () => {
   const app = await openDownloads();

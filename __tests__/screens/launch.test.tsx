@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  createTestAdapters,
-  launchApp,
-  pressButton,
-} from '../support/renderApp';
+import { pressButton } from '../support/controls';
+import { createTestAdapters, launchApp } from '../support/renderApp';
 
 /** Renders the app over storage whose first access fails. */
 function renderAppWithStorageFailure() {

@@ -1,16 +1,11 @@
 import { seedPin, WRONG_PIN } from '@dev/testing/seedPin';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { openTab, pressButton } from '../support/controls';
+import { advanceTime, setLifecycleState } from '../support/device';
 import { seedFiles } from '../support/library';
 import { enterPin, openLocker, renderAppWithPin } from '../support/locker';
-import {
-  advanceTime,
-  createTestAdapters,
-  openTab,
-  pressButton,
-  renderApp,
-  setLifecycleState,
-} from '../support/renderApp';
+import { createTestAdapters, renderApp } from '../support/renderApp';
 
 async function playLockedVideo() {
   const app = await renderAppWithPin();

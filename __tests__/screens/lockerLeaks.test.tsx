@@ -7,14 +7,11 @@ import {
   enterAddress,
   openVideoPage,
 } from '../support/browser';
+import { openTab, pressButton } from '../support/controls';
+import { setLifecycleState } from '../support/device';
 import { getListedNames, runFileAction, seedFiles } from '../support/library';
 import { openLocker, renderAppWithPin } from '../support/locker';
-import {
-  openTab,
-  pressButton,
-  renderApp,
-  setLifecycleState,
-} from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 
 const TITLE = 'Sentinel title';
 const PAGE_URL = 'https://sentinel.example/watch/clip';

@@ -11,10 +11,11 @@ import {
 } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
+import { pressButton, queryButton } from '../support/controls';
 import { enqueueVideo, OFFLINE } from '../support/downloads';
 import { renderLibrary, runFileAction } from '../support/library';
-import { queryButton, renderPlayer } from '../support/players';
-import { pressButton, renderApp } from '../support/renderApp';
+import { renderPlayer } from '../support/players';
+import { renderApp } from '../support/renderApp';
 
 jest.mock('expo-splash-screen', () => ({
   preventAutoHideAsync: jest.fn(),
@@ -22,6 +23,7 @@ jest.mock('expo-splash-screen', () => ({
 }));
 
 beforeEach(() => jest.clearAllMocks());
+afterEach(() => jest.restoreAllMocks());
 
 test('hides the splash screen once the first screen has rendered', async () => {
   await renderApp();
@@ -107,9 +109,6 @@ describe('a screen reader', () => {
 describe('on Android', () => {
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', 'android');
-  });
-  afterEach(() => {
-    jest.replaceProperty(Platform, 'OS', 'ios');
   });
 
   test('an open sheet hides the screen behind it from TalkBack', async () => {

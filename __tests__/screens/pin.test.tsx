@@ -2,6 +2,8 @@ import { TEST_RECOVERY } from '@dev/testing/seedPin';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { downloadVariant, openVideoPage } from '../support/browser';
+import { openTab, pressButton } from '../support/controls';
+import { setLifecycleState } from '../support/device';
 import { getListedNames, seedFiles } from '../support/library';
 import {
   enterNewPin,
@@ -9,12 +11,7 @@ import {
   openLocker,
   renderAppWithPin,
 } from '../support/locker';
-import {
-  openTab,
-  pressButton,
-  renderApp,
-  setLifecycleState,
-} from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 
 const NEW_PIN = '098765';
 const OPEN_LOCKER_TEXT = 'Your Locker is empty';

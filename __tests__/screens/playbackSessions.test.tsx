@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { lockerClosed } from '@/store/locker/slice';
 
-import { queryButton, renderPlayer } from '../support/players';
-import { openTab, pressButton } from '../support/renderApp';
+import { openTab, pressButton, queryButton } from '../support/controls';
+import { setLifecycleState } from '../support/device';
+import { renderPlayer } from '../support/players';
 
 const INCLUDING_HIDDEN = { includeHiddenElements: true };
 
@@ -113,7 +114,7 @@ describe('a locked file', () => {
       { kind: 'audio', locked: true },
     ]);
 
-    await act(async () => appLifecycle.setState('background'));
+    await setLifecycleState({ appLifecycle }, 'background');
 
     expect(mediaPlayer.getState().source).toBeUndefined();
   });

@@ -7,12 +7,8 @@ import {
   TEMP_DIRECTORY,
 } from '@/constants/directories';
 
-import {
-  createTestAdapters,
-  openTab,
-  pressButton,
-  renderApp,
-} from '../support/renderApp';
+import { openTab, pressButton } from '../support/controls';
+import { createTestAdapters, renderApp } from '../support/renderApp';
 import {
   getOptionLabels,
   getSelectedOption,

@@ -12,14 +12,10 @@ import {
   openVideoPage,
   VIDEO_PAGE_URL,
 } from '../support/browser';
+import { openTab, pressButton } from '../support/controls';
+import { setLifecycleState, setNetworkState } from '../support/device';
 import { enqueueVideo, ON_MOBILE_DATA } from '../support/downloads';
-import {
-  openTab,
-  pressButton,
-  renderApp,
-  setLifecycleState,
-  setNetworkState,
-} from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 import { selectSettingOption, toggleSetting } from '../support/settings';
 
 /** Enqueues taskCount downloads whose transfers stop halfway. */

@@ -4,14 +4,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import SubtitleLayer from '@/pages/VideoPlayer/SubtitleLayer';
 import VideoSeekBar from '@/pages/VideoPlayer/VideoSeekBar';
 
-import {
-  queryButton,
-  renderPlayer,
-  selectOption,
-  swipeZone,
-  tapZone,
-} from '../support/players';
-import { advanceTime, pressButton } from '../support/renderApp';
+import { pressButton, queryButton, selectOption } from '../support/controls';
+import { advanceTime } from '../support/device';
+import { renderPlayer, swipeZone, tapZone } from '../support/players';
 
 const SRT =
   '1\n00:00:01,000 --> 00:00:03,000\nHello\n\n2\n00:00:05,000 --> 00:00:07,000\nGoodbye\n';
@@ -31,6 +26,8 @@ async function attachSubtitle(content = SRT) {
   app.documentPicker.nextDocument = { name: 'English.srt', content };
   await pressButton('Subtitles: Off');
   await pressButton('Attach subtitle');
+  // Android's picker sends the app to the background, which pauses the video.
+  await pressButton('Play');
 }
 
 test("a UTF-16 track shows although Expo's TextDecoder reads only UTF-8", async () => {
@@ -45,6 +42,7 @@ describe('with a cue on screen', () => {
   beforeEach(async () => {
     await attachSubtitle();
     await advancePlayback(1000);
+    await screen.findByText('Hello');
   });
 
   test('Off hides it', async () => {

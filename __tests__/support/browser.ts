@@ -2,7 +2,7 @@ import { buildVideoPageMessages } from '@dev/testing/buildVideoPageMessages';
 import { readDemoClip } from '@dev/testing/readDemoClip';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from './renderApp';
+import { pressButton, toggleSwitch } from './controls';
 
 export const VIDEO_PAGE_URL = 'https://videos.example/watch/sunrise';
 
@@ -55,11 +55,6 @@ export async function downloadVariant(
     await toggleSwitch('Save to Locker');
   }
   await pressButton(`Download ${label}`);
-}
-
-export async function toggleSwitch(name) {
-  const control = await screen.findByRole('switch', { name });
-  await act(async () => fireEvent.press(control));
 }
 
 /** Calls one of the handlers of BrowserWebViewProps, as the native web view would. */

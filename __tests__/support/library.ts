@@ -1,12 +1,8 @@
 import { seedMediaFiles } from '@dev/testing/seedMediaFiles';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  createTestAdapters,
-  openTab,
-  pressButton,
-  renderApp,
-} from './renderApp';
+import { openTab, pressButton } from './controls';
+import { createTestAdapters, renderApp } from './renderApp';
 
 const MENU_LABEL_PREFIX = 'Actions for ';
 

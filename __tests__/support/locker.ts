@@ -1,12 +1,8 @@
 import { seedPin, TEST_PIN } from '@dev/testing/seedPin';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  createTestAdapters,
-  openTab,
-  pressButton,
-  renderApp,
-} from './renderApp';
+import { openTab, pressButton } from './controls';
+import { createTestAdapters, renderApp } from './renderApp';
 
 /** Presses the digits of pin on the topmost keypad. */
 export async function enterPin(pin = TEST_PIN) {

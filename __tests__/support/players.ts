@@ -1,13 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
+import { openTab, pressButton } from './controls';
 import { seedFiles } from './library';
 import { setUpPin } from './locker';
-import { openTab, pressButton, renderApp } from './renderApp';
+import { renderApp } from './renderApp';
 
 /** Renders the app with one file per item of overrides, and opens the first from the Library or the Locker. */
 export async function renderPlayer(overrides) {
@@ -32,12 +33,4 @@ export function tapZone(label, gesture = 'tap') {
   return act(async () =>
     fireGestureHandler(getByGestureTestId(`${label} ${gesture}`)),
   );
-}
-
-export function selectOption(name) {
-  return act(async () => fireEvent.press(screen.getByRole('radio', { name })));
-}
-
-export function queryButton(name) {
-  return screen.queryByRole('button', { name });
 }

@@ -1,13 +1,7 @@
 import { createMemoryAdapters } from '@dev/adapters/memory';
 import { createMemoryBrowserViews } from '@dev/adapters/memory/browserViews';
 import { createMemoryPlaybackViews } from '@dev/adapters/memory/playbackViews';
-import {
-  act,
-  cleanup,
-  fireEvent,
-  render,
-  screen,
-} from '@testing-library/react-native';
+import { cleanup, render, screen } from '@testing-library/react-native';
 
 import { createApp } from '@/index';
 
@@ -56,28 +50,4 @@ export async function renderApp(adapters = createTestAdapters()) {
   render(<currentApp.App />);
   await screen.findByLabelText('Settings');
   return { adapters, store };
-}
-
-export async function openTab(name) {
-  const tab = screen.getAllByLabelText(new RegExp(`^${name}(, |$)`)).at(-1);
-  await act(async () => fireEvent.press(tab));
-}
-
-/** Waits for a button named name, and presses the topmost one. */
-export async function pressButton(name) {
-  const buttons = await screen.findAllByRole('button', { name });
-  await act(async () => fireEvent.press(buttons.at(-1)));
-}
-
-export async function setLifecycleState({ appLifecycle }, state) {
-  await act(async () => appLifecycle.setState(state));
-}
-
-export async function setNetworkState({ networkMonitor }, state) {
-  await act(async () => networkMonitor.setState(state));
-}
-
-/** Runs the timers that are due within durationMs, and the promises that they resolve. */
-export async function advanceTime(durationMs) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

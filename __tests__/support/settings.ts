@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { toggleSwitch } from './browser';
-import { openTab } from './renderApp';
+import { openTab, toggleSwitch } from './controls';
 
 /** Returns the native picker. On iOS the row above it has the same label. */
 function getPicker(label) {
