@@ -41,24 +41,28 @@ function inspectLink(link: Element): void {
 
 /** Reads the attributes as one object, so that those of a custom player form one video. */
 function inspectAttributes(element: Element): void {
-  const hasNativeSource = NATIVE_SOURCE_ELEMENT.test(element.localName);
-  const entries = element
-    .getAttributeNames()
-    .filter(
-      name =>
-        !NON_DATA_ATTRIBUTE.test(name) && !(hasNativeSource && name === 'src'),
-    )
-    .map(name => [name, element.getAttribute(name) ?? '']);
-  if (entries.some(([, value]) => hasMediaHint(value))) {
-    const attributes = Object.fromEntries(
-      entries.map(([name, value]) => [name.replace(/^data-/, ''), value]),
-    );
-    for (const report of scanJsonValue(attributes, document.baseURI)) {
-      reportMedia({
-        ...report,
-        title: report.title ?? findElementTitle(element),
-      });
-    }
+  const names = element.getAttributeNames();
+  const isDataAttribute = (name: string): boolean =>
+    name === 'src'
+      ? !NATIVE_SOURCE_ELEMENT.test(element.localName)
+      : !NON_DATA_ATTRIBUTE.test(name);
+  const getValue = (name: string): string => element.getAttribute(name) ?? '';
+  if (
+    !names.some(name => isDataAttribute(name) && hasMediaHint(getValue(name)))
+  ) {
+    return;
+  }
+
+  const attributes = Object.fromEntries(
+    names
+      .filter(isDataAttribute)
+      .map(name => [name.replace(/^data-/, ''), getValue(name)]),
+  );
+  for (const report of scanJsonValue(attributes, document.baseURI)) {
+    reportMedia({
+      ...report,
+      title: report.title ?? findElementTitle(element),
+    });
   }
 }
 

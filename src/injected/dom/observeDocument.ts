@@ -65,15 +65,21 @@ function listChangedElements(records: MutationRecord[]): Set<Element> {
       }
     }
   }
-  records.forEach(record => record.addedNodes.forEach(addSubtree));
-  for (const { target, attributeName } of records) {
+  const changedTargets = new Set<Element>();
+  for (const record of records) {
+    const target = record.target as Element;
+    if (elements.has(target)) {
+      continue;
+    }
+    record.addedNodes.forEach(addSubtree);
     if (
       target instanceof Element &&
-      !PRESENTATION_ATTRIBUTE.test(attributeName ?? '')
+      !PRESENTATION_ATTRIBUTE.test(record.attributeName ?? '')
     ) {
-      elements.add(target);
+      changedTargets.add(target);
     }
   }
+  changedTargets.forEach(target => elements.add(target));
   return elements;
 }
 

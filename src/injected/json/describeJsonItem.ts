@@ -23,49 +23,52 @@ export interface JsonDescription extends MediaDescription {
 }
 
 /** Matches "title", "video.title", and "caption.text" at any depth. */
-function isTitleField({ path, value }: Field, role: KeyRole): boolean {
+function isTitleField({ path }: Field, role: KeyRole): boolean {
   const lastKey = path[path.length - 1];
   const isDirect =
     hasKeyRole(lastKey, role) && path.length <= (lastKey === 'name' ? 1 : 2);
-  return (
-    typeof value === 'string' &&
-    (isDirect || (hasKeyRole(path[0], role) && hasKeyRole(lastKey, 'text')))
-  );
+  return isDirect || (hasKeyRole(path[0], role) && hasKeyRole(lastKey, 'text'));
 }
 
 /** Returns the first usable text: that of a direct field before a nested one, then in the order of roles. */
 function findText(fields: Field[], roles: KeyRole[]): string | undefined {
-  const ownFields = fields.filter(({ path }) =>
+  const titleFields = roles.flatMap(role =>
+    fields.filter(field => isTitleField(field, role)),
+  );
+  const ownFields = titleFields.filter(({ path }) =>
     roles.some(role => hasKeyRole(path[0], role)),
   );
-  return [ownFields, fields]
-    .flatMap(list =>
-      roles.flatMap(role => list.filter(field => isTitleField(field, role))),
-    )
-    .map(({ value }) =>
-      normalizeText(unescapeHtml(String(value)))?.replace(TRAILING_LINK, ''),
-    )
-    .find(
-      text =>
-        text &&
-        !isRenditionLabel(text) &&
-        !getUrlFormat(text) &&
-        !IDENTIFIER.test(text),
+  for (const { value } of [...ownFields, ...titleFields]) {
+    const text = normalizeText(unescapeHtml(String(value)))?.replace(
+      TRAILING_LINK,
+      '',
     );
+    if (
+      text &&
+      !isRenditionLabel(text) &&
+      !getUrlFormat(text) &&
+      !IDENTIFIER.test(text)
+    ) {
+      return text;
+    }
+  }
+  return undefined;
 }
 
 function findThumbnailUrl(
   fields: Field[],
   baseUrl: string,
 ): string | undefined {
-  const field = fields.find(
-    ({ path, value }) =>
+  for (const { path, value } of fields) {
+    const isThumbnail =
       path.slice(0, 2).some(key => hasKeyRole(key, 'thumbnail')) &&
-      !getUrlFormat(String(value)) &&
-      typeof value === 'string' &&
-      parseJsonUrl(value, baseUrl),
-  );
-  return field && parseJsonUrl(String(field.value), baseUrl);
+      !getUrlFormat(String(value));
+    const url = isThumbnail && parseJsonUrl(String(value), baseUrl);
+    if (url) {
+      return url;
+    }
+  }
+  return undefined;
 }
 
 function findDurationMs(fields: Field[]): number | undefined {
@@ -121,11 +124,17 @@ export function describeJsonItem(
   baseUrl: string,
 ): JsonDescription {
   const fields = listNearbyFields(object, mediaKeys);
+  const textFields = fields.filter(({ value }) => typeof value === 'string');
+  const durationMs = findDurationMs(fields);
+  // Most objects are encodings, with only numbers beside their URL.
+  if (textFields.length === 0) {
+    return { durationMs };
+  }
   return {
-    title: findText(fields, ['title', 'caption']),
-    summary: findText(fields, ['summary']),
-    thumbnailUrl: findThumbnailUrl(fields, baseUrl),
-    durationMs: findDurationMs(fields),
-    subtitles: findSubtitles(fields, baseUrl),
+    title: findText(textFields, ['title', 'caption']),
+    summary: findText(textFields, ['summary']),
+    thumbnailUrl: findThumbnailUrl(textFields, baseUrl),
+    durationMs,
+    subtitles: findSubtitles(textFields, baseUrl),
   };
 }

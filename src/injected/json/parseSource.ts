@@ -14,6 +14,7 @@ import { type JsonObject, listFields } from './jsonFields';
 import { CONTENT_TYPE_KEYS, hasKeyRole } from './jsonKeys';
 
 const URL_START = /^(https?:\/|\.{0,2})\//i;
+const ABSOLUTE_URL_START = /^https?:\/\/\w/;
 const RELATIVE_FILE_URL = /^[\w/.%-]+\.\w{3,4}(\?|$)/;
 const RELATIVE_MEDIA_URL = /^[\w/.%-]+\.(mp4|webm|m4a|mp3|m3u8|mpd)(\?|$)/;
 /** The percent-encoded start of an MPD, a playlist or a URL. */
@@ -44,6 +45,10 @@ export function parseJsonUrl(
   text: string,
   baseUrl: string,
 ): string | undefined {
+  // The app validates and normalises every reported URL, so an absolute one is not parsed here.
+  if (ABSOLUTE_URL_START.test(text)) {
+    return unescapeHtml(text);
+  }
   return URL_START.test(text) || RELATIVE_FILE_URL.test(text)
     ? resolveUrl(unescapeHtml(text), baseUrl)
     : undefined;

@@ -89,6 +89,9 @@ function scanArray(
   for (const member of members.filter(mayHoldMedia)) {
     items.push(...scanValue(member, location, depth + 1, scan));
   }
+  if (items.length === 0) {
+    return NO_ITEMS;
+  }
   return members.some(isJsonContainer)
     ? groupListItems(items, location.key).map(item => ({
         ...item,
