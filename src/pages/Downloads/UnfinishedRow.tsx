@@ -1,17 +1,14 @@
 import React, { memo } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/redux';
-import {
-  BLOCKER_LABELS,
-  formatByteProgress,
-  formatSpeed,
-} from '@/services/downloads/text/progressText';
+import { BLOCKER_LABELS } from '@/services/downloads/text/progressText';
 import { selectProgressById } from '@/store/downloads/selectors';
 import { pauseDownload, resumeDownload } from '@/store/downloads/taskThunks';
-import type { DownloadProgress, DownloadTask } from '@/types/download';
+import type { DownloadTask } from '@/types/download';
 import { joinMetadata } from '@/utils/format';
 
-import ProgressMeter, { type ProgressMeterProps } from './ProgressMeter';
+import { describeProgress } from './describeProgress';
+import ProgressMeter from './ProgressMeter';
 import StatusLine from './StatusLine';
 import TaskActions from './TaskActions';
 import TaskCard from './TaskCard';
@@ -21,28 +18,6 @@ import { useTaskArtworkUri } from './useTaskArtworkUri';
 interface UnfinishedRowProps {
   task: DownloadTask;
   onCancel: (taskId: string) => void;
-}
-
-function describeProgress(
-  task: DownloadTask,
-  liveProgress: DownloadProgress | undefined,
-): ProgressMeterProps {
-  const isActive = task.state === 'running';
-  const progress: DownloadProgress = liveProgress ?? task;
-  const { bytesReceived, bytesTotal, mergeFraction, speedBps } = progress;
-  if (isActive && mergeFraction !== undefined) {
-    const status = `${Math.floor(mergeFraction * 100)}%`;
-    return { isActive, fraction: mergeFraction, amount: 'Merging', status };
-  }
-  const idleStatus = bytesReceived === bytesTotal ? 'Saving' : 'Waiting';
-  const activeStatus =
-    liveProgress && speedBps > 0 ? formatSpeed(speedBps) : idleStatus;
-  return {
-    isActive,
-    fraction: bytesTotal ? bytesReceived / bytesTotal : undefined,
-    amount: formatByteProgress(progress),
-    status: isActive ? activeStatus : 'Paused',
-  };
 }
 
 /** A queued, running or paused task. */
