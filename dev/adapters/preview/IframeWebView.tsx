@@ -90,9 +90,10 @@ const IframeWebView: React.FC<BrowserWebViewProps> = ({
     },
   );
   useEffect(() => {
-    const listener = (event: MessageEvent): void => handleBridgeEvent(event);
-    window.addEventListener('message', listener);
-    return () => window.removeEventListener('message', listener);
+    const handleMessage = (event: MessageEvent): void =>
+      handleBridgeEvent(event);
+    window.addEventListener('message', handleMessage);
+    return () => window.removeEventListener('message', handleMessage);
   }, []);
 
   function runScript(script: string): void {

@@ -46,7 +46,7 @@ const ClearBrowsingDataRow: React.FC<ClearBrowsingDataRowProps> = ({
       {step !== 'idle' && (
         <ActionDialog
           title="Clear browsing data?"
-          message="This closes the open page and deletes history, cookies, cache and site data. Sites will sign you out. Bookmarks and saved media stay."
+          message="This closes the open page and deletes cookies, cache and site data. Sites will sign you out. Bookmarks and saved media stay."
           confirmLabel="Clear"
           isLoading={step === 'clearing'}
           onConfirm={handleConfirm}
