@@ -2,7 +2,9 @@ import { observeCalls, suppressErrors, wrapMethod } from '../wrapNative';
 import { inspectElement, inspectScript } from './inspectElement';
 import { reportPageDetails } from './pageDetails';
 
-const PAGE_DETAIL_ELEMENT = /^(title|meta|h1)$/;
+const PAGE_DETAIL_TAGS = new Set(['title', 'meta', 'h1']);
+/** Any other element is of interest only for its attributes. */
+const MEDIA_TAGS = new Set(['video', 'audio', 'source', 'track', 'iframe']);
 /** Animations change these on every frame. */
 const PRESENTATION_ATTRIBUTE = /^(class|style|aria-|transform|d$)/;
 
@@ -33,15 +35,16 @@ function inspectPendingScripts(): void {
 function inspectElements(elements: Iterable<Element>): void {
   let hasPageDetails = false;
   for (const element of elements) {
-    if (PAGE_DETAIL_ELEMENT.test(element.localName)) {
+    const { localName, shadowRoot } = element;
+    if (PAGE_DETAIL_TAGS.has(localName)) {
       hasPageDetails = true;
-    } else {
+    } else if (MEDIA_TAGS.has(localName) || element.hasAttributes()) {
       inspectElementSafely(element);
     }
-    if (element.localName === 'script') {
+    if (localName === 'script') {
       pendingScripts.add(element);
-    } else if (element.shadowRoot) {
-      observeRoot(element.shadowRoot);
+    } else if (shadowRoot) {
+      observeRoot(shadowRoot);
     }
   }
   if (hasPageDetails) {
@@ -56,13 +59,7 @@ function listChangedElements(records: MutationRecord[]): Set<Element> {
   function addSubtree(node: Node): void {
     if (node instanceof Element && !elements.has(node)) {
       elements.add(node);
-      for (
-        let child = node.firstElementChild;
-        child;
-        child = child.nextElementSibling
-      ) {
-        addSubtree(child);
-      }
+      node.querySelectorAll('*').forEach(element => elements.add(element));
     }
   }
   const changedTargets = new Set<Element>();
