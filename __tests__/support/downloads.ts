@@ -18,9 +18,14 @@ export function getVideoUrl(title) {
 /** Serves a video through the in-memory adapters and enqueues it. Returns the task's id. */
 export function enqueueVideo(
   { adapters, store },
-  { title = 'Sunrise', isPrivate = false, ...overrides } = {},
+  {
+    title = 'Sunrise',
+    url = getVideoUrl(title),
+    isPrivate = false,
+    ...overrides
+  } = {},
 ) {
-  const variant = buildVariant({ url: getVideoUrl(title) });
+  const variant = buildVariant({ url });
   adapters.remoteFiles.serveFile(variant.url, { body: VIDEO_BYTES });
   const candidate = buildCandidate({
     title,

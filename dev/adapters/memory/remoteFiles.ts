@@ -24,6 +24,8 @@ export interface RemoteFiles {
   releaseTransfers(url?: string): void;
   /** Limits each connection of a file transfer to bytesPerSecond. */
   throttleTransfers(bytesPerSecond: number): void;
+  /** Makes each new request whose URL matches urlPattern fail to connect; without it, none does. */
+  setUnreachableUrls(urlPattern?: RegExp): void;
   requests: Pick<HttpRequest, 'url' | 'headers'>[];
 }
 
@@ -42,6 +44,7 @@ export function createMemoryNetwork(
   const releasedUrls = new Set<string>();
   const releaseListeners: (() => void)[] = [];
   let isHolding = false;
+  let unreachableUrlPattern: RegExp | undefined;
   let maxBytesPerSecond: number | undefined;
 
   async function waitForRelease({ url, signal }: HttpRequest): Promise<void> {
@@ -62,6 +65,9 @@ export function createMemoryNetwork(
       throw new Error(`network is offline, requesting ${request.url}`);
     }
     requests.push({ url: request.url, headers: request.headers });
+    if (unreachableUrlPattern?.test(request.url)) {
+      throw new Error(`cannot connect, requesting ${request.url}`);
+    }
     const { body = '', contentType } = filesByUrl.get(request.url) ?? {};
     const bytes =
       typeof body === 'string' ? new TextEncoder().encode(body) : body;
@@ -103,6 +109,9 @@ export function createMemoryNetwork(
       holdTransfers() {
         isHolding = true;
         releasedUrls.clear();
+      },
+      setUnreachableUrls(urlPattern) {
+        unreachableUrlPattern = urlPattern;
       },
       throttleTransfers(bytesPerSecond) {
         maxBytesPerSecond = bytesPerSecond;

@@ -17,7 +17,8 @@ export function createNativeNetworkMonitor(
     isConnected,
     isInternetReachable,
   }: NetInfoState): NetworkState {
-    // Without that check, only Android reports reachability; on iOS it is always false.
+    // Without that check, only Android reports reachability; on iOS it is always false,
+    // and the download queue's reachabilityController finds out instead.
     const isUnreachable =
       platform === 'android' && isInternetReachable === false;
     return {

@@ -30,7 +30,10 @@ export interface DownloadEngine {
   setSuspending(isSuspending: boolean): void;
 }
 
-export function createDownloadEngine(adapters: EngineAdapters): DownloadEngine {
+export function createDownloadEngine(
+  adapters: EngineAdapters,
+  onConnectionError: DownloadSession['onConnectionError'],
+): DownloadEngine {
   const connectionPool = createConnectionPool();
   const mergeMutex = new Mutex();
   const runningJobs = new Set<DownloadJob>();
@@ -74,6 +77,7 @@ export function createDownloadEngine(adapters: EngineAdapters): DownloadEngine {
       redirectingHosts: new Set(),
       resumedBytes,
       reserveSpace: () => reserveSpace(job),
+      onConnectionError,
     };
   }
 

@@ -4,8 +4,7 @@ import type { DownloadTask } from '@/types/download';
 /** What keeps every task from transferring. */
 export type QueueBlocker = 'offline' | 'wifi' | 'suspension';
 
-interface TransferConditions {
-  network: NetworkState;
+interface TransferConditions extends NetworkState {
   wifiOnly: boolean;
   /** True when transfers would continue in a suspended app, which cannot enforce wifiOnly. */
   isSuspending: boolean;
@@ -21,14 +20,15 @@ interface QueueConditions {
 type TaskTransition = Pick<DownloadTask, 'id' | 'state' | 'pauseReason'>;
 
 export function getQueueBlocker({
-  network,
+  isOnline,
+  isWifi,
   wifiOnly,
   isSuspending,
 }: TransferConditions): QueueBlocker | undefined {
-  if (!network.isOnline) {
+  if (!isOnline) {
     return 'offline';
   }
-  if (wifiOnly && !network.isWifi) {
+  if (wifiOnly && !isWifi) {
     return 'wifi';
   }
   return wifiOnly && isSuspending ? 'suspension' : undefined;

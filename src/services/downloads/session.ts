@@ -26,6 +26,8 @@ export interface DownloadSession {
   resumedBytes: number;
   /** Throws no_space unless the remaining bytes of this task and of the other running tasks fit on the disk. */
   reserveSpace(): void;
+  /** Called for each request that fails without an HTTP status: a reset, a stall or a failed lookup. */
+  onConnectionError(): void;
 }
 
 /** Returns a session whose requests share 3 retries and spend none of the task's. */

@@ -8,6 +8,13 @@ export const selectNetworkState = (state: RootState): NetworkState =>
 export const selectIsOnline = (state: RootState): boolean =>
   state.device.network.isOnline;
 
+/** Like selectIsOnline, and also false while no host of a pending download responds. */
+export const selectIsInternetReachable = (state: RootState): boolean =>
+  selectIsOnline(state) && state.device.reachability !== 'unreachable';
+
+export const selectNeedsReachabilityCheck = (state: RootState): boolean =>
+  state.device.reachability !== 'reachable';
+
 export const selectLifecycleState = (state: RootState): LifecycleState =>
   state.device.lifecycle;
 

@@ -4,6 +4,8 @@ import type { LifecycleState, NetworkState } from '@/types/adapters/device';
 
 interface DeviceState {
   network: NetworkState;
+  /** The app's own finding on iOS, which does not report a network without internet. */
+  reachability: 'reachable' | 'unknown' | 'unreachable';
   lifecycle: LifecycleState;
   /** True once the records have been compared with the disk after launch. */
   isStorageReconciled: boolean;
@@ -12,6 +14,7 @@ interface DeviceState {
 
 const initialState: DeviceState = {
   network: { isOnline: true, isWifi: false },
+  reachability: 'reachable',
   lifecycle: 'active',
   isStorageReconciled: false,
   isStateWriteFailing: false,
@@ -24,6 +27,20 @@ const deviceSlice = createSlice({
     networkChanged(state, action: PayloadAction<NetworkState>) {
       // Assigning fields keeps the object's identity when an event repeats the same values.
       Object.assign(state.network, action.payload);
+      state.reachability = 'reachable';
+    },
+    connectionFailed(state) {
+      if (state.network.isOnline && state.reachability === 'reachable') {
+        state.reachability = 'unknown';
+      }
+    },
+    reachabilityChecked(
+      state,
+      action: PayloadAction<{ isReachable: boolean }>,
+    ) {
+      state.reachability = action.payload.isReachable
+        ? 'reachable'
+        : 'unreachable';
     },
     lifecycleChanged(state, action: PayloadAction<LifecycleState>) {
       state.lifecycle = action.payload;
@@ -39,6 +56,8 @@ const deviceSlice = createSlice({
 
 export const {
   networkChanged,
+  connectionFailed,
+  reachabilityChecked,
   lifecycleChanged,
   storageReconciled,
   stateWriteFinished,

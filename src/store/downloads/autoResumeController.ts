@@ -1,4 +1,4 @@
-import { selectIsOnline } from '../device/selectors';
+import { selectIsInternetReachable } from '../device/selectors';
 import { observeStore } from '../observeStore';
 import type { StartController } from '../types';
 import { pauseNetworkFailures, resumeTasks } from './taskThunks';
@@ -16,19 +16,23 @@ export const startAutoResumeController: StartController = store => {
     store.dispatch(resumeTasks(task => task.pauseReason === 'network'));
   }
 
-  if (selectIsOnline(store.getState())) {
+  if (selectIsInternetReachable(store.getState())) {
     resumeInterruptedTasks();
   }
-  const unsubscribe = observeStore(store, selectIsOnline, isOnline => {
-    clearTimeout(timer);
-    if (isOnline) {
-      timer = setTimeout(resumeInterruptedTasks, AUTO_RESUME_DELAY_MS);
-    } else {
-      store.dispatch(
-        pauseNetworkFailures(Date.now() - MAX_OFFLINE_REPORT_DELAY_MS),
-      );
-    }
-  });
+  const unsubscribe = observeStore(
+    store,
+    selectIsInternetReachable,
+    isReachable => {
+      clearTimeout(timer);
+      if (isReachable) {
+        timer = setTimeout(resumeInterruptedTasks, AUTO_RESUME_DELAY_MS);
+      } else {
+        store.dispatch(
+          pauseNetworkFailures(Date.now() - MAX_OFFLINE_REPORT_DELAY_MS),
+        );
+      }
+    },
+  );
   return () => {
     unsubscribe();
     clearTimeout(timer);

@@ -3,6 +3,7 @@ import { startAutoResumeController } from './autoResumeController';
 import { startBackgroundController } from './backgroundController';
 import { startPermissionController } from './permissionController';
 import { startQueueController } from './queueController';
+import { startReachabilityController } from './reachabilityController';
 import { completeSavedTasks } from './reconcileTasks';
 import { startTraceController } from './traceController';
 
@@ -12,6 +13,7 @@ export const startDownloadController: StartController = (store, context) => {
   const stopFunctions = [
     startTraceController,
     startAutoResumeController,
+    startReachabilityController,
     startQueueController,
     startBackgroundController,
     startPermissionController,

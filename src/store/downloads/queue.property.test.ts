@@ -21,6 +21,13 @@ function pickTask({ store }, index) {
   return tasks[index % tasks.length];
 }
 
+/** Cuts or restores the internet behind a connected network. Android reports that as OFFLINE instead. */
+function setInternet({ adapters }, hasInternet) {
+  if (adapters.platform === 'ios') {
+    adapters.remoteFiles.setUnreachableUrls(hasInternet ? undefined : /./);
+  }
+}
+
 const userAction = fc
   .tuple(
     fc.constantFrom(
@@ -58,6 +65,7 @@ const event = fc.oneof(
       ({ adapters: { remoteFiles } }) =>
         isHeld ? remoteFiles.holdTransfers() : remoteFiles.releaseTransfers(),
   ),
+  fc.boolean().map(hasInternet => queue => setInternet(queue, hasInternet)),
   fc
     .constantFrom(0, 1000, 5000, 21_000)
     .map(durationMs => () => advanceTime(durationMs)),
@@ -65,42 +73,45 @@ const event = fc.oneof(
 
 const eventSequence = fc.array(event, { minLength: 10, maxLength: 40 });
 
-test('running tasks never exceed maxParallel', () =>
-  fc.assert(
-    fc.asyncProperty(eventSequence, async events => {
-      const queue = await startQueue({ maxParallel: 2 });
+describe.each(['android', 'ios'])('on %s', platform => {
+  test('running tasks never exceed maxParallel', () =>
+    fc.assert(
+      fc.asyncProperty(eventSequence, async events => {
+        const queue = await startQueue({ platform, maxParallel: 2 });
 
-      for (const applyEvent of events) {
-        await applyEvent(queue);
-        const state = queue.store.getState();
-        expect(selectRunningTasks(state).length).toBeLessThanOrEqual(
-          state.settings.maxParallel,
+        for (const applyEvent of events) {
+          await applyEvent(queue);
+          const state = queue.store.getState();
+          expect(selectRunningTasks(state).length).toBeLessThanOrEqual(
+            state.settings.maxParallel,
+          );
+        }
+        await queue.stopRuntime();
+      }),
+      RUN_OPTIONS,
+    ));
+
+  test('on a working network, every task that the user has not stopped completes', () =>
+    fc.assert(
+      fc.asyncProperty(eventSequence, async events => {
+        const queue = await startQueue({ platform, maxParallel: 2 });
+        for (const applyEvent of events) {
+          await applyEvent(queue);
+        }
+
+        setInternet(queue, true);
+        await queue.setNetwork(ON_WIFI);
+        await queue.releaseTransfers();
+        await advanceTime(10_000);
+
+        const stuckTasks = selectAllTasks(queue.store.getState()).filter(
+          task =>
+            !['completed', 'cancelled'].includes(task.state) &&
+            task.pauseReason !== 'user',
         );
-      }
-      await queue.stopRuntime();
-    }),
-    RUN_OPTIONS,
-  ));
-
-test('on a working network, every task that the user has not stopped completes', () =>
-  fc.assert(
-    fc.asyncProperty(eventSequence, async events => {
-      const queue = await startQueue({ maxParallel: 2 });
-      for (const applyEvent of events) {
-        await applyEvent(queue);
-      }
-
-      await queue.setNetwork(ON_WIFI);
-      await queue.releaseTransfers();
-      await advanceTime(10_000);
-
-      const stuckTasks = selectAllTasks(queue.store.getState()).filter(
-        task =>
-          !['completed', 'cancelled'].includes(task.state) &&
-          task.pauseReason !== 'user',
-      );
-      expect(stuckTasks).toEqual([]);
-      await queue.stopRuntime();
-    }),
-    RUN_OPTIONS,
-  ));
+        expect(stuckTasks).toEqual([]);
+        await queue.stopRuntime();
+      }),
+      RUN_OPTIONS,
+    ));
+});

@@ -4,7 +4,12 @@ import { deleteUnusedTaskDirectories } from '@/services/downloads/taskDirectory'
 import { isTaskUnfinished } from '@/services/downloads/taskState';
 import { ignoreRejection } from '@/utils/ignoreRejection';
 
-import { selectLifecycleState, selectNetworkState } from '../device/selectors';
+import {
+  selectIsInternetReachable,
+  selectLifecycleState,
+  selectNetworkState,
+} from '../device/selectors';
+import { connectionFailed } from '../device/slice';
 import { observeStore } from '../observeStore';
 import { selectSettings } from '../settings/selectors';
 import type { StartController } from '../types';
@@ -19,9 +24,16 @@ import { createTaskRunner } from './taskRunner';
 
 /** Applies the queue policy to the records, and the records to the engine and the disk. */
 export const startQueueController: StartController = (store, { adapters }) => {
-  const engine = createDownloadEngine(adapters);
+  const engine = createDownloadEngine(adapters, handleConnectionError);
   const runner = createTaskRunner(store, engine, syncQueue);
   let isStopped = false;
+
+  function handleConnectionError(): void {
+    // Android reports a lost internet connection by itself.
+    if (adapters.platform === 'ios') {
+      store.dispatch(connectionFailed());
+    }
+  }
 
   function isDirectoryUsed(taskId: string): boolean {
     const task = selectTaskById(store.getState(), taskId);
@@ -54,6 +66,7 @@ export const startQueueController: StartController = (store, { adapters }) => {
 
   const unsubscribeFunctions = [
     selectAllTasks,
+    selectIsInternetReachable,
     selectLifecycleState,
     selectNetworkState,
     selectSettings,

@@ -7,7 +7,11 @@ import {
 import { sumProgress } from '@/services/downloads/queueTotals';
 import type { PhonePlatform } from '@/types/adapters/device';
 
-import { selectLifecycleState, selectNetworkState } from '../device/selectors';
+import {
+  selectIsInternetReachable,
+  selectLifecycleState,
+  selectNetworkState,
+} from '../device/selectors';
 import { selectSettings } from '../settings/selectors';
 import type { RootState } from '../types';
 import { selectPendingTasks, selectProgressById } from './selectors';
@@ -24,7 +28,8 @@ export const selectQueueBlocker = (
   platform: PhonePlatform,
 ): QueueBlocker | undefined =>
   getQueueBlocker({
-    network: selectNetworkState(state),
+    isOnline: selectIsInternetReachable(state),
+    isWifi: selectNetworkState(state).isWifi,
     wifiOnly: selectSettings(state).wifiOnly,
     isSuspending: selectIsSuspending(state, platform),
   });

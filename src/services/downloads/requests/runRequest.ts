@@ -19,16 +19,6 @@ export function isThrottleError(error: unknown): boolean {
   return hasHttpStatus(error, THROTTLE_STATUSES);
 }
 
-function isRetryable({ adapters }: DownloadSession, error: unknown): boolean {
-  const { freeBytes } = adapters.fileSystem.getDiskSpace();
-  const { errorCode } = toDownloadFailure(error, freeBytes);
-  return (
-    errorCode !== 'no_space' &&
-    errorCode !== 'unsupported' &&
-    !(error instanceof RestartError)
-  );
-}
-
 /** Returns the wait before the next attempt, or undefined when error ends the request. */
 function startBackOff(
   session: DownloadSession,
@@ -36,15 +26,22 @@ function startBackOff(
   connection: Connection,
   round: number,
 ): Promise<void> | undefined {
-  const { retryBudget, signal } = session;
+  const { adapters, retryBudget, signal } = session;
+  const { freeBytes } = adapters.fileSystem.getDiskSpace();
+  const { errorCode } = toDownloadFailure(error, freeBytes);
   const retryAfterMs =
     error instanceof HttpStatusError ? error.retryAfterMs : undefined;
   if (
     signal.aborted ||
-    !isRetryable(session, error) ||
+    error instanceof RestartError ||
+    errorCode === 'no_space' ||
+    errorCode === 'unsupported' ||
     (retryAfterMs ?? 0) > MAX_RETRY_AFTER_MS
   ) {
     return undefined;
+  }
+  if (errorCode === 'network') {
+    session.onConnectionError();
   }
   if (retryAfterMs) {
     retryBudget.deferRequests(retryAfterMs);
