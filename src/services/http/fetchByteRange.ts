@@ -21,6 +21,8 @@ export interface ByteRangeResponse {
   bytes: Uint8Array;
   /** The size of the whole resource. */
   totalBytes?: number;
+  /** True when the body marks its own end, so that the HTTP stack detects an early close. */
+  isChunked: boolean;
   contentType?: string;
   /** The URL after redirects. */
   finalUrl: string;
@@ -50,6 +52,7 @@ export async function fetchByteRange(
           response.status === 206
             ? contentRange?.totalBytes
             : getContentLength(response),
+        isChunked: response.getHeader('transfer-encoding') === 'chunked',
         contentType: response.getHeader('content-type'),
         finalUrl: response.finalUrl,
         redirectCount: response.redirectCount,

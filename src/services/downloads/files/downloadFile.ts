@@ -7,14 +7,13 @@ import { openRangeDownload } from '../ranges/rangeDownload';
 import { type ProbedFile, probeRemoteFile } from '../requests/remoteFile';
 import type { DownloadSession } from '../session';
 import { commitFile, getWorkPaths, type WorkPaths } from '../workPaths';
-import { downloadSequentially } from './downloadSequentially';
+import { downloadWhole } from './downloadWhole';
 import {
   assertSamplesMatch,
   fetchSamples,
   type FileSample,
   verifyStoredBytes,
 } from './fileSamples';
-import { isFileTruncated } from './isFileTruncated';
 
 const MIN_PARALLEL_BYTES = 8_000_000;
 const CONNECTIONS_PER_FILE = 8;
@@ -61,40 +60,6 @@ async function downloadInParallel(
     );
   });
   assertSamplesMatch(session, paths.dataPath, samples);
-}
-
-async function downloadWhole(
-  session: DownloadSession,
-  file: ProbedFile,
-  paths: WorkPaths,
-): Promise<void> {
-  const { fileSystem, platform } = session.adapters;
-  const storedBytes = fileSystem.getFileSize(paths.dataPath);
-  const systemStoredBytes = platform === 'ios' ? session.resumedBytes : 0;
-  session.progressTracker.setStoredBytes(
-    paths.path,
-    storedBytes ?? systemStoredBytes,
-    file.sizeBytes,
-  );
-  session.reserveSpace();
-
-  const resumeMode = file.supportsRange ? 'always' : 'never';
-  const firstResumeOffset =
-    storedBytes && storedBytes === file.sizeBytes
-      ? storedBytes
-      : await downloadSequentially(session, { file, paths, resumeMode });
-
-  // Without a length, a connection that closes early looks like the end of the body.
-  const isComplete =
-    file.sizeBytes === undefined
-      ? !isFileTruncated(fileSystem, paths.dataPath)
-      : fileSystem.getFileSize(paths.dataPath) === file.sizeBytes;
-  if (!isComplete) {
-    throw new RestartError('file_changed');
-  }
-  if (firstResumeOffset) {
-    await verifyStoredBytes(session, file, paths.dataPath, firstResumeOffset);
-  }
 }
 
 /** Downloads a file to path, continuing from what earlier runs stored for the same version. */

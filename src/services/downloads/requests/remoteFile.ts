@@ -29,6 +29,7 @@ export interface ProbedFile extends RemoteFile {
   finalUrl: string;
   version: string;
   sizeBytes?: number;
+  isChunked: boolean;
   supportsRange: boolean;
   hasStrongEtag: boolean;
   leadingBytes: Uint8Array;
@@ -89,6 +90,7 @@ export function probeRemoteFile(
       version: getVersion(response),
       validator: hasStrongEtag ? response.etag : response.lastModified,
       sizeBytes: response.totalBytes,
+      isChunked: response.isChunked,
       supportsRange: response.supportsRange,
       hasStrongEtag,
       leadingBytes: response.bytes,
