@@ -1,4 +1,8 @@
 import { buildPageMessage } from '@dev/testing/buildPageMessage';
+import {
+  buildMasterPlaylist,
+  buildVariantEntry,
+} from '@dev/testing/streams/manifests';
 import { expect } from '@playwright/test';
 
 import { buildBookmarkState } from '../support/bookmarks';
@@ -143,6 +147,20 @@ test('sheet without candidates', async ({ page }) => {
   await enterAddress(page, 'fieldnotes.example/watch/forest');
   await pressButton(page, 'Download, nothing found');
   await saveScreenshot(page, 'browser-sheet-none');
+
+  const manifestText = buildMasterPlaylist(
+    buildVariantEntry({ codecs: 'dvh1.05.06' }),
+  );
+  await postPageEvents(page, [
+    {
+      type: 'media',
+      report: {
+        origin: 'json',
+        sources: [{ url: '/clips/dolby.m3u8', format: 'hls', manifestText }],
+      },
+    },
+  ]);
+  await saveScreenshot(page, 'browser-sheet-unplayable');
 
   let playlistRoute;
   await page.route('**/live.m3u8', route => {

@@ -9,7 +9,7 @@ import type {
 } from './pageMessage';
 
 /** Why the page has no candidate. */
-export type EmptyReason = 'none_found' | 'protected' | 'live';
+export type EmptyReason = 'none_found' | 'protected' | 'live' | 'unplayable';
 
 /** The frame that reported a source. */
 export interface ReportingFrame {
@@ -47,7 +47,7 @@ export interface ProbedMedia {
 
 export interface ProbeRejection {
   /** After "failed", which covers network and server errors, the source may still be media. */
-  status: 'failed' | 'unusable' | 'protected' | 'live';
+  status: 'failed' | 'unusable' | 'protected' | 'live' | 'unplayable';
   memberKeys?: string[];
 }
 

@@ -1,4 +1,4 @@
-import type { PhonePlatform } from './adapters/device';
+import type { DecoderList } from './adapters/device';
 import type { DownloadPlan, DownloadTrack, Segment } from './downloadPlan';
 import type { TextResponse } from './http';
 
@@ -23,7 +23,7 @@ export type UnsupportedStreamReason =
 
 /** What reading a manifest needs from the phone. */
 export interface StreamContext {
-  platform: PhonePlatform;
+  decoderList: DecoderList;
   fetchText(url: string): Promise<TextResponse>;
 }
 

@@ -10,6 +10,7 @@ import {
   createObservableState,
   type ObservableState,
 } from '../observableState';
+import { createMemoryDecoderList } from './decoderList';
 import { createMemoryFileSystem, type MemoryFileSystem } from './fileSystem';
 
 /** A device whose lifecycle state other fakes can set. */
@@ -41,5 +42,6 @@ export function createMemoryDeviceAdapters({
     fileSystem,
     networkMonitor: { ...network, getState: async () => network.getState() },
     appLifecycle: createObservableState<LifecycleState>('active'),
+    decoderList: createMemoryDecoderList(),
   };
 }

@@ -7,9 +7,10 @@ import {
   inspectStream,
   type StreamDetails,
 } from '@/services/streams/inspectStream';
-import type { PhonePlatform } from '@/types/adapters/device';
+import type { DecoderList } from '@/types/adapters/device';
 import type { StreamContext, StreamPlan } from '@/types/stream';
 
+import { createMemoryDecoderList } from '../../adapters/memory/decoderList';
 import { CLIPS_DIRECTORY } from '../../site/demoSite';
 
 export const STREAM_BASE_URL = 'https://cdn.test/stream/';
@@ -49,10 +50,10 @@ export function findStreamFile(
 
 export function createStreamContext(
   files: StreamFiles,
-  platform: PhonePlatform = 'android',
+  decoderList: DecoderList = createMemoryDecoderList(),
 ): StreamContext {
   return {
-    platform,
+    decoderList,
     async fetchText(url) {
       const text = findStreamFile(files, url);
       if (typeof text !== 'string') {
@@ -65,11 +66,11 @@ export function createStreamContext(
 
 export function inspectFiles(
   files: StreamFiles,
-  platform?: PhonePlatform,
+  decoderList?: DecoderList,
 ): Promise<StreamDetails> {
   return inspectStream(
     { url: MANIFEST_URL },
-    createStreamContext(files, platform),
+    createStreamContext(files, decoderList),
   );
 }
 

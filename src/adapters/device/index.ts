@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import type { DeviceAdapters } from '@/types/adapters/device';
 
 import { createNativeAppLifecycle } from './appLifecycle';
+import { createAndroidDecoderList, createIosDecoderList } from './decoderList';
 import { createNativeFileSystem } from './fileSystem';
 import { createNativeNetworkMonitor } from './networkMonitor';
 
@@ -13,5 +14,9 @@ export function createNativeDeviceAdapters(): DeviceAdapters {
     fileSystem: createNativeFileSystem(),
     networkMonitor: createNativeNetworkMonitor(platform),
     appLifecycle: createNativeAppLifecycle(),
+    decoderList:
+      Platform.OS === 'ios'
+        ? createIosDecoderList(Platform.Version)
+        : createAndroidDecoderList(),
   };
 }

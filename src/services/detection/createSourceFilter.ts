@@ -5,7 +5,7 @@ import type {
 } from '@/types/detection';
 
 import { isManifestFormat } from '../media/mediaFormat';
-import { getProbedMedia } from './probeResults';
+import { getProbedMedia, isSourceExcluded } from './probeResults';
 
 type SourceFilter = (source: DetectedSource, report: DetectedReport) => boolean;
 
@@ -22,7 +22,7 @@ function hasSeparateTracks({ reports, probeResults }: PageFindings): boolean {
   );
 }
 
-/** Returns a filter that rejects what is not media, and what is only a part of a stream. */
+/** Returns a filter that rejects what is not playable media, and what is only a part of a stream. */
 export function createSourceFilter(findings: PageFindings): SourceFilter {
   const { probeResults } = findings;
   const memberKeys = new Set(
@@ -39,7 +39,7 @@ export function createSourceFilter(findings: PageFindings): SourceFilter {
   }
 
   return (source, { origin }) =>
-    probeResults[source.id]?.status !== 'unusable' &&
+    !isSourceExcluded(probeResults[source.id]) &&
     !memberKeys.has(source.resourceKey) &&
     !(origin === 'network' && areTracksSeparate && mayBeStreamPart(source));
 }

@@ -70,7 +70,8 @@ export function getEmptyReason({
   ) {
     return 'protected';
   }
-  return statuses.includes('live') || players.some(player => player.isLive)
-    ? 'live'
-    : 'none_found';
+  if (statuses.includes('live') || players.some(player => player.isLive)) {
+    return 'live';
+  }
+  return statuses.includes('unplayable') ? 'unplayable' : 'none_found';
 }

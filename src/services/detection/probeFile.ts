@@ -1,4 +1,3 @@
-import type { PhonePlatform } from '@/types/adapters/device';
 import type { VariantFormat } from '@/types/candidate';
 import type {
   DetectedSource,
@@ -8,7 +7,7 @@ import type {
 
 import type { ByteRangeResponse } from '../http/fetchByteRange';
 import { createMemoryReader } from '../media/byteReader';
-import { isFilePlayable } from '../media/codecSupport';
+import { isFilePlayable, type PlayerCapabilities } from '../media/codecSupport';
 import {
   getContentTypeFormat,
   getExtensionFormat,
@@ -92,7 +91,7 @@ export async function probeFile(
   source: DetectedSource,
   response: ByteRangeResponse,
   fetchRange: RangeFetcher,
-  platform: PhonePlatform,
+  capabilities: PlayerCapabilities,
 ): Promise<ProbeResult> {
   const { bytes, totalBytes } = response;
   if (
@@ -113,12 +112,10 @@ export async function probeFile(
   const isWholeFile = totalBytes
     ? bytes.length === totalBytes
     : bytes.length < PROBE_CHUNK_BYTES;
-  if (
-    !format ||
-    (isWholeFile && isInitializationSegment(bytes)) ||
-    !isFilePlayable(details ?? { extension: format }, platform)
-  ) {
+  if (!format || (isWholeFile && isInitializationSegment(bytes))) {
     return { status: 'unusable' };
   }
-  return describeFile(source, response, format, details);
+  return isFilePlayable(details ?? { extension: format }, capabilities)
+    ? describeFile(source, response, format, details)
+    : { status: 'unplayable' };
 }

@@ -4,9 +4,11 @@ import type { StreamContext, StreamSegment } from '@/types/stream';
 
 import type { ByteRangeResponse } from '../http/fetchByteRange';
 import { createMemoryReader } from '../media/byteReader';
+import { areCodecsPlayable } from '../media/codecSupport';
 import { readMediaInfo } from '../media/readMediaInfo';
 import { buildStreamPlan } from '../streams/buildStreamPlan';
 import type { StreamDetails } from '../streams/inspectStream';
+import { UnsupportedStreamError } from '../streams/UnsupportedStreamError';
 
 /** MPEG-TS has no header: its first key frame and audio packet must be read. */
 const LEADING_BYTE_COUNT = 256 * 1024;
@@ -67,7 +69,14 @@ export async function probeFirstSegment(
     return stream;
   }
 
-  const { kind, width, height } = details;
+  const { kind, width, height, videoCodec, audioCodec } = details;
+  const codecs = [videoCodec, audioCodec].filter(codec => codec !== undefined);
+  if (!areCodecsPlayable(codecs, context.decoderList)) {
+    throw new UnsupportedStreamError(
+      'unsupported_codec',
+      `first segment has codecs "${codecs}"`,
+    );
+  }
   const hasAudio =
     details.hasAudio || tracks.some(track => track.role === 'audio');
   const sizeBytes =

@@ -16,6 +16,11 @@ export function getProbedMedia(
   return result?.status === 'media' ? result : undefined;
 }
 
+/** True when result shows a source that is not media, or that this phone cannot play. */
+export function isSourceExcluded(result: ProbeResult | undefined): boolean {
+  return result?.status === 'unusable' || result?.status === 'unplayable';
+}
+
 /** Decides by result or, without a conclusive one, by whether the page named a format. */
 export function isLikelyMedia(
   source: DetectedSource,
@@ -23,7 +28,7 @@ export function isLikelyMedia(
 ): boolean {
   return !result || result.status === 'failed'
     ? source.format !== undefined
-    : result.status !== 'unusable';
+    : !isSourceExcluded(result);
 }
 
 /** Returns false when either duration is unknown. */

@@ -1,4 +1,3 @@
-import type { DeviceAdapters } from '@/types/adapters/device';
 import type { HttpAdapters } from '@/types/adapters/downloads';
 import type {
   DetectedSource,
@@ -9,6 +8,7 @@ import type {
 import { fetchByteRange } from '../http/fetchByteRange';
 import { fetchText } from '../http/fetchText';
 import { hasHttpStatus } from '../http/HttpStatusError';
+import type { PlayerCapabilities } from '../media/codecSupport';
 import { isManifestFormat } from '../media/mediaFormat';
 import {
   decodeSignature,
@@ -25,7 +25,7 @@ import { AdHostError, restrictProbeRequests } from './restrictProbeRequests';
 
 const MISSING_STATUSES = [404, 410];
 
-type ProbeAdapters = HttpAdapters & Pick<DeviceAdapters, 'platform'>;
+type ProbeAdapters = HttpAdapters & PlayerCapabilities;
 
 function describeError(error: unknown): ProbeRejection {
   const isMissing = hasHttpStatus(error, MISSING_STATUSES);
@@ -36,7 +36,7 @@ function describeError(error: unknown): ProbeRejection {
 
 async function identifySource(
   source: DetectedSource,
-  context: StreamProbeContext,
+  context: StreamProbeContext & PlayerCapabilities,
 ): Promise<ProbeResult> {
   if (source.manifestText || isManifestFormat(source.format)) {
     return probeStream(source, context);
@@ -52,7 +52,7 @@ async function identifySource(
   if (!source.format && !isTextDocument(response.bytes)) {
     response = await fetchRange({ offset: 0, length: PROBE_CHUNK_BYTES });
   }
-  return probeFile(source, response, fetchRange, context.platform);
+  return probeFile(source, response, fetchRange, context);
 }
 
 /** Identifies the content of source with small requests. Never rejects. */
@@ -65,6 +65,7 @@ export function probeSource(
   const options = { requestContext: source.requestContext, signal };
   return identifySource(source, {
     platform: adapters.platform,
+    decoderList: adapters.decoderList,
     fetchRange: (url, byteRange) =>
       fetchByteRange(httpAdapters, url, { ...options, byteRange }),
     fetchText: url =>

@@ -6,7 +6,7 @@ import type {
 import type { TextResponse } from '@/types/http';
 import type { UnsupportedStreamReason } from '@/types/stream';
 
-import { inspectStream } from '../streams/inspectStream';
+import { inspectStream, type StreamDetails } from '../streams/inspectStream';
 import { UnsupportedStreamError } from '../streams/UnsupportedStreamError';
 import { getResourceKey } from './mediaUrl';
 import {
@@ -19,7 +19,27 @@ const STATUSES_BY_REASON: Partial<
 > = {
   encrypted: 'protected',
   live: 'live',
+  unsupported_codec: 'unplayable',
 };
+
+/** Adds what the first segment shows, where the manifest states no resolution. A failed request adds nothing. */
+async function completeStreamDetails(
+  stream: StreamDetails,
+  context: StreamProbeContext,
+): Promise<StreamDetails> {
+  if (stream.kind === 'audio' || stream.variants[0].height) {
+    return stream;
+  }
+  try {
+    return await probeFirstSegment(stream, context);
+  } catch (error) {
+    if (error instanceof UnsupportedStreamError) {
+      error.memberUrls = stream.memberUrls;
+      throw error;
+    }
+    return stream;
+  }
+}
 
 /** Reads the manifest of source. Rejects only when a request fails. */
 export async function probeStream(
@@ -41,9 +61,7 @@ export async function probeStream(
   try {
     const stream = await inspectStream({ url, manifestText }, context);
     const { kind, durationMs, variants, hasAudio, memberUrls } =
-      stream.kind === 'video' && !stream.variants[0].height
-        ? await probeFirstSegment(stream, context).catch(() => stream)
-        : stream;
+      await completeStreamDetails(stream, context);
     const finalUrl = responsesByUrl.get(url)?.finalUrl;
     return {
       status: 'media',

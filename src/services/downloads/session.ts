@@ -8,7 +8,10 @@ import type { ProgressTracker } from './progressTracker';
 import type { ConnectionPool } from './requests/connectionPool';
 import { createRetryBudget, type RetryBudget } from './requests/retryBudget';
 
-export type EngineAdapters = Pick<DeviceAdapters, 'fileSystem' | 'platform'> &
+export type EngineAdapters = Pick<
+  DeviceAdapters,
+  'decoderList' | 'fileSystem' | 'platform'
+> &
   Pick<DownloadAdapters, 'cookieStore' | 'fileTransfer' | 'httpClient'>;
 
 /** What every request of one run of a task shares. */

@@ -1,28 +1,39 @@
-import type { PhonePlatform } from '@/types/adapters/device';
+import type {
+  DecoderList,
+  DecoderName,
+  DeviceAdapters,
+  PhonePlatform,
+} from '@/types/adapters/device';
 
-/** Which phones of a platform decode a codec from an MP4 file. */
-export type CodecSupport = 'all' | 'some' | 'none';
+export type PlayerCapabilities = Pick<
+  DeviceAdapters,
+  'platform' | 'decoderList'
+>;
 
 const AUDIO_CODEC = /^(mp4a|aac|mp3|ac-[34]|ec-3|opus|vorbis|flac|alac|dts)/;
 const SUBTITLE_CODEC = /^(wvtt|stpp)/;
-const H264_CODEC = /^(avc|h264)/;
-/** mp4a.40.34 is MP3. */
-const AAC_CODEC = /^mp4a\.40\.(?!34)/;
 
-/** High 10, High 4:2:2 and High 4:4:4, which few hardware decoders implement. */
-const H264_PROFESSIONAL_PROFILE = /^avc[13]\.(6e|7a|f4)/;
+/** The 4:2:2 and 4:4:4 profiles of H.264 and H.265, which phones do not decode. */
+const PROFESSIONAL_PROFILE = /^(avc[13]\.(7a|f4)|(hvc|hev)1\.4\.)/;
 
-/** Each pattern matches RFC 6381 codec strings, and mediabunny's names of video codecs. */
-const DECODERS: Record<PhonePlatform, { all: RegExp; some: RegExp }> = {
-  android: {
-    all: /^(avc|h264|hevc|hvc1|hev1|vp0?9|mp4a|aac|mp3|opus|flac)/,
-    some: /^(av0?1|vp0?8|ac-3|ec-3|vorbis)/,
-  },
-  ios: {
-    all: /^(avc|h264|hevc|hvc1|hev1|mp4a|aac|mp3|ac-3|ec-3|flac)/,
-    some: /^opus/,
-  },
-};
+/** Each pattern matches RFC 6381 codec strings and mediabunny's codec names. The first match applies. */
+const DECODER_PATTERNS: [DecoderName, RegExp][] = [
+  ['avcHigh10', /^avc[13]\.6e/],
+  ['avc', /^(avc|h264)/],
+  ['hevcMain10', /^(hvc|hev)1\.2\./],
+  ['hevc', /^(hevc|hvc1|hev1)/],
+  ['vp8', /^vp0?8/],
+  ['vp9Profile2', /^vp0?9\.0?2/],
+  ['vp9', /^vp0?9/],
+  ['av1', /^av0?1/],
+  ['mp3', /^(mp3|mp4a\.(40\.34|69|6b))/],
+  ['ac3', /^(ac-?3|mp4a\.a5)/],
+  ['eac3', /^(eac3|ec-3|mp4a\.a6)/],
+  ['aac', /^(aac|mp4a)/],
+  ['flac', /^flac/],
+  ['opus', /^opus/],
+  ['vorbis', /^vorbis/],
+];
 
 const UNPLAYABLE_EXTENSIONS: Record<PhonePlatform, string[]> = {
   android: [],
@@ -41,34 +52,36 @@ export function isAudioCodec(codec: string): boolean {
   return AUDIO_CODEC.test(codec);
 }
 
-/** Returns the support for the least supported of codecs. */
-export function getCodecSupport(
+/** codec is in lower case. Returns undefined for a codec that no phone is assumed to play. */
+export function getRequiredDecoder(codec: string): DecoderName | undefined {
+  return PROFESSIONAL_PROFILE.test(codec)
+    ? undefined
+    : DECODER_PATTERNS.find(([, pattern]) => pattern.test(codec))?.[0];
+}
+
+export function areCodecsPlayable(
   codecs: string[],
-  platform: PhonePlatform,
-): CodecSupport {
-  const { all, some } = DECODERS[platform];
-  if (!codecs.every(codec => all.test(codec) || some.test(codec))) {
-    return 'none';
-  }
-  const dependsOnPhone = codecs.some(
-    codec => some.test(codec) || H264_PROFESSIONAL_PROFILE.test(codec),
-  );
-  return dependsOnPhone ? 'some' : 'all';
+  decoderList: DecoderList,
+): boolean {
+  return codecs
+    .map(getRequiredDecoder)
+    .every(name => name && decoderList.hasDecoder(name));
 }
 
 /** Scores how widely a shared file plays: H.264 counts 2 and AAC counts 1. */
 export function getCompatibilityScore(codecs: string[]): number {
-  const hasH264 = codecs.some(codec => H264_CODEC.test(codec));
-  const hasAac = codecs.some(codec => AAC_CODEC.test(codec));
-  return (hasH264 ? 2 : 0) + (hasAac ? 1 : 0);
+  const decoders = codecs.map(getRequiredDecoder);
+  return (
+    (decoders.includes('avc') ? 2 : 0) + (decoders.includes('aac') ? 1 : 0)
+  );
 }
 
 export function isFilePlayable(
   { extension, videoCodec }: { extension: string; videoCodec?: string },
-  platform: PhonePlatform,
+  { platform, decoderList }: PlayerCapabilities,
 ): boolean {
   return (
     !UNPLAYABLE_EXTENSIONS[platform].includes(extension) &&
-    (!videoCodec || getCodecSupport([videoCodec], platform) !== 'none')
+    (!videoCodec || areCodecsPlayable([videoCodec], decoderList))
   );
 }

@@ -24,6 +24,7 @@ describe('readMediaInfo', () => {
     expect(await readFileMediaInfo(clips, 'sunrise-360.mp4')).toEqual({
       kind: 'video',
       videoCodec: 'avc',
+      audioCodec: 'aac',
       durationMs: 40_000,
       width: 640,
       height: 360,

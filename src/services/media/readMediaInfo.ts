@@ -11,6 +11,8 @@ export interface MediaDetails extends MediaInfo {
   extension: string;
   /** mediabunny's name, such as "avc"; absent without video, and for a codec that it does not know. */
   videoCodec?: string;
+  /** Like videoCodec. */
+  audioCodec?: string;
   hasAudio: boolean;
   isEncrypted: boolean;
 }
@@ -56,6 +58,7 @@ export function readMediaInfo(
       height: await videoTrack?.getDisplayHeight(),
       extension: await readExtension(input, videoTrack !== null),
       videoCodec: (await videoTrack?.getCodec()) ?? undefined,
+      audioCodec: (await audioTrack?.getCodec()) ?? undefined,
       hasAudio: audioTrack !== null,
       isEncrypted: encryptionFlags.includes(true),
     };

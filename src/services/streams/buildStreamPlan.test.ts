@@ -90,9 +90,9 @@ describe('subtitle renditions', () => {
   });
 
   it('rejects when the connection drops, so that a retry still gets them', async () => {
-    const { fetchText } = createStreamContext(files);
+    const { decoderList, fetchText } = createStreamContext(files);
     const context = {
-      platform: 'android',
+      decoderList,
       fetchText: url =>
         url.endsWith('text.m3u8')
           ? Promise.reject(new Error('reset'))

@@ -66,7 +66,7 @@ export async function buildStreamPlan(
   const manifest = await loadManifest(variant, context);
   const offered = selectPresentations(
     manifest.listPresentations(),
-    context.platform,
+    context.decoderList,
   );
   const presentation = findPresentation(offered, variant);
   const [video, audio, subtitleTracks] = await Promise.all([

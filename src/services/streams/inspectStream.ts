@@ -47,9 +47,12 @@ function listTrackFileUrls(segments: StreamSegment[]): string[] {
 async function describeManifest(
   manifest: Manifest,
   { url, manifestText }: ManifestSource,
-  { platform }: StreamContext,
+  { decoderList }: StreamContext,
 ): Promise<StreamDetails> {
-  const offered = selectPresentations(manifest.listPresentations(), platform);
+  const offered = selectPresentations(
+    manifest.listPresentations(),
+    decoderList,
+  );
   const { video, audio } = offered[0];
   const { segments, durationSeconds } = await (video ?? audio)!.loadSegments();
 

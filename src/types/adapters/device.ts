@@ -24,9 +24,33 @@ export interface AppLifecycle {
   subscribe(listener: (state: LifecycleState) => void): Unsubscribe;
 }
 
+/** A codec, or a 10-bit profile that not every decoder of its codec implements. */
+export type DecoderName =
+  | 'avc'
+  | 'avcHigh10'
+  | 'hevc'
+  | 'hevcMain10'
+  | 'vp8'
+  | 'vp9'
+  | 'vp9Profile2'
+  | 'av1'
+  | 'aac'
+  | 'mp3'
+  | 'ac3'
+  | 'eac3'
+  | 'flac'
+  | 'opus'
+  | 'vorbis';
+
+/** The decoders of this phone's player. */
+export interface DecoderList {
+  hasDecoder(name: DecoderName): boolean;
+}
+
 export interface DeviceAdapters {
   platform: PhonePlatform;
   fileSystem: FileSystem;
   networkMonitor: NetworkMonitor;
   appLifecycle: AppLifecycle;
+  decoderList: DecoderList;
 }

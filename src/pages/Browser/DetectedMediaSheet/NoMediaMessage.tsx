@@ -26,6 +26,11 @@ const CONTENT_BY_REASON = {
     title: 'This is a live stream',
     message: 'Come back when it has ended and a recording is available.',
   },
+  unplayable: {
+    icon: 'movie-off',
+    title: 'This format is not supported',
+    message: 'The site has no version that this phone can play offline.',
+  },
 } as const;
 
 interface NoMediaMessageProps {

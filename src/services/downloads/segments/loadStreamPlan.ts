@@ -26,7 +26,7 @@ function fetchStreamPlan(
   // A subtitle playlist can exhaust these retries without failing the plan.
   const planSession = withSeparateRetries(session);
   return buildStreamPlan(variant, {
-    platform: adapters.platform,
+    decoderList: adapters.decoderList,
     fetchText: url =>
       runRequest(planSession, url, () => fetchText(adapters, url, options)),
   });

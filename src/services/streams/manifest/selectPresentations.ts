@@ -1,27 +1,28 @@
-import type { PhonePlatform } from '@/types/adapters/device';
+import type { DecoderList } from '@/types/adapters/device';
 import { removeDuplicates } from '@/utils/removeDuplicates';
 import { sortByScores } from '@/utils/sortByScores';
 
 import {
-  type CodecSupport,
-  getCodecSupport,
+  areCodecsPlayable,
   getCompatibilityScore,
+  getRequiredDecoder,
   isAudioCodec,
 } from '../../media/codecSupport';
 import { UnsupportedStreamError } from '../UnsupportedStreamError';
 import type { Presentation } from './types';
 
-/** Keeps those that every phone plays or, when there are none, those that some phones play. */
+/** AV1 is the last resort: most phones decode it in software, too slowly for high resolutions. */
 function filterPlayable(
   presentations: Presentation[],
-  platform: PhonePlatform,
+  decoderList: DecoderList,
 ): Presentation[] {
-  const filterBySupport = (support: CodecSupport): Presentation[] =>
-    presentations.filter(
-      ({ codecs }) => getCodecSupport(codecs, platform) === support,
-    );
-  const alwaysPlayable = filterBySupport('all');
-  return alwaysPlayable.length > 0 ? alwaysPlayable : filterBySupport('some');
+  const playable = presentations.filter(({ codecs }) =>
+    areCodecsPlayable(codecs, decoderList),
+  );
+  const withoutAv1 = playable.filter(
+    ({ codecs }) => !codecs.map(getRequiredDecoder).includes('av1'),
+  );
+  return withoutAv1.length > 0 ? withoutAv1 : playable;
 }
 
 /** Returns the sound of a video presentation; undefined when it is known to have none. */
@@ -50,10 +51,10 @@ function deriveAudioOnly(videos: Presentation[]): Presentation | undefined {
   );
 }
 
-/** Returns what to offer on platform: one presentation per height, highest first, then one for audio only. */
+/** Returns what to offer: one presentation per height, highest first, then one for audio only. */
 export function selectPresentations(
   presentations: Presentation[],
-  platform: PhonePlatform,
+  decoderList: DecoderList,
 ): Presentation[] {
   if (presentations.length === 0) {
     throw new UnsupportedStreamError(
@@ -70,17 +71,17 @@ export function selectPresentations(
   const withoutVideo = sorted.filter(({ video }) => !video);
 
   const videos = removeDuplicates(
-    filterPlayable(withVideo, platform),
+    filterPlayable(withVideo, decoderList),
     ({ height, bitrate }) => height ?? bitrate,
   );
   const audioOnly =
-    filterPlayable(withoutVideo, platform).at(0) ?? deriveAudioOnly(videos);
+    filterPlayable(withoutVideo, decoderList).at(0) ?? deriveAudioOnly(videos);
 
   const isPlayable = withVideo.length > 0 ? videos.length > 0 : audioOnly;
   if (!isPlayable) {
     throw new UnsupportedStreamError(
       'unsupported_codec',
-      `no variant plays on ${platform}: the best has codecs "${sorted[0].codecs}"`,
+      `no variant has a decoder: the best has codecs "${sorted[0].codecs}"`,
     );
   }
   return audioOnly ? [...videos, audioOnly] : videos;
