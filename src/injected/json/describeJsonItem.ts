@@ -11,6 +11,7 @@ import { parseJsonUrl } from './parseSource';
 
 /** A value such as "main_video" is not a title. */
 const IDENTIFIER = /^[a-z]+(_[a-z]+)+$/;
+const SUBTITLE_EXTENSIONS = ['vtt', 'srt'];
 /** Players also use WebVTT for chapters and seek-bar images. */
 const NON_SUBTITLE_TRACK = /thumb|chapter|sprite|storyboard|metadata/i;
 const ISO_DURATION = /^PT(?:(\d+)H)?(?:(\d+)M)?(?:([\d.]+)S)?$/;
@@ -23,22 +24,22 @@ export interface JsonDescription extends MediaDescription {
 }
 
 /** Matches "title", "video.title", and "caption.text" at any depth. */
-function isTitleField({ path }: Field, role: KeyRole): boolean {
-  const lastKey = path[path.length - 1];
-  const isDirect =
-    hasKeyRole(lastKey, role) && path.length <= (lastKey === 'name' ? 1 : 2);
-  return isDirect || (hasKeyRole(path[0], role) && hasKeyRole(lastKey, 'text'));
+function isTitleField({ path, roles }: Field, role: KeyRole): boolean {
+  const isDirect = roles.has(role) && path.length <= 2 && path[1] !== 'name';
+  return isDirect || (roles.has('text') && hasKeyRole(path[0], role));
 }
 
 /** Returns the first usable text: that of a direct field before a nested one, then in the order of roles. */
 function findText(fields: Field[], roles: KeyRole[]): string | undefined {
-  const titleFields = roles.flatMap(role =>
-    fields.filter(field => isTitleField(field, role)),
-  );
-  const ownFields = titleFields.filter(({ path }) =>
-    roles.some(role => hasKeyRole(path[0], role)),
-  );
-  for (const { value } of [...ownFields, ...titleFields]) {
+  const ownFields: Field[] = [];
+  const nestedFields: Field[] = [];
+  for (const role of roles) {
+    for (const field of fields.filter(field => isTitleField(field, role))) {
+      const isOwn = roles.some(ownRole => hasKeyRole(field.path[0], ownRole));
+      (isOwn ? ownFields : nestedFields).push(field);
+    }
+  }
+  for (const { value } of ownFields.concat(nestedFields)) {
     const text = normalizeText(unescapeHtml(String(value)))?.replace(
       TRAILING_LINK,
       '',
@@ -73,7 +74,7 @@ function findThumbnailUrl(
 
 function findDurationMs(fields: Field[]): number | undefined {
   const field = fields.find(
-    ({ path }) => path.length === 1 && hasKeyRole(path[0], 'duration'),
+    ({ path, roles }) => path.length === 1 && roles.has('duration'),
   );
   if (!field) {
     return undefined;
@@ -84,21 +85,23 @@ function findDurationMs(fields: Field[]): number | undefined {
     ? Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds)
     : Number(field.value);
   return (
-    Math.round(
-      hasKeyRole(field.path[0], 'milliseconds') ? amount : amount * 1000,
-    ) || undefined
+    Math.round(field.roles.has('milliseconds') ? amount : amount * 1000) ||
+    undefined
+  );
+}
+
+function isSubtitleField({ path, value, owner }: Field): boolean {
+  return (
+    SUBTITLE_EXTENSIONS.includes(getUrlExtension(String(value))) &&
+    !NON_SUBTITLE_TRACK.test(`${path} ${owner.kind}`)
   );
 }
 
 function parseSubtitleField(
-  { path, value, owner }: Field,
+  { value, owner }: Field,
   baseUrl: string,
 ): SubtitleSource | undefined {
-  const isSubtitleFile =
-    typeof value === 'string' &&
-    ['vtt', 'srt'].includes(getUrlExtension(value)) &&
-    !NON_SUBTITLE_TRACK.test(`${path} ${owner.kind}`);
-  const url = isSubtitleFile && parseJsonUrl(value, baseUrl);
+  const url = parseJsonUrl(String(value), baseUrl);
   if (!url) {
     return undefined;
   }
@@ -112,6 +115,7 @@ function findSubtitles(
   baseUrl: string,
 ): SubtitleSource[] | undefined {
   const subtitles = fields
+    .filter(isSubtitleField)
     .flatMap(field => parseSubtitleField(field, baseUrl) ?? [])
     .slice(0, MAX_SUBTITLES_PER_REPORT);
   return subtitles.length > 0 ? subtitles : undefined;
@@ -120,7 +124,7 @@ function findSubtitles(
 /** Reads what object says about the media under its mediaKeys. */
 export function describeJsonItem(
   object: JsonObject,
-  mediaKeys: Set<string>,
+  mediaKeys: string[],
   baseUrl: string,
 ): JsonDescription {
   const fields = listNearbyFields(object, mediaKeys);

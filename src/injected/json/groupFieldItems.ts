@@ -5,6 +5,7 @@ import {
   hasConflict,
   hasDistinctIds,
   type JsonItem,
+  markComplete,
   mergeItems,
 } from './jsonItem';
 import { hasKeyRole, isRenditionLabel } from './jsonKeys';
@@ -17,7 +18,16 @@ export interface KeyedItems {
   items: JsonItem[];
 }
 
+function listItems(fields: KeyedItems[]): JsonItem[] {
+  return fields.length === 1
+    ? fields[0].items
+    : fields.flatMap(field => field.items);
+}
+
 function arePartsOfOneVideo(parts: JsonItem[], fields: KeyedItems[]): boolean {
+  if (parts.length < 2) {
+    return parts.length === 1;
+  }
   const hasOwnIdentity =
     hasConflict(parts, 'thumbnailUrl') ||
     (hasDistinctIds(parts) && countEncodings(parts) === 1);
@@ -33,27 +43,26 @@ export function groupFieldItems(
   objectKey: string,
   objectTitle: string | undefined,
 ): JsonItem[] {
-  const allItems = fields.flatMap(field => field.items);
+  const allItems = listItems(fields);
   if (fields.every(({ key }) => ID_KEY.test(key) && !isRenditionLabel(key))) {
     return groupListItems(allItems, objectKey);
   }
 
   // An item under a key such as "related", or with another title than the object's, is a separate video.
-  const parts = fields
-    .filter(
-      ({ key }) =>
-        !hasKeyRole(key, 'otherItem') && !hasKeyRole(key, 'otherSubject'),
-    )
-    .flatMap(field => field.items)
-    .filter(item => !item.isComplete)
-    .filter(
-      item =>
-        allItems.length === 1 || countDistinct([item.title, objectTitle]) < 2,
-    );
-  const isOneVideo = parts.length > 0 && arePartsOfOneVideo(parts, fields);
-  const mergedParts = new Set(isOneVideo ? parts : []);
-  const otherItems = allItems
-    .filter(item => !mergedParts.has(item))
-    .map(item => ({ ...item, isComplete: true }));
-  return isOneVideo ? [mergeItems(parts), ...otherItems] : otherItems;
+  const ownFields = fields.filter(
+    ({ key }) =>
+      !hasKeyRole(key, 'otherItem') && !hasKeyRole(key, 'otherSubject'),
+  );
+  const parts = listItems(ownFields).filter(
+    item =>
+      !item.isComplete &&
+      (allItems.length === 1 || countDistinct([item.title, objectTitle]) < 2),
+  );
+  if (!arePartsOfOneVideo(parts, fields)) {
+    allItems.forEach(markComplete);
+    return allItems;
+  }
+  const otherItems = allItems.filter(item => !parts.includes(item));
+  otherItems.forEach(markComplete);
+  return [mergeItems(parts), ...otherItems];
 }

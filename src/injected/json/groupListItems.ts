@@ -10,6 +10,7 @@ import {
   hasConflict,
   hasDistinctIds,
   type JsonItem,
+  markComplete,
   mergeItems,
 } from './jsonItem';
 import { hasKeyRole } from './jsonKeys';
@@ -48,10 +49,10 @@ function areFeedItems(items: JsonItem[], key: string): boolean {
 /** Decides whether the members of the list at key are encodings of one video, or a feed. */
 function areEncodings(items: JsonItem[], key: string): boolean {
   if (hasKeyRole(key, 'renditions')) {
-    const heightCount = countDistinct(
-      items.map(item => item.sources[0].height),
+    return (
+      !hasConflict(items, 'title') ||
+      countDistinct(items.map(item => item.sources[0].height)) === items.length
     );
-    return !hasConflict(items, 'title') || heightCount === items.length;
   }
   return (
     !areFeedItems(items, key) &&
@@ -65,9 +66,11 @@ export function groupListItems(items: JsonItem[], key: string): JsonItem[] {
   if (items.length < 2) {
     return items;
   }
-  return !items.some(item => item.isComplete) && areEncodings(items, key)
-    ? [mergeItems(items)]
-    : items.map(item => ({ ...item, isComplete: true }));
+  if (!items.some(item => item.isComplete) && areEncodings(items, key)) {
+    return [mergeItems(items)];
+  }
+  items.forEach(markComplete);
+  return items;
 }
 
 /** Like groupListItems, for a list of bare URLs. Beside a height or a bitrate, they are mirrors. */

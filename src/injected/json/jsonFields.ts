@@ -9,13 +9,17 @@ export function isJsonContainer(value: unknown): value is JsonObject {
 
 /** Returns object's own strings and numbers whose keys have role, as text. */
 export function listFields(object: JsonObject, role: KeyRole): string[] {
-  return Object.keys(object)
-    .filter(
-      key =>
-        ['string', 'number'].includes(typeof object[key]) &&
-        hasKeyRole(key, role),
-    )
-    .map(key => String(object[key]));
+  const texts: string[] = [];
+  for (const key in object) {
+    const value = object[key];
+    if (
+      (typeof value === 'string' || typeof value === 'number') &&
+      hasKeyRole(key, role)
+    ) {
+      texts.push(String(value));
+    }
+  }
+  return texts;
 }
 
 export function getNumberField(

@@ -68,14 +68,15 @@ export const CONTENT_TYPE_KEYS = [
 ];
 
 export type KeyRole = keyof typeof KEY_PATTERNS;
+export type KeyRoles = ReadonlySet<KeyRole>;
 
 const RENDITION_WORDS =
   /\b(v|download|save|here|link|file|video|audio|watch|play|auto|default|source|original|high|medium|low|large|small|tiny|mobile|full|quality|[fu]?hd|sd|[hl]q|[248]k|mp[34]|m4a|webm|hls|dash|h26[45]|[\d.]{1,6} ?[kmg]b)\b/gi;
 
-const rolesByKey = new Map<string, Set<KeyRole>>();
+const rolesByKey = new Map<string, KeyRoles>();
 
 /** Returns the roles of key, in any casing. */
-function getKeyRoles(key: string): Set<KeyRole> {
+export function getKeyRoles(key: string): KeyRoles {
   let roles = rolesByKey.get(key);
   if (!roles) {
     const snakeCaseKey = key

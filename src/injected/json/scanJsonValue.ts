@@ -6,7 +6,7 @@ import { buildObjectItems } from './buildObjectItems';
 import type { KeyedItems } from './groupFieldItems';
 import { groupListItems, groupUrlItems } from './groupListItems';
 import { isJsonContainer, type JsonObject } from './jsonFields';
-import type { JsonItem } from './jsonItem';
+import { createItem, type JsonItem } from './jsonItem';
 import { hasKeyRole } from './jsonKeys';
 import { type JsonLocation, parseSource } from './parseSource';
 
@@ -25,11 +25,10 @@ interface Scan {
   sourceCount: number;
 }
 
-function markFallback(item: JsonItem): JsonItem {
-  return {
-    ...item,
-    sources: item.sources.map(source => ({ ...source, isFallback: true })),
-  };
+function markFallback(item: JsonItem): void {
+  for (const source of item.sources) {
+    source.isFallback = true;
+  }
 }
 
 function scanString(
@@ -39,20 +38,20 @@ function scanString(
   scan: Scan,
 ): JsonItem[] {
   if (NESTED_JSON_START.test(text)) {
-    return scanValue(parseJson(text), location, depth + 1, scan);
+    const { key, parentKey, owner } = location;
+    return scanValue(parseJson(text), key, parentKey, owner, depth + 1, scan);
   }
   const source = parseSource(text, location, scan.baseUrl);
   if (!source) {
     return NO_ITEMS;
   }
   scan.sourceCount++;
-  return [{ origin: 'json', sources: [source] }];
+  return [createItem(source)];
 }
 
-function mayHoldMedia(value: unknown): boolean {
-  return typeof value === 'string'
-    ? RELEVANT_TEXT_START.test(value) && !IMAGE_URL.test(value)
-    : isJsonContainer(value);
+/** False for a string from which the scan takes no source, whatever its key. */
+export function mayHoldMedia(text: string): boolean {
+  return RELEVANT_TEXT_START.test(text) && !IMAGE_URL.test(text);
 }
 
 function scanObject(
@@ -61,20 +60,17 @@ function scanObject(
   depth: number,
   scan: Scan,
 ): JsonItem[] {
-  const fields: KeyedItems[] = [];
+  let fields: KeyedItems[] | undefined;
   for (const key in owner) {
-    const value = owner[key];
-    const items = mayHoldMedia(value)
-      ? scanValue(value, { key, parentKey, owner }, depth + 1, scan)
-      : NO_ITEMS;
+    const items = scanValue(owner[key], key, parentKey, owner, depth + 1, scan);
     if (items.length > 0 && !hasKeyRole(key, 'ignored')) {
-      fields.push({
-        key,
-        items: hasKeyRole(key, 'fallback') ? items.map(markFallback) : items,
-      });
+      if (hasKeyRole(key, 'fallback')) {
+        items.forEach(markFallback);
+      }
+      (fields ??= []).push({ key, items });
     }
   }
-  return fields.length > 0
+  return fields
     ? buildObjectItems(owner, parentKey, fields, scan.baseUrl)
     : NO_ITEMS;
 }
@@ -85,24 +81,40 @@ function scanArray(
   depth: number,
   scan: Scan,
 ): JsonItem[] {
-  const items: JsonItem[] = [];
-  for (const member of members.filter(mayHoldMedia)) {
-    items.push(...scanValue(member, location, depth + 1, scan));
+  const { key, parentKey, owner } = location;
+  let items: JsonItem[] | undefined;
+  for (let index = 0; index < members.length; index++) {
+    const memberItems = scanValue(
+      members[index],
+      key,
+      parentKey,
+      owner,
+      depth + 1,
+      scan,
+    );
+    if (memberItems.length > 0) {
+      (items ??= []).push(...memberItems);
+    }
   }
-  if (items.length === 0) {
+  if (!items) {
     return NO_ITEMS;
   }
-  return members.some(isJsonContainer)
-    ? groupListItems(items, location.key).map(item => ({
-        ...item,
-        hasEncodingList: true,
-      }))
-    : groupUrlItems(items, location);
+  if (!members.some(isJsonContainer)) {
+    return groupUrlItems(items, location);
+  }
+  const groupedItems = groupListItems(items, key);
+  for (const item of groupedItems) {
+    item.hasEncodingList = true;
+  }
+  return groupedItems;
 }
 
+/** Takes the fields of a JsonLocation separately, because most values need no location object. */
 function scanValue(
   value: unknown,
-  location: JsonLocation,
+  key: string,
+  parentKey: string,
+  owner: JsonObject,
   depth: number,
   scan: Scan,
 ): JsonItem[] {
@@ -110,14 +122,16 @@ function scanValue(
     return NO_ITEMS;
   }
   if (typeof value === 'string') {
-    return scanString(value, location, depth, scan);
+    return mayHoldMedia(value)
+      ? scanString(value, { key, parentKey, owner }, depth, scan)
+      : NO_ITEMS;
   }
-  if (Array.isArray(value)) {
-    return scanArray(value, location, depth, scan);
+  if (!isJsonContainer(value)) {
+    return NO_ITEMS;
   }
-  return isJsonContainer(value)
-    ? scanObject(value, location.key, depth, scan)
-    : NO_ITEMS;
+  return Array.isArray(value)
+    ? scanArray(value, { key, parentKey, owner }, depth, scan)
+    : scanObject(value, key, depth, scan);
 }
 
 function toMediaReport(item: JsonItem): MediaReport {
@@ -142,7 +156,6 @@ function toMediaReport(item: JsonItem): MediaReport {
  * as encodings of one video, or marks them complete, as separate videos.
  */
 export function scanJsonValue(value: unknown, baseUrl: string): MediaReport[] {
-  const rootLocation = { key: '', parentKey: '', owner: {} };
-  const items = scanValue(value, rootLocation, 0, { baseUrl, sourceCount: 0 });
+  const items = scanValue(value, '', '', {}, 0, { baseUrl, sourceCount: 0 });
   return items.slice(0, MAX_REPORT_COUNT).map(toMediaReport);
 }

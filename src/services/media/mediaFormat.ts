@@ -23,13 +23,14 @@ const FORMATS_BY_CONTENT_TYPE: [RegExp, VariantFormat][] = [
   [/^audio\/(mpeg|mp3)/i, 'mp3'],
 ];
 
+const PATH_EXTENSION = /^[^?#]*\.(\w{1,5})(?:[?#]|$)/;
+
 const CONTENT_TYPE_PARAMETER =
   /[?&](?:mime|mime_?type|content_?type|type)=(video|audio)(?:_|\/|%2F)(\w+)/i;
 
 /** Returns the lowercase extension of url's path, or "". */
 export function getUrlExtension(url: string): string {
-  const [path] = url.split(/[?#]/, 1);
-  return /\.(\w{1,5})$/.exec(path)?.[1].toLowerCase() ?? '';
+  return PATH_EXTENSION.exec(url)?.[1].toLowerCase() ?? '';
 }
 
 export function getExtensionFormat(
