@@ -36,8 +36,9 @@ function getBridge(): Bridge | undefined {
   return webkit?.messageHandlers?.ReactNativeWebView ?? ReactNativeWebView;
 }
 
-function takeEventBatch(): PageEvent[] {
-  const events: PageEvent[] = [];
+/** Removes and returns the JSON of as many pending events as fit in one message. */
+function takeEventBatch(): string[] {
+  const events: string[] = [];
   let length = 0;
   for (const [key, json] of pendingEvents) {
     length += json.length;
@@ -47,7 +48,7 @@ function takeEventBatch(): PageEvent[] {
     ) {
       break;
     }
-    events.push(JSON.parse(json));
+    events.push(json);
     pendingEvents.delete(key);
   }
   return events;
@@ -60,14 +61,17 @@ const flushEvents = suppressErrors(() => {
     // An about:blank or srcdoc frame inherits its parent's base URL.
     const frameUrl =
       location.protocol === 'about:' ? document.baseURI : location.href;
-    const message: PageMessage = {
+    const header: Omit<PageMessage, 'events'> = {
       documentId,
       isTopFrame: window === window.top,
       frameUrl: frameUrl.slice(0, MAX_URL_LENGTH),
       userAgent: navigator.userAgent,
-      events: takeEventBatch(),
     };
-    bridge.postMessage(JSON.stringify(message));
+    // The events are serialised already.
+    const headerFields = JSON.stringify(header).slice(1, -1);
+    bridge.postMessage(
+      `{${headerFields},"events":[${takeEventBatch().join()}]}`,
+    );
   }
   scheduleFlush();
 });
@@ -79,27 +83,37 @@ function scheduleFlush(): void {
   }
 }
 
-/** Queues event unless it repeats the latest event with the same key. */
-export function reportEvent(key: string, event: PageEvent): void {
+/** Queues event unless it repeats the latest event with the same key. Returns false when it exceeds MAX_EVENTS_LENGTH. */
+export function reportEvent(key: string, event: PageEvent): boolean {
   const json = JSON.stringify(event);
-  if (json.length <= MAX_EVENTS_LENGTH && latestEvents.get(key) !== json) {
+  if (json.length > MAX_EVENTS_LENGTH) {
+    return false;
+  }
+  if (latestEvents.get(key) !== json) {
     setBoundedEntry(latestEvents, key, json, MAX_RETAINED_EVENT_COUNT);
     setBoundedEntry(pendingEvents, key, json, MAX_RETAINED_EVENT_COUNT);
     scheduleFlush();
   }
+  return true;
 }
 
 /** Queues report, without its embedded manifests when it exceeds MAX_EVENTS_LENGTH. */
 export function reportMedia(report: MediaReport): void {
-  const isOversized =
-    JSON.stringify({ type: 'media', report }).length > MAX_EVENTS_LENGTH;
-  const sources = report.sources
-    .filter(source => !(isOversized && source.manifestText))
-    .slice(0, MAX_SOURCES_PER_REPORT);
-  if (sources.length > 0) {
-    const [{ url, manifestText }] = sources;
-    const key = `${report.origin} ${sources.length} ${report.title} ${manifestText ?? url}`;
-    reportEvent(key, { type: 'media', report: { ...report, sources } });
+  if (report.sources.length === 0) {
+    return;
+  }
+  const sources = report.sources.slice(0, MAX_SOURCES_PER_REPORT);
+  const [{ url, manifestText }] = sources;
+  const key = `${report.origin} ${sources.length} ${report.title} ${manifestText ?? url}`;
+  const isWithinLimit = reportEvent(key, {
+    type: 'media',
+    report: { ...report, sources },
+  });
+  if (!isWithinLimit && sources.some(source => source.manifestText)) {
+    reportMedia({
+      ...report,
+      sources: report.sources.filter(source => !source.manifestText),
+    });
   }
 }
 
