@@ -1,96 +1,58 @@
 import { observeCalls, suppressErrors, wrapMethod } from '../wrapNative';
-import { inspectElement, inspectScript } from './inspectElement';
-import { reportPageDetails } from './pageDetails';
+import { finishInspection, inspectElement } from './inspectElement';
+import { type DomChanges, listDomChanges } from './listDomChanges';
+import {
+  observeLoadingDocument,
+  SUBTREE_OPTIONS,
+} from './observeLoadingDocument';
 
-const PAGE_DETAIL_TAGS = new Set(['title', 'meta', 'h1']);
-/** Any other element is of interest only for its attributes. */
-const MEDIA_TAGS = new Set(['video', 'audio', 'source', 'track', 'iframe']);
-/** Animations change these on every frame. */
-const PRESENTATION_ATTRIBUTE = /^(class|style|aria-|transform|d$)/;
+const observedShadowRoots = new WeakSet<ShadowRoot>();
 
-const OBSERVER_OPTIONS = { childList: true, subtree: true, attributes: true };
-
-const observedRoots = new WeakSet<Node>();
-const pendingScripts = new Set<Element>();
-const inspectElementSafely = suppressErrors(inspectElement);
-
-/** True while script is the last node of a loading document, so that the parser may still append to it. */
-function isScriptIncomplete(script: Element): boolean {
-  let node: Node | null = script;
-  while (node && !node.nextSibling) {
-    node = node.parentNode;
+function visitElement(element: Element): void {
+  try {
+    inspectElement(element);
+  } catch {
+    // The names of a form's controls can shadow its methods.
   }
-  return node === null && document.readyState === 'loading';
-}
-
-function inspectPendingScripts(): void {
-  for (const script of pendingScripts) {
-    if (!isScriptIncomplete(script)) {
-      pendingScripts.delete(script);
-      inspectScript(script);
-    }
+  const { shadowRoot } = element;
+  if (shadowRoot) {
+    observeShadowRoot(shadowRoot);
   }
 }
 
-function inspectElements(elements: Iterable<Element>): void {
-  let hasPageDetails = false;
-  for (const element of elements) {
-    const { localName, shadowRoot } = element;
-    if (PAGE_DETAIL_TAGS.has(localName)) {
-      hasPageDetails = true;
-    } else if (MEDIA_TAGS.has(localName) || element.hasAttributes()) {
-      inspectElementSafely(element);
-    }
-    if (localName === 'script') {
-      pendingScripts.add(element);
-    } else if (shadowRoot) {
-      observeRoot(shadowRoot);
-    }
+function visitDescendants(root: ParentNode): void {
+  const elements = root.querySelectorAll('*');
+  // A NodeList's iterator and forEach are slower than an index.
+  const elementCount = elements.length;
+  for (let index = 0; index < elementCount; index++) {
+    visitElement(elements[index]);
   }
-  if (hasPageDetails) {
-    reportPageDetails();
-  }
-  inspectPendingScripts();
 }
 
-/** The parser reports each element of a new subtree, so one that is already listed is not descended into again. */
-function listChangedElements(records: MutationRecord[]): Set<Element> {
-  const elements = new Set<Element>();
-  function addSubtree(node: Node): void {
-    if (node instanceof Element && !elements.has(node)) {
-      elements.add(node);
-      node.querySelectorAll('*').forEach(element => elements.add(element));
+function inspectChanges({ addedRoots, changedNodes }: DomChanges): void {
+  for (const root of addedRoots) {
+    visitElement(root);
+    visitDescendants(root);
+  }
+  for (const node of changedNodes) {
+    if (node instanceof Element) {
+      visitElement(node);
     }
   }
-  const changedTargets = new Set<Element>();
-  for (const record of records) {
-    const target = record.target as Element;
-    if (elements.has(target)) {
-      continue;
-    }
-    record.addedNodes.forEach(addSubtree);
-    if (
-      target instanceof Element &&
-      !PRESENTATION_ATTRIBUTE.test(record.attributeName ?? '')
-    ) {
-      changedTargets.add(target);
-    }
-  }
-  changedTargets.forEach(target => elements.add(target));
-  return elements;
+  finishInspection();
 }
 
-const mutationObserver = new MutationObserver(
+const subtreeObserver = new MutationObserver(
   suppressErrors((records: MutationRecord[]) =>
-    inspectElements(listChangedElements(records)),
+    inspectChanges(listDomChanges(records)),
   ),
 );
 
-function observeRoot(root: Document | ShadowRoot): void {
-  if (!observedRoots.has(root)) {
-    observedRoots.add(root);
-    mutationObserver.observe(root, OBSERVER_OPTIONS);
-    inspectElements(root.querySelectorAll('*'));
+function observeShadowRoot(root: ShadowRoot): void {
+  if (!observedShadowRoots.has(root)) {
+    observedShadowRoots.add(root);
+    subtreeObserver.observe(root, SUBTREE_OPTIONS);
+    visitDescendants(root);
   }
 }
 
@@ -99,11 +61,15 @@ export function observeDocument(): void {
   wrapMethod(
     Element.prototype,
     'attachShadow',
-    observeCalls((_host, _options, root) => observeRoot(root as ShadowRoot)),
+    observeCalls((_host, _options, root) =>
+      observeShadowRoot(root as ShadowRoot),
+    ),
   );
-  document.addEventListener(
-    'readystatechange',
-    suppressErrors(inspectPendingScripts),
-  );
-  observeRoot(document);
+  if (document.readyState === 'loading') {
+    observeLoadingDocument(inspectChanges, subtreeObserver);
+  } else {
+    subtreeObserver.observe(document, SUBTREE_OPTIONS);
+  }
+  visitDescendants(document);
+  finishInspection();
 }
