@@ -8,6 +8,8 @@ import { wrapMethod, wrapSetter } from './wrapNative';
 const MAX_REPORTED_REQUEST_COUNT = 500;
 /** A request for this URL fails as a network error, without leaving the phone. */
 const UNREACHABLE_URL = 'about:invalid';
+/** Group 1 is a host that the URL parser would return unchanged, at several times the cost. */
+const NORMALIZED_HOST = /^https?:\/\/([a-z\d.-]+)\//;
 
 let blockedDomains = new Set<string>();
 let blockedRequestCount = 0;
@@ -15,7 +17,9 @@ let blockedRequestCount = 0;
 /** Returns whether target is on a blocked host, and reports it if so. */
 function reportIfBlocked(target: unknown): boolean {
   const url = target instanceof Request ? target.url : String(target);
-  const host = parseHttpUrl(url, document.baseURI)?.hostname;
+  const host =
+    NORMALIZED_HOST.exec(url)?.[1] ??
+    parseHttpUrl(url, document.baseURI)?.hostname;
   if (!host || !findListedDomain(host, blockedDomains)) {
     return false;
   }
@@ -74,13 +78,9 @@ function blockSourceAssignments(): void {
   );
 }
 
-/** Stops an element that came from markup. Only the web view can prevent its request from starting. */
+/** Stops an element whose src came from markup. Only the web view can prevent its request from starting. */
 export function blockParsedElement(element: Element): void {
-  if (
-    blockedDomains.size > 0 &&
-    element.hasAttribute('src') &&
-    reportIfBlocked(element.getAttribute('src'))
-  ) {
+  if (blockedDomains.size > 0 && reportIfBlocked(element.getAttribute('src'))) {
     element.removeAttribute('src');
     dispatchLoadError(element);
   }
