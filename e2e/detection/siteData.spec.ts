@@ -181,7 +181,8 @@ test("Vimeo: saves a file from a cross-origin frame with that frame's Referer", 
   await app.expectCandidates([
     {
       title: 'High pass',
-      pageUrl: `${site.pageOrigin}/watch`,
+      // The frame's message can follow the URL fragment that openPage adds.
+      pageUrl: expect.stringContaining(`${site.pageOrigin}/watch`),
       thumbnailUrl: `${site.cdnOrigin}/sunrise.jpg`,
       subtitles: [{ label: 'English', url: `${playerOrigin}/sunrise.vtt` }],
       variants: ['mp4 720', 'mp4 360'],
