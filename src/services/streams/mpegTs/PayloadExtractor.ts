@@ -36,6 +36,19 @@ export interface Payload {
   otherPackets: Uint8Array;
 }
 
+/** Returns, by continuity counter, the header word of a packet that only continues a PES packet of pid. */
+function listPlainHeaders(pid: number): Int32Array {
+  return Int32Array.from({ length: COUNTER_MASK + 1 }, (_, counter) => {
+    const header = Uint8Array.of(
+      SYNC_BYTE,
+      pid >> 8,
+      pid,
+      PAYLOAD_FLAG | counter,
+    );
+    return new Int32Array(header.buffer)[0];
+  });
+}
+
 /** Joins the payloads of one PID's transport packets, and checks that none is missing. */
 export class PayloadExtractor {
   /** The PID's first packet since startSegment. */
@@ -44,9 +57,11 @@ export class PayloadExtractor {
   /** True when no packet of the PID has come since the segment or its tables started. */
   private canRestart = true;
   private readonly pid: number;
+  private readonly plainHeaders: Int32Array;
 
   constructor(pid: number) {
     this.pid = pid;
+    this.plainHeaders = listPlainHeaders(pid);
   }
 
   startSegment(): void {
@@ -54,25 +69,35 @@ export class PayloadExtractor {
     this.canRestart = true;
   }
 
-  /** Overwrites packets, because copyWithin is 6 times faster on Hermes than a copy between arrays. */
+  /**
+   * Overwrites packets, because copyWithin is 6 times faster on Hermes than a copy between arrays.
+   * Their byteOffset must be a multiple of 4.
+   */
   extractPayload(packets: Uint8Array): Payload {
+    const { buffer, byteOffset, length: endOffset } = packets;
+    const words = new Int32Array(buffer, byteOffset, endOffset >> 2);
     const unitStartOffsets: number[] = [];
     const otherPackets: Uint8Array[] = [];
     let length = 0;
-    for (let offset = 0; offset < packets.length; offset += PACKET_LENGTH) {
-      const end = offset + PACKET_LENGTH;
-      if (!this.acceptPacket(packets, offset)) {
-        otherPackets.push(packets.slice(offset, end));
-        continue;
+    let offset = 0;
+    while (offset < endOffset) {
+      const searchOffset = offset;
+      offset = this.acceptNextPacket(packets, searchOffset);
+      if (offset > searchOffset) {
+        otherPackets.push(packets.slice(searchOffset, offset));
+      }
+      if (offset === endOffset) {
+        break;
       }
       if (packets[offset + 1] & UNIT_START_FLAG) {
         unitStartOffsets.push(length);
       }
       const payloadOffset = getPayloadOffset(packets, offset);
-      packets.copyWithin(length, payloadOffset, end);
-      length += end - payloadOffset;
+      offset += PACKET_LENGTH;
+      packets.copyWithin(length, payloadOffset, offset);
+      length += offset - payloadOffset;
 
-      const plainCount = this.copyPlainPackets(packets, end, length);
+      const plainCount = this.copyPlainPackets(packets, words, offset, length);
       offset += plainCount * PACKET_LENGTH;
       length += plainCount * MAX_PAYLOAD_LENGTH;
     }
@@ -86,30 +111,36 @@ export class PayloadExtractor {
   /**
    * Copies the payloads of the packets from offset that only continue a PES packet, and returns
    * their count. Nine in ten packets do, so this loop sets the speed of the demuxer.
+   * words views the same bytes as packets, so that a header is compared without a call.
    */
   private copyPlainPackets(
     packets: Uint8Array,
+    words: Int32Array,
     offset: number,
     targetOffset: number,
   ): number {
-    const { buffer, byteOffset, length } = packets;
-    const view = new DataView(buffer, byteOffset);
-    const plainHeader = (SYNC_BYTE << 24) | (this.pid << 8) | PAYLOAD_FLAG;
+    const { plainHeaders } = this;
     let counter = this.expectedCounter!;
     let source = offset;
     let target = targetOffset;
-    while (source < length && view.getInt32(source) === plainHeader + counter) {
-      packets.copyWithin(
-        target,
-        source + HEADER_LENGTH,
-        source + PACKET_LENGTH,
-      );
+    while (words[source >> 2] === plainHeaders[counter]) {
+      const payloadOffset = source + HEADER_LENGTH;
       source += PACKET_LENGTH;
+      packets.copyWithin(target, payloadOffset, source);
       target += MAX_PAYLOAD_LENGTH;
       counter = (counter + 1) & COUNTER_MASK;
     }
     this.expectedCounter = counter;
     return (source - offset) / PACKET_LENGTH;
+  }
+
+  /** Returns the offset of the first packet from startOffset that acceptPacket counts, or else packets.length. */
+  private acceptNextPacket(packets: Uint8Array, startOffset: number): number {
+    let offset = startOffset;
+    while (offset < packets.length && !this.acceptPacket(packets, offset)) {
+      offset += PACKET_LENGTH;
+    }
+    return offset;
   }
 
   /** Returns whether the packet at offset has a payload of this PID, and then counts it. */
