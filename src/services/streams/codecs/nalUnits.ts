@@ -5,6 +5,12 @@ import { readUint } from '../../media/binary';
 const DEFAULT_PREFIX_LENGTH = 4;
 const LONG_START_CODE = 0x00000001;
 
+/** The offsets of a NAL unit in an Annex B stream, without its start code. */
+export interface NalRange {
+  start: number;
+  end: number;
+}
+
 /** Joins NAL units, each after its big-endian length, as MP4 stores them (ISO/IEC 14496-15, 4.3.2). */
 export function joinNalUnits(
   units: Uint8Array[],
@@ -26,26 +32,32 @@ export function joinNalUnits(
 
 /**
  * Gives the result of joinNalUnits without a copy, by overwriting the 4-byte start code before
- * each unit. Returns undefined when units, which share a buffer, are separated by anything else.
+ * each of ranges in view. Returns undefined when they are separated by anything else.
  */
-export function replaceStartCodes(units: Uint8Array[]): Uint8Array | undefined {
-  const view = new DataView(units[0].buffer);
-  const start = units[0].byteOffset - DEFAULT_PREFIX_LENGTH;
-  let end = start;
-  for (const { byteOffset, length } of units) {
+export function replaceStartCodes(
+  view: DataView,
+  ranges: NalRange[],
+): Uint8Array | undefined {
+  const startOffset = ranges[0].start - DEFAULT_PREFIX_LENGTH;
+  let offset = startOffset;
+  for (const { start, end } of ranges) {
     if (
-      end < 0 ||
-      byteOffset !== end + DEFAULT_PREFIX_LENGTH ||
-      view.getUint32(end) !== LONG_START_CODE
+      offset < 0 ||
+      start !== offset + DEFAULT_PREFIX_LENGTH ||
+      view.getUint32(offset) !== LONG_START_CODE
     ) {
       return undefined;
     }
-    end = byteOffset + length;
+    offset = end;
   }
-  for (const { byteOffset, length } of units) {
-    view.setUint32(byteOffset - DEFAULT_PREFIX_LENGTH, length);
+  for (const { start, end } of ranges) {
+    view.setUint32(start - DEFAULT_PREFIX_LENGTH, end - start);
   }
-  return new Uint8Array(view.buffer, start, end - start);
+  return new Uint8Array(
+    view.buffer,
+    view.byteOffset + startOffset,
+    offset - startOffset,
+  );
 }
 
 /** Reverses joinNalUnits, for the first maxCount units. */
