@@ -3,7 +3,7 @@ import { sumBy } from '@/utils/sumBy';
 import { DamagedSegmentError } from '../DamagedSegmentError';
 import { MEDIA_KINDS, type PacketBatch } from '../packets';
 import type { SegmentFile } from '../segments/segmentFile';
-import { measureSpans, type Spans } from './spans';
+import { joinSpans, measureSpans, type Spans } from './spans';
 import { JUMP_THRESHOLD_SECONDS } from './tolerances';
 
 /** For MPEG-TS, whose structure does not show a cut between two frames. */
@@ -34,20 +34,22 @@ export class GapDetector {
 
   /** Returns whether the timestamps jump before batch. Throws when media is missing there. */
   checkBatch(batch: PacketBatch): boolean {
+    const spans = measureSpans(batch);
     const startsSegment = batch.files[0] !== this.files[0];
     const isJump =
-      startsSegment && this.files.length > 0 && this.checkBoundary(batch);
+      startsSegment &&
+      this.files.length > 0 &&
+      this.checkBoundary(batch, spans);
     if (startsSegment) {
       this.earlierFrameDuration = isJump
         ? undefined
         : this.sectionSpans.video?.maxPacketDuration;
     }
     this.files = batch.files;
-    this.segmentSpans = measureSpans(
-      batch,
-      startsSegment ? {} : this.segmentSpans,
-    );
-    this.sectionSpans = measureSpans(batch, isJump ? {} : this.sectionSpans);
+    this.segmentSpans = startsSegment
+      ? spans
+      : joinSpans(this.segmentSpans, spans);
+    this.sectionSpans = isJump ? spans : joinSpans(this.sectionSpans, spans);
     return isJump;
   }
 
@@ -92,8 +94,7 @@ export class GapDetector {
     }
   }
 
-  private checkBoundary(batch: PacketBatch): boolean {
-    const nextSpans = measureSpans(batch);
+  private checkBoundary(batch: PacketBatch, nextSpans: Spans): boolean {
     const gap = this.measureGap(batch, nextSpans);
     if (batch.files[0].isDiscontinuity || gap < -JUMP_THRESHOLD_SECONDS) {
       this.checkEnding();

@@ -1,7 +1,17 @@
 import type { MediaKind } from '@/types/library';
 
-import { MEDIA_KINDS } from '../packets';
+import { MEDIA_KINDS, type Packet } from '../packets';
 import type { MarkedBatch } from './markTimestampJumps';
+
+/** Adds offsetSeconds to the timestamps of packets, and returns where they then end. */
+function shiftPackets(packets: Packet[], offsetSeconds: number): number {
+  let end = -Infinity;
+  for (const packet of packets) {
+    packet.timestamp += offsetSeconds;
+    end = Math.max(end, packet.timestamp + packet.duration);
+  }
+  return end;
+}
 
 /** Reads one track a batch ahead, and moves its timestamps onto the output's timeline. */
 export class TrackCursor {
@@ -34,9 +44,8 @@ export class TrackCursor {
   async takeBatch(): Promise<MarkedBatch> {
     const batch = this.nextBatch!;
     for (const kind of MEDIA_KINDS) {
-      for (const packet of batch[kind]) {
-        packet.timestamp += this.offsetSeconds;
-        const end = packet.timestamp + packet.duration;
+      if (batch[kind].length > 0) {
+        const end = shiftPackets(batch[kind], this.offsetSeconds);
         this.endSeconds[kind] = Math.max(this.endSeconds[kind] ?? end, end);
       }
     }

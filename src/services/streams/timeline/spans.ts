@@ -14,40 +14,52 @@ export interface Span {
 
 export type Spans = Partial<Record<MediaKind, Span>>;
 
-const EMPTY_SPAN: Span = {
-  start: Infinity,
-  end: -Infinity,
-  contentDuration: 0,
-  maxPacketDuration: 0,
-  packetCount: 0,
-};
-
-function extendSpan(
-  span: Span | undefined,
-  packets: Packet[],
-): Span | undefined {
+function measureSpan(packets: Packet[]): Span | undefined {
   if (packets.length === 0) {
-    return span;
+    return undefined;
   }
-  let { start, end, contentDuration, maxPacketDuration } = span ?? EMPTY_SPAN;
+  let start = Infinity;
+  let end = -Infinity;
+  let contentDuration = 0;
+  let maxPacketDuration = 0;
   for (const { timestamp, duration } of packets) {
     start = Math.min(start, timestamp);
     end = Math.max(end, timestamp + duration);
     contentDuration += duration;
     maxPacketDuration = Math.max(maxPacketDuration, duration);
   }
-  const packetCount = (span?.packetCount ?? 0) + packets.length;
+  const packetCount = packets.length;
   return { start, end, contentDuration, maxPacketDuration, packetCount };
 }
 
-/** Returns the spans of packets, joined with the spans of the packets before them. */
-export function measureSpans(
-  packets: Record<MediaKind, Packet[]>,
-  earlier: Spans = {},
-): Spans {
+function joinSpan(first?: Span, second?: Span): Span | undefined {
+  if (!first || !second) {
+    return first ?? second;
+  }
   return {
-    video: extendSpan(earlier.video, packets.video),
-    audio: extendSpan(earlier.audio, packets.audio),
+    start: Math.min(first.start, second.start),
+    end: Math.max(first.end, second.end),
+    contentDuration: first.contentDuration + second.contentDuration,
+    maxPacketDuration: Math.max(
+      first.maxPacketDuration,
+      second.maxPacketDuration,
+    ),
+    packetCount: first.packetCount + second.packetCount,
+  };
+}
+
+export function measureSpans(packets: Record<MediaKind, Packet[]>): Spans {
+  return {
+    video: measureSpan(packets.video),
+    audio: measureSpan(packets.audio),
+  };
+}
+
+/** Returns the spans that cover the packets of both first and second. */
+export function joinSpans(first: Spans, second: Spans): Spans {
+  return {
+    video: joinSpan(first.video, second.video),
+    audio: joinSpan(first.audio, second.audio),
   };
 }
 
