@@ -1,4 +1,10 @@
 import {
+  EncodedAudioPacketSource,
+  EncodedPacketSink,
+  EncodedVideoPacketSource,
+} from 'mediabunny';
+
+import {
   buildMasterPlaylist,
   buildMediaPlaylist,
 } from '@dev/testing/streams/manifests';
@@ -24,6 +30,23 @@ async function mergeAndReadInfo(files) {
   const options = await prepareMerge(files);
   const { path, extension } = await mergeStream(options);
   return { ...(await readFileMediaInfo(options.fileSystem, path)), extension };
+}
+
+/** Calls listener for each packet that mediabunny reads or writes. */
+function observePackets(listener) {
+  for (const [{ prototype }, methodName] of [
+    [EncodedPacketSink, 'getNextPacket'],
+    [EncodedVideoPacketSource, 'add'],
+    [EncodedAudioPacketSource, 'add'],
+  ]) {
+    const method = prototype[methodName];
+    jest.spyOn(prototype, methodName).mockImplementation(function (
+      ...parameters
+    ) {
+      listener();
+      return method.apply(this, parameters);
+    });
+  }
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -78,7 +101,8 @@ describe.each([
     const options = await prepareMerge(files);
     let nowMs = 0;
     const yieldTimes = [0];
-    jest.spyOn(performance, 'now').mockImplementation(() => nowMs++);
+    jest.spyOn(performance, 'now').mockImplementation(() => nowMs);
+    observePackets(() => nowMs++);
     options.fileSystem.yieldToEventLoop = async () =>
       void yieldTimes.push(nowMs);
 
