@@ -10,6 +10,8 @@ import type { Container } from './segmentFile';
 const MP4_SIGNATURE_BOXES = ['ftyp', 'styp', 'moof'];
 /** The size field that precedes a box type. */
 const BOX_SIZE_LENGTH = 4;
+/** Covers an MP4 box's size and type, and a WebM element's ID. */
+const FIRST_HEADER_LENGTH = 8;
 /** ADTS and MP3 frames both start with these 11 bits. */
 const AUDIO_SYNC_WORD = 0xffe0;
 const AC3_SYNC_WORD = 0x0b77;
@@ -20,8 +22,8 @@ interface ContainerStart {
 }
 
 function detectAtStart(leadingBytes: Uint8Array): ContainerStart | undefined {
-  const container =
-    identifyFragment(leadingBytes) ?? identifyContainer(leadingBytes);
+  const header = leadingBytes.subarray(0, FIRST_HEADER_LENGTH);
+  const container = identifyFragment(header) ?? identifyContainer(header);
   if (container === 'mp4' || container === 'webm') {
     return { container, offset: 0 };
   }
