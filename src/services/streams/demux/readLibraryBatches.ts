@@ -1,17 +1,8 @@
 import {
-  ADTS,
-  CustomSource,
   type EncodedPacket,
   EncodedPacketSink,
-  Input,
-  type InputFormat,
+  type Input,
   type InputTrack,
-  MATROSKA,
-  MP3,
-  MP4,
-  MPEG_TS,
-  QTFF,
-  WEBM,
 } from 'mediabunny';
 
 import type { MediaKind } from '@/types/library';
@@ -19,38 +10,29 @@ import { throwIfAborted } from '@/utils/abort';
 
 import { toSegmentError } from '../DamagedSegmentError';
 import type { MergeContext } from '../mergeContext';
-import { MAX_BATCH_BYTES, type Packet, type PacketBatch } from '../packets';
-import { createSegmentReader } from '../segments/createSegmentReader';
-import type { Container, SegmentFile } from '../segments/segmentFile';
+import {
+  MAX_BATCH_BYTES,
+  type Packet,
+  type PacketBatch,
+  type TrackFormats,
+} from '../packets';
+import type { SegmentFile } from '../segments/segmentFile';
+import { openInput } from './openInput';
 import { readAudioFormat, readVideoFormat } from './readTrackFormat';
 
 const MAX_BATCH_PACKET_COUNT = 500;
 
-const INPUT_FORMATS: Record<Container, InputFormat[]> = {
-  mpegTs: [MPEG_TS],
-  mp4: [MP4, QTFF],
-  webm: [WEBM, MATROSKA],
-  packedAudio: [ADTS, MP3],
-};
+/** What all MP4 fragments after one initialization segment have in common. */
+export interface ParsedInitialization {
+  input: Input;
+  formats: TrackFormats;
+}
 
 interface PacketCursor {
   kind: MediaKind;
   sink: EncodedPacketSink;
   /** The next packet; null at the end of the track. */
   packet: EncodedPacket | null;
-}
-
-function openInput(files: SegmentFile[], context: MergeContext): Input {
-  const { container } = files[0];
-  const reader = createSegmentReader(files, context);
-  const source = new CustomSource({
-    getSize: () => reader.sizeBytes,
-    read: (start, end) => reader.readBytes(start, end - start),
-    // The MPEG-TS demuxer is slow, so it gets short reads, between which the merge yields.
-    prefetchProfile: container === 'mpegTs' ? 'fileSystem' : 'network',
-    handleUnhandledError: () => undefined,
-  });
-  return new Input({ source, formats: INPUT_FORMATS[container] });
 }
 
 async function openCursor(track: InputTrack): Promise<PacketCursor> {
@@ -96,12 +78,13 @@ export async function* readLibraryBatches(
   files: SegmentFile[],
   kinds: MediaKind[],
   context: MergeContext,
+  initialization?: ParsedInitialization,
 ): AsyncGenerator<PacketBatch> {
-  const input = openInput(files, context);
+  const input = openInput(files, context, initialization?.input);
   try {
     const [video] = kinds.includes('video') ? await input.getVideoTracks() : [];
     const [audio] = kinds.includes('audio') ? await input.getAudioTracks() : [];
-    const formats = {
+    const formats = initialization?.formats ?? {
       video: video && (await readVideoFormat(video)),
       audio: audio && (await readAudioFormat(audio)),
     };

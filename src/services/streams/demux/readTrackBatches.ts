@@ -11,12 +11,15 @@ import { UnsupportedStreamError } from '../UnsupportedStreamError';
 import { readFastPathBatches } from './readFastPathBatches';
 import { readLibraryBatches } from './readLibraryBatches';
 import { readLibraryTransportBatches } from './readLibraryTransportBatches';
+import { readMp4Batches } from './readMp4Batches';
 import { readPackedAudioBatches } from './readPackedAudioBatches';
 
 function continuesRun(file: SegmentFile, previous?: SegmentFile): boolean {
   return (
     !file.isDiscontinuity &&
     file.container === previous?.container &&
+    (file.container !== 'mp4' ||
+      file.initialization === previous.initialization) &&
     JSON.stringify(file.program) === JSON.stringify(previous.program)
   );
 }
@@ -76,6 +79,8 @@ async function* readRunBatches(
     yield* readTransportBatches(run, kinds, context);
   } else if (run[0].container === 'packedAudio') {
     yield* readPackedAudioBatches(run, kinds, context);
+  } else if (run[0].container === 'mp4') {
+    yield* readMp4Batches(run, kinds, context);
   } else {
     for (const file of run) {
       yield* readLibraryBatches([file], kinds, context);

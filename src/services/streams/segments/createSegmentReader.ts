@@ -25,13 +25,11 @@ function sliceRanges(
   return slices;
 }
 
-/** Presents consecutive segments, after their initialization segment, as one file. */
-export function createSegmentReader(
-  files: SegmentFile[],
+/** Presents ranges, in order, as one file. */
+export function createRangeReader(
+  ranges: FileRange[],
   context: MergeContext,
 ): ByteReader {
-  const { initialization } = files[0];
-  const ranges = initialization ? [initialization, ...files] : files;
   return {
     sizeBytes: sumBy(ranges, ({ length }) => length),
     async readBytes(offset, length) {
@@ -42,4 +40,14 @@ export function createSegmentReader(
       return parts.length === 1 ? parts[0] : concatBytes(parts);
     },
   };
+}
+
+/** Presents consecutive segments, after their initialization segment, as one file. */
+export function createSegmentReader(
+  files: SegmentFile[],
+  context: MergeContext,
+): ByteReader {
+  const { initialization } = files[0];
+  const ranges = initialization ? [initialization, ...files] : files;
+  return createRangeReader(ranges, context);
 }

@@ -1,13 +1,14 @@
-import { findAscii, readUint } from '../../media/binary';
+import { findAscii, readAscii, readUint } from '../../media/binary';
 import {
   identifyContainer,
   identifyFragment,
 } from '../../media/mediaSignature';
 import { findFirstPacket } from '../mpegTs/transportPacket';
 import { measureId3Tags } from './id3';
-import type { Container } from './segmentFile';
+import type { SegmentFile } from './segmentFile';
 
 const MP4_SIGNATURE_BOXES = ['ftyp', 'styp', 'moof'];
+const FRAGMENT_START_BOXES = ['styp', 'sidx', 'moof'];
 /** The size field that precedes a box type. */
 const BOX_SIZE_LENGTH = 4;
 /** Covers an MP4 box's size and type, and a WebM element's ID. */
@@ -16,16 +17,18 @@ const FIRST_HEADER_LENGTH = 8;
 const AUDIO_SYNC_WORD = 0xffe0;
 const AC3_SYNC_WORD = 0x0b77;
 
-interface ContainerStart {
-  container: Container;
-  offset: number;
-}
+type ContainerStart = Pick<SegmentFile, 'container' | 'offset' | 'isFragment'>;
 
 function detectAtStart(leadingBytes: Uint8Array): ContainerStart | undefined {
   const header = leadingBytes.subarray(0, FIRST_HEADER_LENGTH);
   const container = identifyFragment(header) ?? identifyContainer(header);
   if (container === 'mp4' || container === 'webm') {
-    return { container, offset: 0 };
+    const boxType = readAscii(header, BOX_SIZE_LENGTH, 4);
+    return {
+      container,
+      offset: 0,
+      isFragment: FRAGMENT_START_BOXES.includes(boxType),
+    };
   }
   const offset = measureId3Tags(leadingBytes);
   const hasFrameSync =

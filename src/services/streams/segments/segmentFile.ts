@@ -15,6 +15,8 @@ export interface SegmentFile extends StreamSegment, FileRange {
   hasProgramTables?: boolean;
   /** MPEG-TS: true when the last transport packet is full, as it rarely is at the end of a frame. */
   endsAbruptly?: boolean;
+  /** MP4: true when mediabunny recognises the first box without the initialization segment before it. */
+  isFragment?: boolean;
   /** Packed audio: the timestamp of the first frame, from the ID3 tag. */
   startSeconds?: number;
 }
