@@ -55,6 +55,6 @@ export async function* readFrameBatches(
   }
 
   demuxer.assertComplete();
-  batch.video.push(...videoAssembler.appendFragments([], true));
+  batch.video.push(...videoAssembler.flushFrames());
   yield batch;
 }
