@@ -16,11 +16,9 @@ function openFileHandle(
   );
   return {
     readBytes(offset, length) {
-      const bytes = new Uint8Array(length);
-      return bytes.subarray(
-        0,
-        fs.readSync(descriptor, bytes, 0, length, offset),
-      );
+      const bytes = Buffer.allocUnsafeSlow(length);
+      const readCount = fs.readSync(descriptor, bytes, 0, length, offset);
+      return new Uint8Array(bytes.buffer, 0, readCount);
     },
     writeBytes(offset, bytes) {
       let writtenCount = 0;
