@@ -11,7 +11,7 @@ import type { ReportedSource } from '@/types/pageMessage';
 
 import { resolveUrl, unescapeHtml } from '../pageText';
 import { type JsonObject, listFields } from './jsonFields';
-import { CONTENT_TYPE_KEYS, hasKeyRole } from './jsonKeys';
+import { CONTENT_TYPE_KEYS, getKeyRoles, hasKeyRole } from './jsonKeys';
 
 const URL_START = /^(https?:\/|\.{0,2})\//i;
 const ABSOLUTE_URL_START = /^https?:\/\/\w/;
@@ -67,15 +67,14 @@ function decodeText(text: string): string {
 /** True when the keys suggest that an extensionless URL is media. A probe then decides. */
 function isMediaLocation({ key, parentKey, owner }: JsonLocation): boolean {
   const isGenericKey = hasKeyRole(key, 'genericUrl');
-  const namingKey = isGenericKey ? parentKey : key;
-  const isSuggested =
-    hasKeyRole(namingKey, 'media') ||
-    getDeclaredFormat(owner) !== undefined ||
-    (isGenericKey && listFields(owner, 'bitrate').length > 0);
+  const roles = getKeyRoles(isGenericKey ? parentKey : key);
+  if (roles.has('thumbnail') || roles.has('nonMedia')) {
+    return false;
+  }
   return (
-    isSuggested &&
-    !hasKeyRole(namingKey, 'thumbnail') &&
-    !hasKeyRole(namingKey, 'nonMedia')
+    roles.has('media') ||
+    getDeclaredFormat(owner) !== undefined ||
+    (isGenericKey && listFields(owner, 'bitrate').length > 0)
   );
 }
 
