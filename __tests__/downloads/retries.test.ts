@@ -92,6 +92,30 @@ test('fails as network on a redirect loop', async () => {
   expect(errorCode).toBe('network');
 });
 
+test('on iOS, pauses when no host of the task accepts a connection', async () => {
+  const { close, url } = await startServer(() => ({}));
+  await close();
+  const app = await startApp({ platform: 'ios' });
+
+  const id = app.enqueueUrl(url);
+  await waitUntil(() => app.getTask(id).state === 'paused');
+
+  expect(app.getTask(id).pauseReason).toBe('network');
+});
+
+test('on iOS, fails when the host answers but resets every transfer', async () => {
+  const { errorCode } = await downloadFrom(
+    () => ({
+      body: SMALL_FILE,
+      ignoresRange: true,
+      interruption: { kind: 'close', afterBytes: 200_000 },
+    }),
+    { platform: 'ios' },
+  );
+
+  expect(errorCode).toBe('network');
+});
+
 test('retries a transfer after 20 s without bytes', async () => {
   installFakeIntervals();
   const stall = { kind: 'stall', afterBytes: 200_000 };

@@ -126,6 +126,7 @@ export async function startApp({
       ),
     enqueueUrl(url, candidateOverrides = {}) {
       const candidate = buildCandidate({
+        pageUrl: new URL('/watch', url).href,
         variants: [buildVariant({ url })],
         ...candidateOverrides,
       });
