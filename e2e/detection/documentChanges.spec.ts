@@ -1,33 +1,11 @@
 import fc from 'fast-check';
 
-import { buildPageScript } from '@/services/detection/buildPageScript';
-
 import { expect, test } from './support/fixtures';
-
-const INIT_SCRIPT = `messages = [];
-  ReactNativeWebView = { postMessage: data => messages.push(JSON.parse(data)) };
-  ${buildPageScript({ isAdBlockEnabled: true })}`;
+import { expectReportedPaths, openScriptedPage } from './support/scriptedPage';
 
 /** The parser delivers mutation records before it runs a script. */
 const CHECKPOINT = '<script>;</script>';
 const VIDEO = '<video preload="none" src="/low.mp4"></video>';
-
-async function openPage(page, site, html) {
-  site.addPage('/watch', `<body>${html}`);
-  await page.addInitScript(INIT_SCRIPT);
-  await page.goto(`${site.pageOrigin}/watch`, { waitUntil: 'commit' });
-}
-
-async function expectReportedPaths(page, expectedPaths) {
-  const listReportedPaths = () =>
-    window.messages
-      .flatMap(({ events }) => events)
-      .flatMap(({ report }) => report?.sources ?? [])
-      .map(({ url }) => new URL(url).pathname);
-  await expect
-    .poll(() => page.evaluate(listReportedPaths))
-    .toEqual(expect.arrayContaining(expectedPaths));
-}
 
 const LOADING_PAGES = {
   'in an element that was open at a delivery': `<main><div>${CHECKPOINT}</div><p>${VIDEO}</p></main>`,
@@ -47,7 +25,11 @@ for (const [condition, html] of Object.entries(LOADING_PAGES)) {
   }) => {
     await page.route('**/stalled.js', () => {});
 
-    await openPage(page, site, `${html}<script src="/stalled.js"></script>`);
+    await openScriptedPage(
+      page,
+      site,
+      `${html}<script src="/stalled.js"></script>`,
+    );
 
     await expectReportedPaths(page, ['/low.mp4']);
     expect(await page.evaluate('document.readyState')).toBe('loading');
@@ -63,7 +45,7 @@ test("an ad script in markup does not run, without the web view's filter", async
     contentType: 'text/javascript',
   });
 
-  await openPage(
+  await openScriptedPage(
     page,
     site,
     `<main><script>hasAdRun = false</script><div><script src="${site.getOrigin('doubleclick.net')}/ad.js"></script></div></main>`,
@@ -77,7 +59,11 @@ test('reports an extensionless URL whose content type is in another attribute', 
   page,
   site,
 }) => {
-  await openPage(page, site, '<div data-url="/s/1" data-type="video/mp4">');
+  await openScriptedPage(
+    page,
+    site,
+    '<div data-url="/s/1" data-type="video/mp4">',
+  );
 
   await expectReportedPaths(page, ['/s/1']);
 });
@@ -122,7 +108,7 @@ test('reports every link of a tree that the parser and scripts build together', 
       )
       .join('');
 
-    await openPage(page, site, TREE_SCRIPT + html);
+    await openScriptedPage(page, site, TREE_SCRIPT + html);
     await page.waitForLoadState();
 
     await expectReportedPaths(

@@ -7,6 +7,9 @@ export const PAGE_MESSAGE_PREFIX = '{"documentId":';
 /** How long the page script collects events before it posts them. */
 export const FLUSH_INTERVAL_MS = 150;
 
+/** How long the page script waits for idle time before it scans on a busy page. */
+export const IDLE_TIMEOUT_MS = 200;
+
 // The page script stays within these limits, and the app enforces them.
 export const MAX_MESSAGE_LENGTH = 2 * 1024 * 1024;
 export const MAX_EVENTS_PER_MESSAGE = 100;

@@ -80,7 +80,8 @@ function blockSourceAssignments(): void {
 
 /** Stops an element whose src came from markup. Only the web view can prevent its request from starting. */
 export function blockParsedElement(element: Element): void {
-  if (blockedDomains.size > 0 && reportIfBlocked(element.getAttribute('src'))) {
+  const url = blockedDomains.size > 0 && element.getAttribute('src');
+  if (url && reportIfBlocked(url)) {
     element.removeAttribute('src');
     dispatchLoadError(element);
   }

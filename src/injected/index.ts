@@ -4,12 +4,12 @@ import { blockAdRequests } from './blockAdRequests';
 import { observeDocument } from './dom/observeDocument';
 import { observeMediaElements } from './dom/observeMediaElements';
 import { observePageDetails } from './dom/pageDetails';
+import { startEventBuffer } from './eventBuffer';
 import { trackBlobSources } from './network/blobSources';
 import { observeFetch } from './network/observeFetch';
 import { observeXhr } from './network/observeXhr';
 import { reportEarlierManifests } from './network/reportResponse';
 import { listenForPauseMessage } from './pauseMedia';
-import { startReporter } from './reporter';
 import { preserveFunctionSources } from './wrapNative';
 
 const PRESENCE_EVENT = 'reelkeep:presence';
@@ -32,7 +32,7 @@ export function startPageScript({ blockedHosts }: PageScriptOptions): void {
   }
   preserveFunctionSources();
   observePageDetails();
-  startReporter();
+  startEventBuffer();
   listenForPauseMessage();
   trackBlobSources();
   observeFetch();

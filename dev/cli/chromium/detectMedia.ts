@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { setTimeout } from 'node:timers/promises';
 
-import { FLUSH_INTERVAL_MS } from '@/constants/pageScript';
+import { FLUSH_INTERVAL_MS, IDLE_TIMEOUT_MS } from '@/constants/pageScript';
 import { selectIsProbing } from '@/store/detection/selectors';
 import { reportMediaLink } from '@/store/detection/thunks';
 import type { RootStore } from '@/store/types';
@@ -36,10 +36,13 @@ export async function loadPage(
   }
 }
 
-/** A busy renderer can be behind this process. Its timers run in order, so this one follows the page script's. */
+/** A busy renderer can be behind this process. Its callbacks run in order, so these follow the page script's. */
 async function waitForPendingMessages(page: Page): Promise<void> {
   const pageTimer = page.evaluate(
-    `new Promise(resolve => setTimeout(resolve, ${FLUSH_INTERVAL_MS}))`,
+    `new Promise(resolve => requestIdleCallback(
+      () => setTimeout(resolve, ${FLUSH_INTERVAL_MS}),
+      { timeout: ${IDLE_TIMEOUT_MS} },
+    ))`,
   );
   await Promise.race([
     // A navigation rejects the evaluation.

@@ -1,7 +1,11 @@
-import { blockParsedElement } from '../blockAdRequests';
+import { getUrlFormat } from '@/services/media/mediaFormat';
+
+import { isRenditionLabel } from '../json/jsonKeys';
 import { hasMediaHint } from '../json/scanJsonText';
 import { mayHoldMedia, scanJsonValue } from '../json/scanJsonValue';
+import { normalizeText, resolveUrl } from '../pageText';
 import { reportMedia } from '../reporter';
+import { suppressErrors, wrapMethod } from '../wrapNative';
 import { findElementTitle } from './findElementTitle';
 
 const NON_DATA_ATTRIBUTE =
@@ -17,14 +21,14 @@ function isDataAttribute(name: string, localName: string): boolean {
 }
 
 /** Reads the attributes as one object, so that those of a custom player form one video. */
-function scanAttributes(element: Element): void {
+function scanAttributes(element: Element, baseUrl: string): void {
   const attributes = Object.fromEntries(
     element
       .getAttributeNames()
       .filter(name => isDataAttribute(name, element.localName))
       .map(name => [name.replace(/^data-/, ''), element.getAttribute(name)]),
   );
-  for (const report of scanJsonValue(attributes, document.baseURI)) {
+  for (const report of scanJsonValue(attributes, baseUrl)) {
     reportMedia({
       ...report,
       title: report.title ?? findElementTitle(element),
@@ -32,16 +36,12 @@ function scanAttributes(element: Element): void {
   }
 }
 
-/** Blocks element if it loads an ad, and reports the media that its attributes name. */
-export function inspectAttributes(element: Element, localName: string): void {
+function mayNameMedia(element: Element, localName: string): boolean {
   const names = element.getAttributeNames();
   let hasHint = false;
   let mayHoldSource = false;
   for (let index = 0; index < names.length; index++) {
     const name = names[index];
-    if (name === 'src') {
-      blockParsedElement(element);
-    }
     const value =
       isDataAttribute(name, localName) && element.getAttribute(name);
     if (value) {
@@ -49,7 +49,51 @@ export function inspectAttributes(element: Element, localName: string): void {
       mayHoldSource ||= mayHoldMedia(value);
     }
   }
-  if (hasHint && mayHoldSource) {
-    scanAttributes(element);
+  return hasHint && mayHoldSource;
+}
+
+function inspectLink(link: Element, baseUrl: string): void {
+  const rawUrl = link.getAttribute('href') ?? '';
+  const format = getUrlFormat(rawUrl);
+  const url = format && resolveUrl(rawUrl, baseUrl);
+  if (url) {
+    const text = normalizeText(link.textContent);
+    const title =
+      text && !isRenditionLabel(text) && !getUrlFormat(text) ? text : undefined;
+    reportMedia({ origin: 'link', sources: [{ url, format }], title });
   }
+}
+
+/** Reports the media that element's attributes name. Meta elements belong to the page details. */
+export function inspectAttributes(element: Element, baseUrl: string): void {
+  const { localName } = element;
+  if (localName !== 'meta' && mayNameMedia(element, localName)) {
+    scanAttributes(element, baseUrl);
+  }
+  if (localName === 'a') {
+    inspectLink(element, baseUrl);
+  }
+}
+
+const inspectBeforeRemoval = suppressErrors(
+  (element: Element, name: string) => {
+    if (
+      isDataAttribute(name, element.localName) &&
+      mayHoldMedia(element.getAttribute(name) ?? '')
+    ) {
+      inspectAttributes(element, document.baseURI);
+    }
+  },
+);
+
+/** A player can read its configuration and remove that attribute before the page is idle. */
+export function observeAttributeRemovals(): void {
+  wrapMethod(
+    Element.prototype,
+    'removeAttribute',
+    (callNative, element, [name]) => {
+      inspectBeforeRemoval(element, name as string);
+      return callNative();
+    },
+  );
 }

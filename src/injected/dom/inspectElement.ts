@@ -1,48 +1,29 @@
-import { getUrlFormat } from '@/services/media/mediaFormat';
-
-import { isRenditionLabel } from '../json/jsonKeys';
-import { normalizeText, resolveUrl } from '../pageText';
+import { blockParsedElement } from '../blockAdRequests';
 import { trackFrame } from '../pauseMedia';
-import { reportMedia } from '../reporter';
-import { inspectAttributes } from './inspectAttributes';
 import { inspectMediaElement } from './observeMediaElements';
 import { reportPageDetails } from './pageDetails';
 import { inspectPendingScripts, queueScript } from './pendingScripts';
+
+/** Matches every element that inspectElement acts on. */
+export const INSPECTED_SELECTOR =
+  '[src], video, audio, source, track, iframe, script, title, meta, h1';
 
 const PAGE_DETAIL_TAGS = new Set(['title', 'meta', 'h1']);
 
 let arePageDetailsStale = false;
 
-function inspectLink(link: Element): void {
-  const rawUrl = link.getAttribute('href') ?? '';
-  const format = getUrlFormat(rawUrl);
-  const url = format && resolveUrl(rawUrl);
-  if (url) {
-    const text = normalizeText(link.textContent);
-    const title =
-      text && !isRenditionLabel(text) && !getUrlFormat(text) ? text : undefined;
-    reportMedia({ origin: 'link', sources: [{ url, format }], title });
-  }
-}
-
-/** Reports the media that element holds or names, and blocks it if it loads an ad. Call finishInspection after a batch. */
+/** Blocks element if it loads an ad, and reports the media that it plays or holds. Call finishInspection after a batch. */
 export function inspectElement(element: Element): void {
+  blockParsedElement(element);
   const { localName } = element;
   if (PAGE_DETAIL_TAGS.has(localName)) {
     arePageDetailsStale = true;
-    return;
-  }
-  if (element.hasAttributes()) {
-    inspectAttributes(element, localName);
-  }
-  if (localName === 'video' || localName === 'audio') {
+  } else if (localName === 'video' || localName === 'audio') {
     inspectMediaElement(element as HTMLMediaElement);
   } else if (localName === 'source' || localName === 'track') {
     if (element.parentElement instanceof HTMLMediaElement) {
       inspectMediaElement(element.parentElement);
     }
-  } else if (localName === 'a') {
-    inspectLink(element);
   } else if (localName === 'iframe') {
     trackFrame(element as HTMLIFrameElement);
   } else if (localName === 'script') {

@@ -1,45 +1,83 @@
+import { runWhenIdle } from '../idleQueue';
 import { observeCalls, suppressErrors, wrapMethod } from '../wrapNative';
-import { finishInspection, inspectElement } from './inspectElement';
+import {
+  inspectAttributes,
+  observeAttributeRemovals,
+} from './inspectAttributes';
+import {
+  finishInspection,
+  INSPECTED_SELECTOR,
+  inspectElement,
+} from './inspectElement';
 import { type DomChanges, listDomChanges } from './listDomChanges';
 import {
   observeLoadingDocument,
   SUBTREE_OPTIONS,
 } from './observeLoadingDocument';
 
+type ElementLists = ArrayLike<Element>[];
+
 const observedShadowRoots = new WeakSet<ShadowRoot>();
 
-function visitElement(element: Element): void {
-  try {
-    inspectElement(element);
-  } catch {
-    // The names of a form's controls can shadow its methods.
-  }
-  const { shadowRoot } = element;
-  if (shadowRoot) {
-    observeShadowRoot(shadowRoot);
+function visitElements(
+  lists: ElementLists,
+  visitor: (element: Element) => void,
+): void {
+  for (const elements of lists) {
+    // A NodeList's iterator and forEach are slower than an index.
+    const elementCount = elements.length;
+    for (let index = 0; index < elementCount; index++) {
+      try {
+        visitor(elements[index]);
+      } catch {
+        // The names of a form's controls can shadow its methods.
+      }
+    }
   }
 }
 
-function visitDescendants(root: ParentNode): void {
-  const elements = root.querySelectorAll('*');
-  // A NodeList's iterator and forEach are slower than an index.
-  const elementCount = elements.length;
-  for (let index = 0; index < elementCount; index++) {
-    visitElement(elements[index]);
+/** Reads what any element can have: attributes, and a shadow root from markup. */
+function inspectGenericElement(element: Element, baseUrl: string): void {
+  if (element.hasAttributes()) {
+    inspectAttributes(element, baseUrl);
   }
+  const { shadowRoot } = element;
+  if (shadowRoot && !observedShadowRoots.has(shadowRoot)) {
+    observeShadowRoot(shadowRoot);
+    inspectDescendants(shadowRoot);
+  }
+}
+
+/** Inspects ads, players and scripts at once, and all elements in idle time, even if the page removes them first. */
+function inspectElements(
+  queryElements: (selector: string) => ElementLists,
+): void {
+  visitElements(queryElements(INSPECTED_SELECTOR), inspectElement);
+  const allElements = queryElements('*');
+  if (allElements.some(elements => elements.length > 0)) {
+    const baseUrl = document.baseURI;
+    runWhenIdle(() =>
+      visitElements(allElements, element =>
+        inspectGenericElement(element, baseUrl),
+      ),
+    );
+  }
+  finishInspection();
+}
+
+function inspectDescendants(root: ParentNode): void {
+  inspectElements(selector => [root.querySelectorAll(selector)]);
 }
 
 function inspectChanges({ addedRoots, changedNodes }: DomChanges): void {
-  for (const root of addedRoots) {
-    visitElement(root);
-    visitDescendants(root);
-  }
-  for (const node of changedNodes) {
-    if (node instanceof Element) {
-      visitElement(node);
-    }
-  }
-  finishInspection();
+  inspectElements(selector => {
+    const lists: ElementLists = [];
+    addedRoots.forEach(root =>
+      lists.push([root], root.querySelectorAll(selector)),
+    );
+    lists.push([...changedNodes].filter(node => node instanceof Element));
+    return lists;
+  });
 }
 
 const subtreeObserver = new MutationObserver(
@@ -49,11 +87,8 @@ const subtreeObserver = new MutationObserver(
 );
 
 function observeShadowRoot(root: ShadowRoot): void {
-  if (!observedShadowRoots.has(root)) {
-    observedShadowRoots.add(root);
-    subtreeObserver.observe(root, SUBTREE_OPTIONS);
-    visitDescendants(root);
-  }
+  observedShadowRoots.add(root);
+  subtreeObserver.observe(root, SUBTREE_OPTIONS);
 }
 
 /** Inspects every present and future element of the document and of its shadow roots, closed ones included. */
@@ -65,11 +100,11 @@ export function observeDocument(): void {
       observeShadowRoot(root as ShadowRoot),
     ),
   );
+  observeAttributeRemovals();
   if (document.readyState === 'loading') {
     observeLoadingDocument(inspectChanges, subtreeObserver);
   } else {
     subtreeObserver.observe(document, SUBTREE_OPTIONS);
   }
-  visitDescendants(document);
-  finishInspection();
+  inspectDescendants(document);
 }

@@ -1,5 +1,5 @@
 import { scanJsonText } from '../json/scanJsonText';
-import { reportMedia } from '../reporter';
+import { reportMediaWhenIdle } from '../reporter';
 
 const pendingScripts = new Set<Element>();
 const scannedScriptLengths = new WeakMap<Element, number>();
@@ -20,7 +20,7 @@ function inspectScript(script: Element): void {
   const text = script.textContent ?? '';
   if (scannedScriptLengths.get(script) !== text.length) {
     scannedScriptLengths.set(script, text.length);
-    scanJsonText(text, document.baseURI).forEach(reportMedia);
+    reportMediaWhenIdle(baseUrl => scanJsonText(text, baseUrl));
   }
 }
 

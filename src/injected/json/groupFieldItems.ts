@@ -24,6 +24,11 @@ function listItems(fields: KeyedItems[]): JsonItem[] {
     : fields.flatMap(field => field.items);
 }
 
+/** False for a key such as "related" or "author", whose media is not that of the enclosing object. */
+function isOwnField({ key }: KeyedItems): boolean {
+  return !hasKeyRole(key, 'otherItem') && !hasKeyRole(key, 'otherSubject');
+}
+
 function arePartsOfOneVideo(parts: JsonItem[], fields: KeyedItems[]): boolean {
   if (parts.length < 2) {
     return parts.length === 1;
@@ -44,19 +49,16 @@ export function groupFieldItems(
   objectTitle: string | undefined,
 ): JsonItem[] {
   const allItems = listItems(fields);
+  if (allItems.length === 1 && isOwnField(fields[0])) {
+    return allItems;
+  }
   if (fields.every(({ key }) => ID_KEY.test(key) && !isRenditionLabel(key))) {
     return groupListItems(allItems, objectKey);
   }
 
-  // An item under a key such as "related", or with another title than the object's, is a separate video.
-  const ownFields = fields.filter(
-    ({ key }) =>
-      !hasKeyRole(key, 'otherItem') && !hasKeyRole(key, 'otherSubject'),
-  );
-  const parts = listItems(ownFields).filter(
-    item =>
-      !item.isComplete &&
-      (allItems.length === 1 || countDistinct([item.title, objectTitle]) < 2),
+  // An item with another title than the object's is a separate video.
+  const parts = listItems(fields.filter(isOwnField)).filter(
+    item => !item.isComplete && countDistinct([item.title, objectTitle]) < 2,
   );
   if (!arePartsOfOneVideo(parts, fields)) {
     allItems.forEach(markComplete);

@@ -39,6 +39,7 @@ function inspectBody(summary: ResponseSummary, body: unknown): void {
       reportResponseText(summary, new TextDecoder().decode(body));
     }
   } else {
+    // This scan cannot wait, because the page receives the same object and may change it.
     scanJsonValue(body, document.baseURI).forEach(reportMedia);
   }
 }

@@ -16,7 +16,7 @@ import type { ReportedSource } from '@/types/pageMessage';
 
 import { scanJsonText } from '../json/scanJsonText';
 import { resolveUrl } from '../pageText';
-import { reportMedia } from '../reporter';
+import { reportMedia, reportMediaWhenIdle } from '../reporter';
 import { recordMediaRequest } from './blobSources';
 
 const SEGMENT_EXTENSION = /^(ts|m2ts?|m4s|m4f|cmf[va]|aac)$/;
@@ -100,7 +100,7 @@ export function reportResponseText(
       format,
     });
   } else {
-    scanJsonText(text, document.baseURI).forEach(reportMedia);
+    reportMediaWhenIdle(baseUrl => scanJsonText(text, baseUrl));
   }
 }
 

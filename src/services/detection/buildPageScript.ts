@@ -8,7 +8,8 @@ import { PAGE_SCRIPT_BUNDLE } from './pageScript.generated';
 export const PAUSE_MEDIA_SCRIPT = `window.postMessage(${JSON.stringify(PAUSE_MEDIA_MESSAGE)}, '*'); true;`;
 
 /** Bound before the page runs, because pages declare globals of their own with these names. */
-const CAPTURED_GLOBALS = 'Element, Event, JSON, Map, Request, Set, URL';
+const CAPTURED_GLOBALS =
+  'Element, Event, JSON, Map, Request, Set, URL, performance, setTimeout';
 
 /** Returns the script for the start of every document. A second run in a frame does nothing. */
 export function buildPageScript({
