@@ -1,6 +1,10 @@
 import { parseJson } from '@/utils/parseJson';
 
 import type { JsonObject } from './jsonFields';
+import { parseEmbeddedJson } from './parseEmbeddedJson';
+
+/** Bounds how often text is read again after the objects around it failed to parse as JSON. */
+const MAX_JSON_ATTEMPT_DEPTH = 12;
 
 /** Closing delimiters are optional, so that unterminated input cannot cause backtracking. */
 const TOKEN_PATTERNS = {
@@ -68,14 +72,25 @@ export function parseScriptLiterals(source: string): unknown[] {
   const stack: OpenLiteral[] = [];
   let previousToken = '';
 
-  for (const token of source.match(TOKEN) ?? []) {
+  TOKEN.lastIndex = 0;
+  for (let match = TOKEN.exec(source); match; match = TOKEN.exec(source)) {
+    const token = match[0];
     const parent: OpenLiteral | undefined = stack[stack.length - 1];
     if (token === '{' || token === '[') {
-      const value = token === '{' ? Object.create(null) : [];
+      // Native parsing is several times faster than reading each token.
+      const json =
+        stack.length < MAX_JSON_ATTEMPT_DEPTH
+          ? parseEmbeddedJson(source, match.index)
+          : undefined;
+      const value = json?.value ?? (token === '{' ? Object.create(null) : []);
       if (!addMember(parent, value)) {
         literals.push(value);
       }
-      stack.push({ value });
+      if (json) {
+        TOKEN.lastIndex = json.endIndex;
+      } else {
+        stack.push({ value });
+      }
     } else if (token === '}' || token === ']') {
       stack.pop();
     } else if (parent && ':,;('.includes(token)) {

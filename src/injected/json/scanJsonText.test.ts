@@ -13,6 +13,18 @@ test.each([
     'an assignment among other code',
     `if (a) { b(); } window.state = ${JSON_TEXT}; start({});`,
   ],
+  [
+    'JSON within an object literal',
+    `setup({ "onReady": start, "video": ${JSON_TEXT} });`,
+  ],
+  [
+    'an object literal after nested JSON',
+    `setup({ size: {"w":1}, title: "It's dawn", file: '/a.mp4' });`,
+  ],
+  [
+    'JSON with an undefined member',
+    `state = {"user":undefined,${JSON_TEXT.slice(1)};`,
+  ],
   ['a JSON.parse call', `state = JSON.parse(${JSON.stringify(JSON_TEXT)});`],
   ['a JSON string within JSON', JSON.stringify({ props: JSON_TEXT })],
   [
