@@ -38,12 +38,17 @@ export function createAppDriver({ context, site, runtime, storageDirectory }) {
   let page;
   let markerCount = 0;
 
-  /** Messages keep their order, so the arrival of a new URL proves that earlier findings arrived. */
+  /**
+   * Messages keep their order, so the arrival of a new player proves that earlier findings arrived.
+   * It has no source, and so changes neither the candidates nor their ranking.
+   */
   async function waitForMessages() {
-    const marker = `#marker-${++markerCount}`;
-    await page.evaluate(hash => history.replaceState(null, '', hash), marker);
+    const marker = `marker-${++markerCount}`;
+    await page.evaluate(title => (new Audio().title = title), marker);
     await expect
-      .poll(() => store.getState().detection.findings.pages.at(-1)?.url)
+      .poll(() =>
+        store.getState().detection.findings.players.map(({ title }) => title),
+      )
       .toContain(marker);
   }
 
