@@ -62,12 +62,12 @@ test('an element is reported after the JSON that precedes it', async ({
 });
 
 const EARLY_REMOVALS = {
-  'its element': 'player.remove()',
-  it: "player.removeAttribute('data-src')",
+  'the element': 'player.remove()',
+  'the attribute': "player.removeAttribute('data-src')",
 };
 
 for (const [subject, statement] of Object.entries(EARLY_REMOVALS)) {
-  test(`reports an attribute although the page removes ${subject} at once`, async ({
+  test(`reports an attribute's URL although the page removes ${subject} at once`, async ({
     page,
     site,
   }) => {
@@ -102,7 +102,7 @@ for (const [subject, markup] of Object.entries(RELATIVE_URL_MARKUP)) {
   });
 }
 
-const UNCOOPERATIVE_SCRIPTS = {
+const SCHEDULING_CONDITIONS = {
   'is never idle': `const { port1, port2 } = new MessageChannel();
     port1.onmessage = () => port2.postMessage(0);
     port2.postMessage(0);`,
@@ -110,7 +110,7 @@ const UNCOOPERATIVE_SCRIPTS = {
     'setTimeout = requestIdleCallback = () => {}; performance = null;',
 };
 
-for (const [condition, script] of Object.entries(UNCOOPERATIVE_SCRIPTS)) {
+for (const [condition, script] of Object.entries(SCHEDULING_CONDITIONS)) {
   test(`scans a page that ${condition}`, async ({ page, site }) => {
     await openScriptedPage(
       page,

@@ -1,12 +1,8 @@
-import { getUrlFormat } from '@/services/media/mediaFormat';
-
-import { isRenditionLabel } from '../json/jsonKeys';
 import { hasMediaHint } from '../json/scanJsonText';
 import { mayHoldMedia, scanJsonValue } from '../json/scanJsonValue';
-import { normalizeText, resolveUrl } from '../pageText';
 import { reportMedia } from '../reporter';
-import { suppressErrors, wrapMethod } from '../wrapNative';
 import { findElementTitle } from './findElementTitle';
+import { inspectLink } from './inspectLink';
 
 const NON_DATA_ATTRIBUTE =
   /^(class|id|style|href|srcset|d|alt|value|placeholder|on\w+)$/;
@@ -14,7 +10,7 @@ const NON_DATA_ATTRIBUTE =
 /** Elements whose src is read elsewhere, or is never a media file. */
 const NATIVE_SOURCE_ELEMENT = /^(video|audio|source|track|img|script|iframe)$/;
 
-function isDataAttribute(name: string, localName: string): boolean {
+export function isDataAttribute(name: string, localName: string): boolean {
   return name === 'src'
     ? !NATIVE_SOURCE_ELEMENT.test(localName)
     : !NON_DATA_ATTRIBUTE.test(name);
@@ -52,18 +48,6 @@ function mayNameMedia(element: Element, localName: string): boolean {
   return hasHint && mayHoldSource;
 }
 
-function inspectLink(link: Element, baseUrl: string): void {
-  const rawUrl = link.getAttribute('href') ?? '';
-  const format = getUrlFormat(rawUrl);
-  const url = format && resolveUrl(rawUrl, baseUrl);
-  if (url) {
-    const text = normalizeText(link.textContent);
-    const title =
-      text && !isRenditionLabel(text) && !getUrlFormat(text) ? text : undefined;
-    reportMedia({ origin: 'link', sources: [{ url, format }], title });
-  }
-}
-
 /** Reports the media that element's attributes name. Meta elements belong to the page details. */
 export function inspectAttributes(element: Element, baseUrl: string): void {
   const { localName } = element;
@@ -73,27 +57,4 @@ export function inspectAttributes(element: Element, baseUrl: string): void {
   if (localName === 'a') {
     inspectLink(element, baseUrl);
   }
-}
-
-const inspectBeforeRemoval = suppressErrors(
-  (element: Element, name: string) => {
-    if (
-      isDataAttribute(name, element.localName) &&
-      mayHoldMedia(element.getAttribute(name) ?? '')
-    ) {
-      inspectAttributes(element, document.baseURI);
-    }
-  },
-);
-
-/** A player can read its configuration and remove that attribute before the page is idle. */
-export function observeAttributeRemovals(): void {
-  wrapMethod(
-    Element.prototype,
-    'removeAttribute',
-    (callNative, element, [name]) => {
-      inspectBeforeRemoval(element, name as string);
-      return callNative();
-    },
-  );
 }

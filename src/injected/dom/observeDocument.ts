@@ -1,15 +1,13 @@
 import { runWhenIdle } from '../idleQueue';
 import { observeCalls, suppressErrors, wrapMethod } from '../wrapNative';
-import {
-  inspectAttributes,
-  observeAttributeRemovals,
-} from './inspectAttributes';
+import { inspectAttributes } from './inspectAttributes';
 import {
   finishInspection,
   INSPECTED_SELECTOR,
   inspectElement,
 } from './inspectElement';
 import { type DomChanges, listDomChanges } from './listDomChanges';
+import { observeAttributeRemovals } from './observeAttributeRemovals';
 import {
   observeLoadingDocument,
   SUBTREE_OPTIONS,
